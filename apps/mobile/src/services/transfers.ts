@@ -1,0 +1,17 @@
+export interface TransferRequest {
+  url: string;
+  headers: Record<string, string>;
+  /** The file to upload, or the destination of a download. */
+  fileUri: string;
+  signal: AbortSignal;
+  /** `totalByteCount` is not positive while the size is unknown. */
+  onProgress: (transferredByteCount: number, totalByteCount: number) => void;
+}
+
+/** Both methods resolve for every HTTP status, and reject on a network failure or when `signal` aborts. */
+export interface TransferService {
+  /** Sends a multipart POST whose only part is named `file`. */
+  uploadFile: (request: TransferRequest & { mimeType: string }) => Promise<{ status: number; body: string }>;
+  /** Writes the response body to `fileUri`, whatever the status. Creates missing parent directories. */
+  downloadFile: (request: TransferRequest) => Promise<{ status: number; contentType: string | null }>;
+}

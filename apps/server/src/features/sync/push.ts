@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { type Mutation, mutationSchema, type PushRequest } from '@site-inspection/domain/api/sync';
+import { groupByKey } from '@site-inspection/domain/collections';
+import { AppError, parseInput } from '@site-inspection/domain/errors';
+import { correctEditTime } from '@site-inspection/domain/field-merge';
+import { idSchema, normalizeText } from '@site-inspection/domain/fields';
+import { assertPermission } from '@site-inspection/domain/permissions';
+import { issueCreateSchema } from '@site-inspection/domain/records/issue';
+import { getWritePermission, TABLE_REFERENCES, writableTableSchema } from '@site-inspection/domain/tables';
+import type { ServerContext } from '../../context';
+import type { Member } from '../../http/authentication';
+import { assertCurrentEpoch } from './clients';
+import { createRecord } from './create-record';
+import { deleteRecord } from './delete-record';
+import { createIssueNumberAllocator, type NumberProposal } from './issue-numbers';
+import { listProcessedMutationIds, saveProcessedMutations } from './processed-mutations';
+import { updateRecord } from './update-record';
+import { runMemberTransaction, type WorkspaceTransaction } from './workspace-transaction';
+
+type UnparsedMutation = PushRequest['mutations'][number];
+
+const OPERATIONS = { create: createRecord, update: updateRecord, delete: deleteRecord };
+const MAX_REJECTION_MESSAGE_LENGTH = 500;
+
+const numberProposalSchema = issueCreateSchema.pick({ project_id: true, number: true }).required();
+
+/**
+ * Applies each new mutation in order and returns the workspace's version. Every operation validates before
+ * its first write, so a rejected mutation leaves nothing but its rejection.
+ */
+export function pushMutations(
+  context: ServerContext,
+  member: Member,
+  push: PushRequest,
+  receivedAt: number,
+): Promise<number> {
+  const validMutations = push.mutations.flatMap((input) => mutationSchema.safeParse(input).data ?? []);
+
+  return runMemberTransaction(context, member, 'read', async (transaction, { userId, role }) => {
+    assertCurrentEpoch(transaction.workspace, push.sync_epoch);
+    const processedIds = await listProcessedMutationIds(
+      transaction,
+      push.mutations.map(({ mutation_id }) => mutation_id),
+    );
+    await preloadReferencedRows(transaction, validMutations);
+    const activeMembers = await transaction.listRows('memberships', 'status', ['active']);
+    const activeUserIds = new Set(activeMembers.map(({ user_id }) => user_id));
+    const issueNumbers = createIssueNumberAllocator(transaction, listNumberProposals(validMutations));
+    const pushContext = { transaction, userId, role, clientId: push.client_id, activeUserIds, issueNumbers };
+
+    const versionsByMutationId = new Map<string, number>();
+    for (const input of push.mutations) {
+      if (processedIds.has(input.mutation_id) || versionsByMutationId.has(input.mutation_id)) continue;
+      // An acknowledgement has the first version that its mutation uses. It thus reaches the phone in the
+      // same page as its rejection, and never later than the rows that the mutation wrote.
+      const version = transaction.nextVersion;
+      versionsByMutationId.set(input.mutation_id, version);
+      try {
+        const mutation = parseInput(mutationSchema, input);
+        assertPermission(role, getWritePermission(mutation.table, mutation.operation));
+        const time = correctEditTime(mutation.edited_at, push.sent_at, receivedAt);
+        await OPERATIONS[mutation.operation]({ ...pushContext, mutation, time });
+      } catch (error) {
+        if (!(error instanceof AppError)) throw error;
+        saveRejection(transaction, { input, error, clientId: push.client_id, receivedAt });
+      }
+      if (transaction.nextVersion === version) transaction.allocateVersion();
+    }
+
+    await issueNumbers.saveNumbers();
+    await saveProcessedMutations(transaction, push.client_id, versionsByMutationId);
+    return transaction.workspace.last_sync_version;
+  });
+}
+
+async function preloadReferencedRows(transaction: WorkspaceTransaction, mutations: readonly Mutation[]): Promise<void> {
+  const targets = mutations.flatMap(({ table, record_id, fields }) => {
+    const parents = TABLE_REFERENCES.filter(
+      (reference) => reference.table === table && fields[reference.column],
+    ).flatMap((reference) => {
+      const id = idSchema.safeParse(fields[reference.column]).data;
+      return id ? [{ table: reference.parentTable, id }] : [];
+    });
+    return [{ table, id: record_id }, ...parents];
+  });
+  for (const [table, tableTargets] of groupByKey(targets, (target) => target.table)) {
+    await transaction.preloadRows(
+      table,
+      tableTargets.map((target) => target.id),
+    );
+  }
+}
+
+function listNumberProposals(mutations: readonly Mutation[]): NumberProposal[] {
+  return mutations
+    .filter(({ table, operation }) => table === 'issues' && operation === 'create')
+    .flatMap(({ fields }) => numberProposalSchema.safeParse(fields).data ?? []);
+}
+
+function saveRejection(
+  transaction: WorkspaceTransaction,
+  {
+    input,
+    error,
+    clientId,
+    receivedAt,
+  }: { input: UnparsedMutation; error: AppError; clientId: string; receivedAt: number },
+): void {
+  transaction.saveRow('rejections', {
+    id: randomUUID(),
+    workspace_id: transaction.workspace.id,
+    sync_version: transaction.nextVersion,
+    client_id: clientId,
+    mutation_id: input.mutation_id,
+    table_name: writableTableSchema.safeParse(input.table).data ?? '',
+    record_id: idSchema.safeParse(input.record_id).data ?? '',
+    code: error.code,
+    message: normalizeText(error.message.slice(0, MAX_REJECTION_MESSAGE_LENGTH)),
+    created_at: receivedAt,
+  });
+}

@@ -1,0 +1,14 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+/** Stored ids depend on this value: it must never change. */
+const ID_NAMESPACE = '6f1d3c52-8a47-4be0-9d35-2c7e41b9a6f8';
+
+/** Derived from the photo, so that two offline phones create the same markup row. */
+export function deriveMarkupId(photoId: string): string {
+  return createUuidV5(`markups/${photoId}`, ID_NAMESPACE);
+}
+
+/** Derived from both parents, so that two offline phones create the same link row. */
+export function deriveIssuePhotoId(issueId: string, photoId: string): string {
+  return createUuidV5(`issue_photos/${issueId}/${photoId}`, ID_NAMESPACE);
+}
