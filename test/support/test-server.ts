@@ -8,6 +8,7 @@ import { createServer } from '@site-inspection/server/src/create-server';
 import { startListening } from '@site-inspection/server/src/listen';
 import { createLogger } from '@site-inspection/server/src/logger';
 import type { MailMessage } from '@site-inspection/server/src/ports/mailer';
+import { createFakeStoreVerifiers } from '../../dev/server/fake-store-verifier';
 import { dropDatabase, getSiblingDatabaseUrl, runMaintenanceQuery } from '../../dev/server/postgres';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { createJpeg } from './test-images';
@@ -20,6 +21,8 @@ export interface TestServer {
   mediaDirectory: string;
   /** Filled unless `mailer` is overridden. */
   sentMessages: MailMessage[];
+  /** In use unless `storeVerifiers` is overridden. */
+  fakeStores: ReturnType<typeof createFakeStoreVerifiers>;
   stopListening: () => Promise<void>;
   deleteData: () => Promise<void>;
 }
@@ -38,12 +41,14 @@ export async function startTestServer(overrides: TestServerOverrides = {}): Prom
   const mediaDirectory = path.join(dataDirectory, 'media');
   const clock = createFakeClock();
   const sentMessages: MailMessage[] = [];
+  const fakeStores = createFakeStoreVerifiers(clock);
 
   const server = await createServer({
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock,
     mailer: { sendMail: (message) => Promise.resolve(void sentMessages.push(message)) },
     mediaStore: createDiskMediaStore(mediaDirectory),
+    storeVerifiers: fakeStores,
     tileSource: {
       info: { source_id: 'test', attribution: 'Test imagery', max_zoom: 17 },
       fetchTile: () => createJpeg({ width: 256, height: 256 }),
@@ -69,7 +74,17 @@ export async function startTestServer(overrides: TestServerOverrides = {}): Prom
     await rm(dataDirectory, { recursive: true, force: true });
   }
 
-  return { url, context: server.context, clock, databaseName, mediaDirectory, sentMessages, stopListening, deleteData };
+  return {
+    url,
+    context: server.context,
+    clock,
+    databaseName,
+    mediaDirectory,
+    sentMessages,
+    fakeStores,
+    stopListening,
+    deleteData,
+  };
 }
 
 export async function stopTestServer(server: TestServer): Promise<void> {

@@ -1,9 +1,11 @@
+import type { Store } from '@site-inspection/domain/api/plan';
 import type { Clock } from '@site-inspection/domain/clock';
 import type { Knex } from 'knex';
 import type { Logger } from 'pino';
 import type { JobQueue } from './jobs/job';
 import type { Mailer } from './ports/mailer';
 import type { MediaStore } from './ports/media-store';
+import type { StoreVerifier } from './ports/store-verifier';
 import type { TileSource } from './ports/tile-source';
 
 export interface ServerSettings {
@@ -27,6 +29,8 @@ export interface ServerDependencies {
   mailer: Mailer;
   mediaStore: MediaStore;
   tileSource: TileSource;
+  /** A store with no verifier rejects every purchase. */
+  storeVerifiers: Partial<Record<Store, StoreVerifier>>;
 }
 
 /** What every route and job receives. */

@@ -26,6 +26,7 @@ function createDependencies(config: Config): ServerDependencies {
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    storeVerifiers: {},
     tileSource: createHttpTileSource({
       urlTemplate: config.TILE_SOURCE_URL,
       attribution: config.TILE_ATTRIBUTION,
