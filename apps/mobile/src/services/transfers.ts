@@ -12,6 +12,6 @@ export interface TransferRequest {
 export interface TransferService {
   /** Sends a multipart POST whose only part is named `file`. */
   uploadFile: (request: TransferRequest & { mimeType: string }) => Promise<{ status: number; body: string }>;
-  /** Writes the response body to `fileUri`, whatever the status. Creates missing parent directories. */
-  downloadFile: (request: TransferRequest) => Promise<{ status: number; contentType: string | null }>;
+  /** Writes the body of a 2xx response to `fileUri`, whose directory must exist. */
+  downloadFile: (request: TransferRequest) => Promise<{ status: number }>;
 }
