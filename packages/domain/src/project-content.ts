@@ -48,3 +48,23 @@ export function groupLinksByPhoto(content: LinkContent): Map<string, LinkedPhoto
 export function sortPhases(phases: readonly Phase[]): Phase[] {
   return [...phases].sort((a, b) => a.order - b.order || a.id.localeCompare(b.id));
 }
+
+export interface ComparisonPair {
+  before: Photo;
+  after: Photo;
+}
+
+/** Pairs an issue's "after" photos with its "before" photos in order. Surplus "after" photos share the last one. */
+export function pairComparisonPhotos(linkedPhotos: readonly LinkedPhoto[]): {
+  pairs: ComparisonPair[];
+  unpairedPhotos: Photo[];
+} {
+  const beforeLinks = linkedPhotos.filter(({ link }) => link.comparison_stage === 'before');
+  const afterLinks = linkedPhotos.filter(({ link }) => link.comparison_stage === 'after');
+  const pairs = afterLinks.flatMap(({ photo: after }, index) => {
+    const before = beforeLinks[Math.min(index, beforeLinks.length - 1)]?.photo;
+    return before ? [{ before, after }] : [];
+  });
+  const pairedPhotos = new Set(pairs.flatMap(({ before, after }) => [before, after]));
+  return { pairs, unpairedPhotos: linkedPhotos.map(({ photo }) => photo).filter((photo) => !pairedPhotos.has(photo)) };
+}

@@ -1,8 +1,11 @@
 import { rateLimitCleanupWorker } from '../http/rate-limits';
 import type { Route } from '../http/route';
 import type { Worker } from '../jobs/worker';
+import { LINK_PAGE_ROUTES } from '../link-page/routes';
 import { ACCOUNT_ROUTES, ACCOUNT_WORKERS } from './account-registry';
 import { HEALTH_ROUTES } from './health/routes';
+import { linkExpiryWorker } from './links/expiry-job';
+import { LINK_ROUTES } from './links/routes';
 import { deleteMediaWorker } from './media/delete-media-job';
 import { MEDIA_ROUTES } from './media/routes';
 import { SYNC_ROUTES } from './sync/routes';
@@ -14,6 +17,13 @@ export const ROUTES: readonly Route[] = [
   ...SYNC_ROUTES,
   ...MEDIA_ROUTES,
   ...TILE_ROUTES,
+  ...LINK_ROUTES,
+  ...LINK_PAGE_ROUTES,
 ];
 
-export const WORKERS: readonly Worker[] = [...ACCOUNT_WORKERS, deleteMediaWorker, rateLimitCleanupWorker];
+export const WORKERS: readonly Worker[] = [
+  ...ACCOUNT_WORKERS,
+  deleteMediaWorker,
+  linkExpiryWorker,
+  rateLimitCleanupWorker,
+];

@@ -1,0 +1,92 @@
+import type { GeoPoint } from '@site-inspection/domain/fields';
+import { wrapLongitude } from '@site-inspection/domain/geodesy';
+import type { ProjectContent } from '@site-inspection/domain/project-content';
+import type { Issue } from '@site-inspection/domain/records/issue';
+import type { Measurement } from '@site-inspection/domain/records/measurement';
+import { getPackMaxZoom, MIN_PACK_ZOOM } from '@site-inspection/domain/tile-pack';
+import { formatMeasurement, METRIC_UNITS } from '@site-inspection/domain/units';
+import { z } from 'zod';
+import type { LinkSnapshot } from '../features/links/link-snapshot';
+import { filterIssues, filterPhotos, issueQuerySchema, photoQuerySchema } from './list-query';
+import type { Visit } from './visit';
+
+/** About 0.1 m. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+/** The filters of a list, or the id of the one issue or photo that a detail page shows. */
+export const mapQuerySchema = z
+  .object({
+    ...issueQuerySchema.shape,
+    ...photoQuerySchema.shape,
+    issue_id: z.string().optional(),
+    photo_id: z.string().optional(),
+  })
+  .omit({ page: true });
+
+export type MapQuery = z.infer<typeof mapQuerySchema>;
+export type MapIssue = Pick<Issue, 'number' | 'title' | 'risk' | 'status'> & { position: GeoPoint };
+export type MapMeasurement = Pick<Measurement, 'kind' | 'label' | 'points'> & { value: string };
+
+/** Longitudes are continuous around `center`, so they pass 180 on a site that spans the antimeridian. */
+export interface MapData {
+  center: GeoPoint;
+  min_zoom: number;
+  max_native_zoom: number;
+  issues: MapIssue[];
+  /** Without ids, which would triple the response. A cluster opens the gallery filtered to its bounds. */
+  photo_positions: GeoPoint[];
+  measurements: MapMeasurement[];
+}
+
+export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): MapData {
+  const { project } = snapshot;
+  const { issues, photos, measurements } = selectMapContent(snapshot, query);
+
+  function normalizePosition([lat, lng]: GeoPoint): GeoPoint {
+    const continuousLng = project.center_lng + wrapLongitude(lng - project.center_lng);
+    return [Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)), Number(continuousLng.toFixed(COORDINATE_DECIMAL_COUNT))];
+  }
+
+  return {
+    center: [project.center_lat, project.center_lng],
+    min_zoom: MIN_PACK_ZOOM,
+    max_native_zoom: getPackMaxZoom(project, tileSource.max_zoom),
+    issues: issues.map(({ number, title, risk, status, lat, lng }) => ({
+      number,
+      title,
+      risk,
+      status,
+      position: normalizePosition([lat, lng]),
+    })),
+    photo_positions: photos.flatMap(({ lat, lng }) =>
+      lat === null || lng === null ? [] : [normalizePosition([lat, lng])],
+    ),
+    measurements: measurements.map((measurement) => ({
+      kind: measurement.kind,
+      label: measurement.label,
+      value: formatMeasurement(measurement, METRIC_UNITS),
+      points: measurement.points.map(normalizePosition),
+    })),
+  };
+}
+
+function selectMapContent(
+  snapshot: LinkSnapshot,
+  query: MapQuery,
+): Pick<ProjectContent, 'issues' | 'photos' | 'measurements'> {
+  if (query.photo_id !== undefined) {
+    return { issues: [], photos: snapshot.photos.filter(({ id }) => id === query.photo_id), measurements: [] };
+  }
+  if (query.issue_id !== undefined) {
+    return {
+      issues: snapshot.issues.filter(({ id }) => id === query.issue_id),
+      photos: [],
+      measurements: snapshot.measurements.filter(({ issue_id }) => issue_id === query.issue_id),
+    };
+  }
+  return {
+    issues: filterIssues(snapshot.issues, query),
+    photos: filterPhotos(snapshot.photos, query),
+    measurements: snapshot.measurements,
+  };
+}
