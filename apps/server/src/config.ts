@@ -2,6 +2,8 @@ import { MAX_MAP_ZOOM } from '@site-inspection/domain/tile-math';
 import { MIN_PACK_ZOOM } from '@site-inspection/domain/tile-pack';
 import { z } from 'zod';
 
+type Environment = Record<string, string | undefined>;
+
 const requiredTextSchema = z.string({ error: 'is required' }).trim().min(1, 'is required');
 
 const environmentSchema = z.object({
@@ -24,14 +26,44 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+const listSchema = requiredTextSchema.transform((text) => text.split(',').map((item) => item.trim()));
+
+const appleSchema = z.object({
+  APPLE_BUNDLE_ID: requiredTextSchema,
+  APPLE_APP_ID: z.coerce.number({ error: "must be the app's numeric Apple ID" }).int().positive(),
+  APPLE_ISSUER_ID: requiredTextSchema,
+  APPLE_KEY_ID: requiredTextSchema,
+  APPLE_PRIVATE_KEY_PATH: requiredTextSchema,
+  APPLE_ROOT_CERTIFICATE_PATHS: listSchema,
+  // Apple's library skips the signature check in its other environments, Xcode and LocalTesting.
+  APPLE_ENVIRONMENTS: listSchema.pipe(z.array(z.enum(['Production', 'Sandbox']))).default(['Production']),
+});
+
+const googleSchema = z.object({
+  GOOGLE_PLAY_PACKAGE_NAME: requiredTextSchema,
+  GOOGLE_PLAY_SERVICE_ACCOUNT_PATH: requiredTextSchema,
+});
+
+const configSchema = environmentSchema.extend({ apple: appleSchema.optional(), google: googleSchema.optional() });
+
+export type Config = z.infer<typeof configSchema>;
 
 /** Validates the environment. An empty variable counts as unset. The error names every invalid variable. */
-export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config {
-  const result = environmentSchema.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
-  );
+export function loadConfig(environment: Environment = process.env): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = configSchema.safeParse({
+    ...variables,
+    apple: hasAnyVariable(variables, appleSchema) ? variables : undefined,
+    google: hasAnyVariable(variables, googleSchema) ? variables : undefined,
+  });
   if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  const lines = result.error.issues.map(
+    ({ path, message }) => `  ${path.findLast((key) => typeof key === 'string')}: ${message}`,
+  );
   throw new Error(['Invalid configuration (see .env.example):', ...lines].join('\n'));
+}
+
+/** A store's variables are optional as a group: setting one makes the others required. */
+function hasAnyVariable(variables: Environment, groupSchema: z.ZodObject): boolean {
+  return Object.keys(groupSchema.shape).some((name) => variables[name] !== undefined);
 }

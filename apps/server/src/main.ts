@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import { createDiskMediaStore } from './adapters/disk-media-store';
 import { createHttpTileSource } from './adapters/http-tile-source';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createStoreVerifiers } from './adapters/store-verifiers';
 import { type Config, loadConfig } from './config';
 import type { ServerDependencies } from './context';
 import { createServer } from './create-server';
@@ -26,7 +27,7 @@ function createDependencies(config: Config): ServerDependencies {
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
-    storeVerifiers: {},
+    storeVerifiers: createStoreVerifiers(config),
     tileSource: createHttpTileSource({
       urlTemplate: config.TILE_SOURCE_URL,
       attribution: config.TILE_ATTRIBUTION,

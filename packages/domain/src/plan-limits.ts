@@ -20,9 +20,19 @@ export const LIMIT_ERROR_CODES: Record<LimitedResource, ErrorCode> = {
   links: 'link_limit',
 };
 
+/** The plan that limits how many workspaces a user owns: one Pro workspace lifts the limit. */
+export function getOwnerPlan(ownedWorkspaces: readonly { plan: Plan }[]): Plan {
+  return ownedWorkspaces.some(({ plan }) => plan === 'pro') ? 'pro' : 'free';
+}
+
+/** Null means unlimited. */
+export function getPlanLimit(plan: Plan, resource: LimitedResource): number | null {
+  return plan === 'pro' ? null : FREE_PLAN_LIMITS[resource];
+}
+
 /** Whether `plan` allows one more of `resource` when `usedCount` already count toward its limit. */
 export function hasPlanCapacity(plan: Plan, resource: LimitedResource, usedCount: number): boolean {
-  return plan === 'pro' || usedCount < FREE_PLAN_LIMITS[resource];
+  return usedCount < (getPlanLimit(plan, resource) ?? Infinity);
 }
 
 export function assertPlanCapacity(plan: Plan, resource: LimitedResource, usedCount: number): void {

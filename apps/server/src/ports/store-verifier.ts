@@ -1,5 +1,8 @@
 import type { PurchaseOutcome } from '@site-inspection/domain/api/plan';
 
+/** Below the app's 10 s request timeout, so that the app receives the error. */
+export const STORE_TIMEOUT_MS = 8000;
+
 /** The current state of a subscription, as its store reports it. */
 export interface StoreSubscription {
   /** Constant across renewals: Apple's original transaction id, or Google's purchase token. */

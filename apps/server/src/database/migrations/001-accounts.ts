@@ -12,10 +12,21 @@ export const ACCOUNTS_SQL = `
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     refresh_token_hash text NOT NULL UNIQUE,
+    method text NOT NULL CHECK (method IN ('password', 'mail')),
     expires_at bigint NOT NULL,
     created_at bigint NOT NULL
   );
   CREATE INDEX ON sessions (user_id);
+
+  -- Keyed by address, because a sign-in code may create the account.
+  CREATE TABLE auth_codes (
+    token_hash text PRIMARY KEY,
+    code_hash text NOT NULL,
+    email text NOT NULL,
+    purpose text NOT NULL CHECK (purpose IN ('sign_in', 'verify_email', 'reset_password')),
+    expires_at bigint NOT NULL
+  );
+  CREATE INDEX ON auth_codes (email);
 
   -- Makes every server instance authorize the user's open sockets again.
   CREATE FUNCTION notify_access_change() RETURNS trigger LANGUAGE plpgsql AS $$

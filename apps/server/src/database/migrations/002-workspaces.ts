@@ -52,4 +52,17 @@ export const WORKSPACES_SQL = `
     DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION assert_workspace_has_owner('id');
   CREATE CONSTRAINT TRIGGER at_least_one_owner AFTER UPDATE OR DELETE ON memberships
     DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION assert_workspace_has_owner('workspace_id');
+
+  -- The primary key gives one store subscription to one workspace.
+  CREATE TABLE purchases (
+    store text NOT NULL CHECK (store IN ('apple', 'google')),
+    subscription_id text NOT NULL,
+    workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+    product_id text NOT NULL,
+    status text NOT NULL CHECK (status IN ('active', 'expired')),
+    auto_renews boolean NOT NULL,
+    expires_at bigint NOT NULL,
+    PRIMARY KEY (store, subscription_id)
+  );
+  CREATE INDEX ON purchases (workspace_id);
 `;

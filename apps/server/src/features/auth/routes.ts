@@ -4,13 +4,11 @@ import {
   signInRequestSchema,
   signUpRequestSchema,
 } from '@site-inspection/domain/api/auth';
-import { consumeRateLimit, getClientAddress, type RateLimit, resetRateLimit } from '../../http/rate-limits';
+import { consumeRateLimit, getClientAddress, resetRateLimit } from '../../http/rate-limits';
 import { definePublicRoute } from '../../http/route';
-import { createSession, refreshSession } from './sessions';
+import { ADDRESS_LIMIT, SIGN_IN_LIMIT } from './auth-limits';
+import { createPasswordSession, deleteSession, refreshSession } from './sessions';
 import { createUser, verifyCredentials } from './users';
-
-const ADDRESS_LIMIT: RateLimit = { name: 'auth-by-address', maxCount: 600, windowSeconds: 15 * 60 };
-const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in-by-email', maxCount: 10, windowSeconds: 15 * 60 };
 
 export const AUTH_ROUTES = [
   definePublicRoute({
@@ -21,7 +19,7 @@ export const AUTH_ROUTES = [
     response: sessionSchema,
     async handleRequest({ context, request, body }) {
       await consumeRateLimit(context, ADDRESS_LIMIT, getClientAddress(request));
-      return createSession(context, await createUser(context, body));
+      return createPasswordSession(context, await createUser(context, body));
     },
   }),
   definePublicRoute({
@@ -35,7 +33,7 @@ export const AUTH_ROUTES = [
       await consumeRateLimit(context, SIGN_IN_LIMIT, body.email);
       const user = await verifyCredentials(context, body);
       await resetRateLimit(context, SIGN_IN_LIMIT, body.email);
-      return createSession(context, user);
+      return createPasswordSession(context, user);
     },
   }),
   definePublicRoute({
@@ -45,5 +43,12 @@ export const AUTH_ROUTES = [
     body: refreshRequestSchema,
     response: sessionSchema,
     handleRequest: ({ context, body }) => refreshSession(context, body.refresh_token),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'End a session. Repeating it succeeds',
+    body: refreshRequestSchema,
+    handleRequest: ({ context, body }) => deleteSession(context, body.refresh_token),
   }),
 ];

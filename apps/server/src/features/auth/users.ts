@@ -17,6 +17,25 @@ export async function getUserRow(database: Knex, userId: string): Promise<UserRo
   return user;
 }
 
+export function findUserByEmail(database: Knex, email: string): Promise<UserRow | undefined> {
+  return database<UserRow>('users').where({ email }).first();
+}
+
+/**
+ * Locks the user's row, and passes a context whose `database` is that transaction. Workspace transactions nest
+ * in it. To prevent deadlocks, lock the user before any workspace, and workspaces in the order of their ids.
+ */
+export function runUserTransaction<Result>(
+  context: ServerContext,
+  userId: string,
+  runWrites: (transactionContext: ServerContext, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction(async (database) => {
+    await database<UserRow>('users').where({ id: userId }).forNoKeyUpdate();
+    return runWrites({ ...context, database }, await getUserRow(database, userId));
+  });
+}
+
 export async function createUser(
   context: ServerContext,
   { email, password, display_name }: SignUpRequest,
@@ -38,7 +57,7 @@ export async function createUser(
 }
 
 export async function verifyCredentials(context: ServerContext, { email, password }: SignInRequest): Promise<UserRow> {
-  const user = await context.database<UserRow>('users').where({ email }).first();
+  const user = await findUserByEmail(context.database, email);
   const isValid = await verifyPassword(context, password, user?.password_hash ?? null);
   if (!user || !isValid) throw new AppError('invalid_credentials', 'email and password do not match');
   return user;

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { WorkspaceSummary } from '@site-inspection/domain/api/workspaces';
-import { assertPlanCapacity } from '@site-inspection/domain/plan-limits';
+import type { UpdateWorkspaceRequest, WorkspaceSummary } from '@site-inspection/domain/api/workspaces';
+import { AppError } from '@site-inspection/domain/errors';
+import { matchesTypedName } from '@site-inspection/domain/name-confirmation';
+import { assertPlanCapacity, getOwnerPlan } from '@site-inspection/domain/plan-limits';
 import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import type { Rows, WorkspaceRow } from '../../database/rows';
-import { getUserRow } from '../auth/users';
+import type { Member } from '../../http/authentication';
+import { runUserTransaction } from '../auth/users';
+import { getWorkspacePrefix } from '../media/media-keys';
+import { runMemberTransaction } from '../sync/workspace-transaction';
+import { encodeLogo } from './logo';
 
 export function listWorkspaces(database: Knex, userId: string): Promise<WorkspaceSummary[]> {
   return database('memberships')
@@ -14,14 +20,19 @@ export function listWorkspaces(database: Knex, userId: string): Promise<Workspac
     .select<WorkspaceSummary[]>('workspaces.id', 'name', 'plan', 'workspaces.created_at', 'role');
 }
 
+export async function listOwnedWorkspaces(database: Knex, userId: string): Promise<WorkspaceSummary[]> {
+  return (await listWorkspaces(database, userId)).filter(({ role }) => role === 'owner');
+}
+
+/** Throws `workspace_limit` unless the user may own one more free workspace. Requires the user's row lock. */
+export async function assertWorkspaceCapacity(database: Knex, userId: string): Promise<void> {
+  const ownedWorkspaces = await listOwnedWorkspaces(database, userId);
+  assertPlanCapacity(getOwnerPlan(ownedWorkspaces), 'workspaces', ownedWorkspaces.length);
+}
+
 export function createWorkspace(context: ServerContext, userId: string, name: string): Promise<WorkspaceSummary> {
-  return context.database.transaction(async (transaction) => {
-    // The user's row lock serializes parallel requests at the limit check.
-    await transaction('users').where({ id: userId }).forNoKeyUpdate();
-    const user = await getUserRow(transaction, userId);
-    const ownedWorkspaces = (await listWorkspaces(transaction, userId)).filter(({ role }) => role === 'owner');
-    const ownerPlan = ownedWorkspaces.some(({ plan }) => plan === 'pro') ? 'pro' : 'free';
-    assertPlanCapacity(ownerPlan, 'workspaces', ownedWorkspaces.length);
+  return runUserTransaction(context, userId, async ({ database: transaction }, user) => {
+    await assertWorkspaceCapacity(transaction, userId);
 
     // No client can know the workspace before this commit, so its first two versions are set directly.
     const workspace = { id: randomUUID(), name, plan: 'free' as const, created_at: context.clock.getTime() };
@@ -37,5 +48,28 @@ export function createWorkspace(context: ServerContext, userId: string, name: st
       created_at: workspace.created_at,
     });
     return { ...workspace, role: 'owner' };
+  });
+}
+
+export async function updateWorkspace(
+  context: ServerContext,
+  member: Member,
+  fields: UpdateWorkspaceRequest,
+): Promise<WorkspaceRow> {
+  const logoFields = fields.logo_data_uri ? { logo_data_uri: await encodeLogo(fields.logo_data_uri) } : {};
+  return runMemberTransaction(context, member, 'manage_workspace', async (transaction) => {
+    await transaction.updateWorkspace({ ...fields, ...logoFields });
+    return transaction.workspace;
+  });
+}
+
+/** Foreign keys delete every row of the workspace, and a job deletes its files. */
+export function deleteWorkspace(context: ServerContext, member: Member, typedName: string): Promise<void> {
+  return runMemberTransaction(context, member, 'manage_workspace', async ({ sql, workspace, deletedMediaPrefixes }) => {
+    if (!matchesTypedName(typedName, workspace.name)) {
+      throw new AppError('name_mismatch', `name differs from the name of workspace ${workspace.id}`);
+    }
+    await sql<WorkspaceRow>('workspaces').where({ id: workspace.id }).delete();
+    deletedMediaPrefixes.push(getWorkspacePrefix(workspace.id));
   });
 }
