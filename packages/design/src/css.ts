@@ -1,10 +1,19 @@
-import { COLORS, type ColorScheme, RADII, TONE_COLORS, TYPE_SCALE } from './tokens';
+import { COLORS, type ColorScheme, CONTROL_HEIGHT, OVERLAY_COLORS, RADII, TONE_COLORS, TYPE_SCALE } from './tokens';
 
-/** Returns a `:root` rule with one custom property per color token, such as `--textSecondary`. */
-export function buildColorVariables(scheme: ColorScheme): string {
+/** Returns a rule for `selector` with one custom property per color token, such as `--textSecondary`. */
+export function buildColorVariables(scheme: ColorScheme, selector = ':root'): string {
   const declarations = Object.entries(COLORS[scheme]).map(([name, color]) => `--${name}: ${color};`);
-  return `:root { color-scheme: ${scheme}; ${declarations.join(' ')} }`;
+  return `${selector} { color-scheme: ${scheme}; ${declarations.join(' ')} }`;
 }
+
+const SHARED_DECLARATIONS = [
+  ...Object.entries(OVERLAY_COLORS).map(([name, color]) => `--overlay-${name}: ${color};`),
+  ...Object.entries(RADII).map(([name, radius]) => `--radius-${name}: ${radius}px;`),
+  `--control-height: ${CONTROL_HEIGHT}px;`,
+];
+
+/** The tokens that are the same in both schemes, such as `--overlay-label` and `--radius-card`. */
+export const SHARED_VARIABLES_CSS = `:root { ${SHARED_DECLARATIONS.join(' ')} }`;
 
 const TONE_RULES = Object.entries(TONE_COLORS).map(
   ([tone, { text, surface }]) => `.tag-${tone} { color: var(--${text}); background: var(--${surface}); }`,

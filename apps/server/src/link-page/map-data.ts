@@ -1,3 +1,4 @@
+import { indexById } from '@site-inspection/domain/collections';
 import type { GeoPoint } from '@site-inspection/domain/fields';
 import { wrapLongitude } from '@site-inspection/domain/geodesy';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
@@ -13,17 +14,18 @@ import type { Visit } from './visit';
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-/** The filters of a list, or the id of the one issue or photo that a detail page shows. */
+/** A map shows one list with its filters. A detail page adds the `id` of its issue or photo. */
 export const mapQuerySchema = z
   .object({
     ...issueQuerySchema.shape,
     ...photoQuerySchema.shape,
-    issue_id: z.string().optional(),
-    photo_id: z.string().optional(),
+    list: z.enum(['issues', 'photos', 'measurements']).default('issues'),
+    id: z.string().optional(),
   })
   .omit({ page: true });
 
 export type MapQuery = z.infer<typeof mapQuerySchema>;
+export type MapContent = Partial<Pick<ProjectContent, 'issues' | 'photos' | 'measurements'>>;
 export type MapIssue = Pick<Issue, 'number' | 'title' | 'risk' | 'status'> & { position: GeoPoint };
 export type MapMeasurement = Pick<Measurement, 'kind' | 'label' | 'points'> & { value: string };
 
@@ -40,7 +42,7 @@ export interface MapData {
 
 export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): MapData {
   const { project } = snapshot;
-  const { issues, photos, measurements } = selectMapContent(snapshot, query);
+  const { issues = [], photos = [], measurements = [] } = selectMapContent(snapshot, query);
 
   function normalizePosition([lat, lng]: GeoPoint): GeoPoint {
     const continuousLng = project.center_lng + wrapLongitude(lng - project.center_lng);
@@ -70,23 +72,24 @@ export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): 
   };
 }
 
-function selectMapContent(
-  snapshot: LinkSnapshot,
-  query: MapQuery,
-): Pick<ProjectContent, 'issues' | 'photos' | 'measurements'> {
-  if (query.photo_id !== undefined) {
-    return { issues: [], photos: snapshot.photos.filter(({ id }) => id === query.photo_id), measurements: [] };
+function selectMapContent(snapshot: LinkSnapshot, query: MapQuery): MapContent {
+  switch (query.list) {
+    case 'issues':
+      return selectIssueMapContent(snapshot, query);
+    case 'photos':
+      return { photos: filterPhotos(snapshot.photos, query).filter(({ id }) => !query.id || id === query.id) };
+    case 'measurements':
+      return { measurements: snapshot.measurements };
   }
-  if (query.issue_id !== undefined) {
-    return {
-      issues: snapshot.issues.filter(({ id }) => id === query.issue_id),
-      photos: [],
-      measurements: snapshot.measurements.filter(({ issue_id }) => issue_id === query.issue_id),
-    };
+}
+
+function selectIssueMapContent(snapshot: LinkSnapshot, query: MapQuery): MapContent {
+  const issues = filterIssues(snapshot.issues, query).filter(({ id }) => !query.id || id === query.id);
+  if (!query.id && issues.length === snapshot.issues.length) {
+    // An issue's photos lie under its pin, so only the other photos get markers.
+    const photos = snapshot.photos.filter(({ id }) => !snapshot.linksByPhotoId.has(id));
+    return { issues, photos, measurements: snapshot.measurements };
   }
-  return {
-    issues: filterIssues(snapshot.issues, query),
-    photos: filterPhotos(snapshot.photos, query),
-    measurements: snapshot.measurements,
-  };
+  const issuesById = indexById(issues);
+  return { issues, measurements: snapshot.measurements.filter(({ issue_id }) => issuesById.has(issue_id ?? '')) };
 }

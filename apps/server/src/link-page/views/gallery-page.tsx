@@ -25,7 +25,7 @@ export function GalleryPage({ query: { page: pageNumber, ...filters } }: { query
   const location = { path: `${basePath}/photos`, filters };
   const photos = filterPhotos(snapshot.photos, filters);
   const page = selectPage(photos, PHOTOS_PER_PAGE, pageNumber);
-  const map = <MapPanel query={filters} photos={page.items} />;
+  const map = <MapPanel query={{ list: 'photos', ...filters }} photos={page.items} />;
   if (snapshot.photos.length === 0) {
     return (
       <ProjectLayout activeTab="photos" map={map}>

@@ -22,7 +22,7 @@ export function IssueListPage({ query: { page: pageNumber, ...filters } }: { que
   const location = { path: `${basePath}/issues`, filters };
   const issues = filterIssues(snapshot.issues, filters);
   const page = selectPage(issues, ISSUES_PER_PAGE, pageNumber);
-  const map = <MapPanel query={filters} issues={page.items} />;
+  const map = <MapPanel query={{ list: 'issues', ...filters }} issues={page.items} />;
   if (snapshot.issues.length === 0) {
     return (
       <ProjectLayout activeTab="issues" map={map}>

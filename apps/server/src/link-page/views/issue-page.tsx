@@ -37,7 +37,7 @@ export function IssuePage({ issue, pageNumber }: { issue: Issue; pageNumber?: nu
           )}
           <IssuePhotos issue={issue} pageNumber={pageNumber} />
         </div>
-        <MapPanel query={{ issue_id: issue.id }} issues={[issue]} measurements={measurements} />
+        <MapPanel query={{ list: 'issues', id: issue.id }} issues={[issue]} measurements={measurements} />
         <div class="content" id="content">
           <dl class="card rows">
             <LocationRows record={issue} />

@@ -44,7 +44,7 @@ export function IssuePhotos({ issue, pageNumber }: { issue: Issue; pageNumber?: 
 function ComparisonPhoto({ label, photo }: { label: string; photo: Photo }): JSX.Element {
   return (
     <figure>
-      <PhotoLink photo={photo} layout="card" />
+      <PhotoLink photo={photo} layout="half" />
       <figcaption>
         <strong>{label}</strong> <span class="secondary no-wrap">{formatDate(getCaptureDate(photo), 'medium')}</span>
       </figcaption>

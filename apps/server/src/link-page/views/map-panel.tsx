@@ -1,12 +1,12 @@
 /** @jsxImportSource preact */
 import type { JSX } from 'preact';
 import { buildUrl } from '../list-query';
-import type { MapQuery } from '../map-data';
+import type { MapContent, MapQuery } from '../map-data';
 import { useVisit } from '../visit';
-import { StaticMap, type StaticMapProps } from './static-map';
+import { StaticMap } from './static-map';
 
 /** The page's script draws the result of `query`. Without JavaScript, a static map shows the page's own items. */
-export function MapPanel({ query, ...pageItems }: { query: MapQuery } & StaticMapProps): JSX.Element {
+export function MapPanel({ query, ...pageItems }: { query: MapQuery } & MapContent): JSX.Element {
   const { basePath, tileSource } = useVisit();
   return (
     <section class="map-panel" aria-label="Site map">

@@ -13,7 +13,10 @@ export function MeasurementListPage({ pageNumber }: { pageNumber?: number }): JS
   const { basePath, snapshot } = useVisit();
   const page = selectPage(snapshot.measurements, MEASUREMENTS_PER_PAGE, pageNumber);
   return (
-    <ProjectLayout activeTab="measurements" map={<MapPanel query={{}} measurements={page.items} />}>
+    <ProjectLayout
+      activeTab="measurements"
+      map={<MapPanel query={{ list: 'measurements' }} measurements={page.items} />}
+    >
       <MeasurementList measurements={page.items} hasIssueLinks />
       <Pagination path={`${basePath}/measurements`} page={page} />
     </ProjectLayout>

@@ -7,21 +7,26 @@ import type { JSX } from 'preact';
 import { useVisit } from '../visit';
 import { IssueLink } from './issue-title';
 
-/** The `sizes` attribute of each layout. A `tile` always loads the thumbnail. */
-const DISPLAY_WIDTHS = { tile: undefined, card: '360px', full: '(min-width: 960px) 50vw, 100vw' };
+/** With no `sizes`, the image always loads the thumbnail. `fit` matches the stylesheet's `object-fit`. */
+const LAYOUTS = {
+  tile: { sizes: undefined, fit: 'cover' },
+  card: { sizes: '360px', fit: 'cover' },
+  half: { sizes: '(min-width: 960px) 25vw, 50vw', fit: 'contain' },
+  full: { sizes: '(min-width: 960px) 50vw, 100vw', fit: 'contain' },
+} as const;
 
 interface PhotoProps {
   photo: Photo;
-  /** `tile` and `card` crop the photo. `full` shows all of it. */
-  layout: keyof typeof DISPLAY_WIDTHS;
+  layout: keyof typeof LAYOUTS;
 }
 
 /** The photo with its markup drawn over it. */
 export function PhotoImage({ photo, layout }: PhotoProps): JSX.Element {
   const { basePath, snapshot } = useVisit();
   const photoPath = `${basePath}/photos/${photo.id}`;
-  const shapes = snapshot.shapesByPhotoId.get(photo.id);
-  const sizes = DISPLAY_WIDTHS[layout];
+  // A card's narrow crop would cut through text labels.
+  const shapes = snapshot.shapesByPhotoId.get(photo.id)?.filter(({ type }) => layout !== 'card' || type !== 'text');
+  const { sizes, fit } = LAYOUTS[layout];
   const sources = RENDITIONS.map(
     (rendition) => `${photoPath}/${rendition} ${getRenditionSize(photo, rendition).width}w`,
   );
@@ -37,7 +42,7 @@ export function PhotoImage({ photo, layout }: PhotoProps): JSX.Element {
         height={photo.height}
         alt={photo.caption || `Photo taken ${formatCaptureTime(photo)}`}
       />
-      {shapes && <MarkupOverlay shapes={shapes} image={photo} fit={layout === 'full' ? 'contain' : 'cover'} />}
+      {shapes && <MarkupOverlay shapes={shapes} image={photo} fit={fit} />}
     </span>
   );
 }

@@ -27,7 +27,7 @@ export function PhotoPage({ photo }: { photo: Photo }): JSX.Element {
             </p>
           )}
         </div>
-        <MapPanel query={{ photo_id: photo.id }} photos={[photo]} />
+        <MapPanel query={{ list: 'photos', id: photo.id }} photos={[photo]} />
         <div class="content" id="content">
           <dl class="card rows">
             <DetailRow icon={clock} label="Taken">

@@ -5,21 +5,19 @@ import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
 import type { Coordinates } from '@site-inspection/domain/fields';
 import { wrapLongitude } from '@site-inspection/domain/geodesy';
 import { fitViewport, type MapViewport } from '@site-inspection/domain/map-viewport';
-import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatTilePath, projectToPixel, TILE_SIZE, type WorldPixel } from '@site-inspection/domain/tile-math';
 import { getPackMaxZoom, isTileInPack, wrapColumn } from '@site-inspection/domain/tile-pack';
 import type { JSX } from 'preact';
+import type { MapContent } from '../map-data';
 import { useVisit } from '../visit';
 
 const MAP_SIZE = 640;
 /** The panel crops the square map to its own aspect ratio, so the items stay within this central area. */
 const SAFE_AREA = { width: 440, height: 380 };
 
-export type StaticMapProps = Partial<Pick<ProjectContent, 'issues' | 'photos' | 'measurements'>>;
-
 /** The map as one SVG, for a browser without JavaScript. */
-export function StaticMap({ issues = [], photos = [], measurements = [] }: StaticMapProps): JSX.Element {
+export function StaticMap({ issues = [], photos = [], measurements = [] }: MapContent): JSX.Element {
   const { snapshot, tileSource } = useVisit();
   const { project } = snapshot;
   const maxZoom = getPackMaxZoom(project, tileSource.max_zoom);

@@ -1,0 +1,10 @@
+@import '@fontsource-variable/inter/wght.css';
+@import 'leaflet/dist/leaflet.css';
+@import 'photoswipe/style.css';
+@import './base.css';
+@import './controls.css';
+@import './layout.css';
+@import './content.css';
+@import './photos.css';
+@import './map.css';
+@import './print.css';
