@@ -1,0 +1,85 @@
+import type { MediaTable } from '@site-inspection/domain/api/media';
+import type { ErrorCode } from '@site-inspection/domain/errors';
+import { parseWriteFields } from '@site-inspection/domain/record-writes';
+import type { RecordWrite } from '../database/local-database';
+import type { FailedMutation, LocalRecord } from '../database/tables';
+import { getCacheDirectoryUri, getFileUri, getProjectDirectoryUri } from './media-paths';
+import { getRecordLabel } from './record-change';
+import type { SyncContext } from './workspace-state';
+
+interface Removals {
+  /** To commit in the same batch as the removals, so that nothing is rolled back before it is in "Not sent". */
+  writes: RecordWrite[];
+  /** Photos and reports that were removed before their file reached the server. */
+  rescuedEntries: FailedMutation[];
+  /** To call after the batch has committed. */
+  deleteFiles: () => Promise<void>;
+}
+
+/** Decides what is kept when `recordWrites` removes records: `failedMutations`, and every file not uploaded. */
+export async function prepareRemovals(
+  context: SyncContext,
+  recordWrites: readonly RecordWrite[],
+  failedMutations: readonly FailedMutation[],
+  errorCode: ErrorCode,
+): Promise<Removals> {
+  const { uploads } = context.store.getState();
+  const failedCreateIds = new Set(
+    failedMutations.filter(({ mutation }) => mutation.operation === 'create').map(({ mutation }) => mutation.record_id),
+  );
+  const writes: RecordWrite[] = [];
+  const rescuedEntries: FailedMutation[] = [];
+  const fileUris: string[] = [];
+  const directoryUris: string[] = [];
+
+  for (const { table, id } of recordWrites.filter((write) => write.record === null)) {
+    if (table === 'projects') directoryUris.push(getProjectDirectoryUri(context, id));
+    if (table !== 'photos' && table !== 'reports') continue;
+    const record = await context.database.findRecord(table, id);
+    if (!record) continue;
+    directoryUris.push(getCacheDirectoryUri(context, record));
+    const upload = uploads.get(id);
+    if (!upload || failedCreateIds.has(id)) continue;
+    if (upload.upload_state === 'done') {
+      writes.push({ table: 'uploads', id, record: null });
+      fileUris.push(getFileUri(context, upload.local_path));
+    } else {
+      rescuedEntries.push(buildFailedCreate(context, table, record, errorCode));
+    }
+  }
+  for (const entry of [...rescuedEntries, ...failedMutations])
+    writes.push({ table: 'failed_mutations', id: entry.id, record: entry });
+
+  async function deleteFiles(): Promise<void> {
+    for (const uri of fileUris) await context.services.files.deleteFile(uri);
+    for (const uri of directoryUris) await context.services.files.deleteDirectory(uri);
+  }
+  return { writes, rescuedEntries, deleteFiles };
+}
+
+function buildFailedCreate(
+  { services }: SyncContext,
+  table: MediaTable,
+  record: LocalRecord<MediaTable>,
+  errorCode: ErrorCode,
+): FailedMutation {
+  const id = services.createUuid();
+  const fields = parseWriteFields(table, 'create', record);
+  return {
+    id,
+    // The server had acknowledged this create, so it precedes every mutation that is still unsent.
+    sequence: 0,
+    project_id: record.project_id,
+    item_id: record.id,
+    label: getRecordLabel(record),
+    error_code: errorCode,
+    mutation: {
+      mutation_id: id,
+      table,
+      record_id: record.id,
+      operation: 'create',
+      fields,
+      edited_at: record.created_at,
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { AppError, type ErrorCode } from '@site-inspection/domain/errors';
+import { PHOTO_LONG_EDGES } from '@site-inspection/domain/media';
+import type { Upload } from '../database/tables';
+import { getFileUri, getOriginalPath } from './media-paths';
+import type { SyncContext } from './workspace-state';
+
+const ORIGINAL_QUALITY = 0.85;
+
+/** Retrying cannot fix these, so the upload waits in "Not sent" for the user. */
+const PERMANENT_ERROR_CODES: readonly (ErrorCode | null)[] = [
+  'file_empty',
+  'file_truncated',
+  'file_type_unsupported',
+  'file_too_large',
+  'too_many_pixels',
+  'file_missing',
+  'media_conflict',
+  'permission_denied',
+];
+
+export function hasFailedPermanently(upload: Upload): boolean {
+  return upload.upload_state === 'failed' && PERMANENT_ERROR_CODES.includes(upload.error_code);
+}
+
+/** Returns false if the upload no longer exists, because the user deleted its record meanwhile. */
+export function updateUpload(context: SyncContext, id: string, fields: Partial<Upload>): Promise<boolean> {
+  return context.runExclusive(async () => {
+    const upload = context.store.getState().uploads.get(id);
+    if (upload) await context.database.writeRecords([{ table: 'uploads', id, record: { ...upload, ...fields } }]);
+    return upload !== undefined;
+  });
+}
+
+/** Turns the captured file into the original, which is never rewritten, and hashes it. Safe to repeat. */
+export async function prepareOriginal(context: SyncContext, upload: Upload): Promise<void> {
+  const { files, images } = context.services;
+  const captureUri = getFileUri(context, upload.local_path);
+  const originalPath = getOriginalPath(context, upload.table_name, upload.id);
+  const originalUri = getFileUri(context, originalPath);
+
+  if ((await files.getByteCount(originalUri)) === null) {
+    await assertFileExists(context, captureUri);
+    const options = { maxLongEdge: PHOTO_LONG_EDGES.original, quality: ORIGINAL_QUALITY };
+    const sourceUri =
+      upload.table_name === 'photos' ? (await images.compressPhoto(captureUri, options)).uri : captureUri;
+    await files.moveFile(sourceUri, originalUri);
+  }
+  const sha256 = await files.computeSha256(originalUri);
+  const isUpdated = await updateUpload(context, upload.id, {
+    local_path: originalPath,
+    sha256,
+    upload_state: 'pending',
+    error_code: null,
+  });
+  await files.deleteFile(isUpdated ? captureUri : originalUri);
+}
+
+export async function sendOriginal(
+  context: SyncContext,
+  upload: Upload,
+  sha256: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const record = await context.database.findRecord(upload.table_name, upload.id);
+  // The record already has the hash if the response to an earlier attempt was lost.
+  if (record?.sha256 !== sha256) {
+    const fileUri = getFileUri(context, upload.local_path);
+    await assertFileExists(context, fileUri);
+    await updateUpload(context, upload.id, { upload_state: 'uploading' });
+    await context.api.uploadFile({ table: upload.table_name, record_id: upload.id, sha256 }, fileUri, {
+      signal: context.signal,
+      onProgress,
+    });
+  }
+  await updateUpload(context, upload.id, { upload_state: 'done', error_code: null });
+}
+
+async function assertFileExists({ services }: SyncContext, uri: string): Promise<void> {
+  if ((await services.files.getByteCount(uri)) === null)
+    throw new AppError('file_missing', 'local_path does not exist');
+}
