@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { projectToPixel, TILE_SIZE } from '@site-inspection/domain/tile-math';
+import { listLinks } from '@site-inspection/server/src/features/links/link-rows';
 import sharp from 'sharp';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
@@ -40,4 +41,16 @@ test('serves a full tile at the site center', async () => {
   const tile = await assets.tileSource.fetchTile({ z: 15, x: Math.floor(x / TILE_SIZE), y: Math.floor(y / TILE_SIZE) });
 
   expect(await sharp(tile ?? undefined).metadata()).toMatchObject({ format: 'jpeg', width: 256, height: 256 });
+});
+
+test('creates a link in every state', async () => {
+  const project = await database('projects').where({ name: 'Dock Repair' }).first();
+
+  expect(await listLinks(server.context, { project_id: project.id })).toMatchObject([
+    { status: 'active', open_count: 0 },
+    { status: 'active', has_password: true },
+    { status: 'revoked' },
+    { status: 'expired' },
+    { status: 'active', open_count: 74 },
+  ]);
 });

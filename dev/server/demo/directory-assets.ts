@@ -13,14 +13,14 @@ const tileJsonSchema = z.object({
 });
 
 const GENERAL_PHOTOS: [fileName: string, caption: string, locationLabel: string][] = [
-  ['dock-gantry-cranes-at-quay', 'Cranes from the water side', 'Berth 2'],
+  ['dock-berth-and-bridge', 'Berth in use during the works', 'Berth 1'],
   ['excavation-two-excavators', 'Spoil heap, ready for removal', 'Gate road'],
+  ['scaffolding-cross-braces', 'Scaffold braces checked', 'Pier column C4'],
+  ['dock-gantry-cranes-at-quay', 'Cranes from the water side', 'Berth 2'],
+  ['pipes-plant-room', 'Plant room before isolation', 'Pump house'],
   ['rebar-slab-and-column', 'Reinforcement before the pour', 'Berth 3'],
   ['concrete-pour-formwork-and-pump', 'First pour of the new wall', 'Berth 3'],
-  ['scaffolding-cross-braces', 'Scaffold braces checked', 'Pier column C4'],
   ['rust-stacked-steel-beams', 'Sheet piles delivered', 'Laydown area'],
-  ['dock-berth-and-bridge', 'Berth in use during the works', 'Berth 1'],
-  ['pipes-plant-room', 'Plant room before isolation', 'Pump house'],
   ['pipes-heat-exchanger', 'Valves closed and tagged', 'Pump house'],
   ['roof-warehouse-ducts', 'Roof and ducts, general view', 'Warehouse roof'],
   ['roof-gravel-and-vent-stacks', 'Vent stacks in good order', 'Pump house roof'],

@@ -151,6 +151,6 @@ export const DOCK_REPAIR: ProjectDefinition = {
   address: 'Pier E, Long Beach',
   clientName: 'Harbor Engineering',
   offset: [0, 0],
-  ageDays: 14,
+  ageDays: 35,
   phases: [SURVEY_PHASE, DEMOLITION_PHASE, REBUILD_PHASE],
 };

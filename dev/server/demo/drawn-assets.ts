@@ -23,10 +23,10 @@ import type { Scene } from './scenes/svg';
 const SITE = { center: { lat: 33.756, lng: -118.213 }, zoom: 19, sizePx: 3328 };
 
 const GENERAL_VIEWS: [subject: Subject, cropRegion: ImageRegion, caption: string, locationLabel: string][] = [
-  ['containers', [0.2, 0, 1, 0.72], 'Crane parked clear of the works', 'Berth 2'],
+  ['steelwork', [0.5, 0.1, 1, 0.95], 'Girder web, paint flaking', 'Walkway'],
   ['wallCrack', [0, 0.05, 0.55, 0.36], 'Sound brickwork, for comparison', 'Berth 2'],
   ['patch', [0, 0, 0.45, 0.8], 'Lane markings still legible', 'Lane 2'],
-  ['steelwork', [0.5, 0.1, 1, 0.95], 'Girder web, paint flaking', 'Walkway'],
+  ['containers', [0.2, 0, 1, 0.72], 'Crane parked clear of the works', 'Berth 2'],
   ['containers', [0, 0.1, 0.5, 1], 'Stacks moved back from the quay', 'Laydown area'],
   ['chain', [0.4, 0.1, 1, 0.7], 'Spare chain laid out', 'Laydown area'],
   ['spalling', [0, 0, 1, 0.5], 'Column head and deck beam', 'Pier column C4'],

@@ -13,12 +13,13 @@ import type { DemoAssets } from './demo-assets';
 import { createDemoWriter } from './demo-writer';
 import { DOCK_REPAIR } from './dock-repair';
 import { SMALL_PROJECTS } from './small-projects';
+import { writeLinks } from './write-links';
 import { writeProject } from './write-project';
 
 const COMPANY_DETAILS =
   'North Yard Inspections LLC\n120 Harbor Plaza, Long Beach, CA 90802\n(562) 555-0142 · office@example.com';
 
-/** Creates the demo's accounts, workspace and projects. Does nothing if the owner's account exists. */
+/** Creates the demo's accounts, workspace, projects and links. Does nothing if the owner's account exists. */
 export async function loadDemo(context: ServerContext, assets: DemoAssets): Promise<void> {
   if (await context.database<UserRow>('users').where({ email: DEMO_ACCOUNTS.owner.email }).first()) return;
 
@@ -30,7 +31,8 @@ export async function loadDemo(context: ServerContext, assets: DemoAssets): Prom
       assets,
       now: context.clock.getTime(),
     };
-    await Promise.all([DOCK_REPAIR, ...SMALL_PROJECTS].map((project) => writeProject(scope, project)));
+    for (const project of SMALL_PROJECTS) await writeProject(scope, project);
+    await writeLinks(context, members.manager, await writeProject(scope, DOCK_REPAIR));
   } finally {
     await rm(temporaryDirectory, { recursive: true, force: true });
   }

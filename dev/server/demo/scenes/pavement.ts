@@ -1,7 +1,6 @@
 import {
   buildBlobPath,
   createRandom,
-  drawCircle,
   drawCrack,
   drawRect,
   drawRubble,

@@ -5,6 +5,7 @@ import {
   drawRect,
   drawTexture,
   fillPath,
+  LANDSCAPE,
   pickColor,
   type Random,
   repeatShape,
@@ -26,7 +27,8 @@ export function drawPortSite(sizePx: number, metresPerPixel: number): Scene {
     drawContainerBlock(random, 92 + (index % 5) * 46, -420 + Math.floor(index / 5) * 92, 10, 6),
   );
   const content = `<g transform="${transform}">${drawGround(random)}</g>
-    ${drawTexture('stains', 0.32, `M0 0H${sizePx}V${sizePx}H0Z`)}${drawTexture('gravel', 0.3, `M0 0H${quayPx}V${sizePx}H0Z`)}${drawTexture('grain', 0.22, `M${quayPx} 0H${sizePx}V${sizePx}H${quayPx}Z`)}
+    <g transform="scale(${sizePx / LANDSCAPE.width})">${drawTexture('stains', 0.32)}</g>
+    ${drawTexture('gravel', 0.3, `M0 0H${quayPx}V${sizePx}H0Z`)}${drawTexture('grain', 0.22, `M${quayPx} 0H${sizePx}V${sizePx}H${quayPx}Z`)}
     <g transform="${transform}">${yard}${drawShip(random)}
       ${repeatShape(34, (index) => drawTruck(random, 1.2 + (index % 6) * 10, -440 + index * 26 + random(0, 9)))}
       ${[-8, 190, 262].map(drawCrane).join('')}
