@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { type Invitation, invitationSchema } from '@site-inspection/domain/api/members';
 import type { Role } from '@site-inspection/domain/permissions';
 import type { Plan } from '@site-inspection/domain/plan-limits';
 import type { Project } from '@site-inspection/domain/records/project';
 import { insertMembership, setWorkspacePlan } from '../../dev/server/workspace-setup';
 import { createProject } from './record-factories';
+import { pullRecords } from './sync-requests';
+import { receiveMail } from './test-mail';
 import type { TestServer } from './test-server';
 import { createOwner, signUpUser, type TestMember } from './test-users';
 
@@ -30,4 +33,22 @@ export async function createProjectWithMembers(server: TestServer): Promise<Proj
     createProject(owner),
   ]);
   return { owner, manager, editor, viewer, project };
+}
+
+/** Invites `email` and waits for the invitation's mail. */
+export async function createInvitation(
+  server: TestServer,
+  owner: TestMember,
+  email: string,
+  role: Role = 'editor',
+): Promise<Invitation> {
+  const request = owner.http.post(`/workspaces/${owner.workspaceId}/invitations`).send({ email, role }).expect(200);
+  await receiveMail(server, email, () => request);
+  return invitationSchema.parse((await request).body);
+}
+
+export async function getMembershipId(member: TestMember): Promise<string> {
+  const membership = (await pullRecords(member, 'memberships')).find(({ user_id }) => user_id === member.id);
+  if (!membership) throw new Error(`pull returned no membership of user ${member.id}`);
+  return membership.id;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { type Session, sessionSchema, type SignUpRequest } from '@site-inspection/domain/api/auth';
 import { workspaceSummarySchema } from '@site-inspection/domain/api/workspaces';
+import type { MailMessage } from '@site-inspection/server/src/ports/mailer';
 import supertest from 'supertest';
+import { receiveMail } from './test-mail';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -40,4 +42,15 @@ export async function createOwner(server: { url: string }): Promise<TestMember> 
   const user = await signUpUser(server);
   const response = await user.http.post('/workspaces').send({ name: 'North Yard' }).expect(200);
   return { ...user, workspaceId: workspaceSummarySchema.parse(response.body).id, clientId: randomUUID() };
+}
+
+/** Signs in with a mailed link, which verifies `email` and creates its account if there is none. */
+export async function signInByMail(
+  server: { url: string; sentMessages: MailMessage[] },
+  email = createUniqueEmail(),
+): Promise<TestUser> {
+  const http = supertest(server.url);
+  const { token } = await receiveMail(server, email, () => http.post('/auth/magic').send({ email }).expect(204));
+  const response = await http.post('/auth/redeem-link').send({ token }).expect(200);
+  return createTestUser(server, sessionSchema.parse(response.body));
 }
