@@ -63,6 +63,15 @@ test('a former member does not count toward the member limit', async () => {
   expect(await getOutcome(request)).toBe('success');
 });
 
+test('parallel requests create three links', async () => {
+  const owner = await createOwner(server);
+  const project = await createProject(owner);
+
+  const counts = await countOutcomes(12, () => owner.http.post(`/projects/${project.id}/links`).send(LINK_FIELDS));
+
+  expect(counts).toEqual({ success: 3, link_limit: 9 });
+});
+
 test('parallel pushes create two projects', async () => {
   const owner = await createOwner(server);
 

@@ -4,17 +4,16 @@ import { type Operation, type WritableTable, writableTableSchema } from '@site-i
 import { describe, expect, test } from 'vitest';
 import { createIssue } from '../support/record-factories';
 import { buildMutation, createRecordSet } from '../support/record-set';
+import { FROM_EDITOR, FROM_MANAGER, OWNER_ONLY } from '../support/route-cases';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecord, pushMutations, pushUpdate } from '../support/sync-requests';
 import { createProjectWithMembers, setPlan } from '../support/team-factories';
 
-const FROM_EDITOR: Role[] = ['editor', 'manager', 'owner'];
-const FROM_MANAGER: Role[] = ['manager', 'owner'];
 const CONTENT_ROLES = { create: FROM_EDITOR, update: FROM_EDITOR, delete: FROM_EDITOR };
 const MANAGEMENT_ROLES = { create: FROM_MANAGER, update: FROM_MANAGER, delete: FROM_MANAGER };
 
 const ALLOWED_ROLES: Record<WritableTable, Record<Operation, Role[]>> = {
-  projects: { ...MANAGEMENT_ROLES, delete: ['owner'] },
+  projects: { ...MANAGEMENT_ROLES, delete: OWNER_ONLY },
   phases: MANAGEMENT_ROLES,
   reports: MANAGEMENT_ROLES,
   photos: CONTENT_ROLES,

@@ -1,9 +1,9 @@
 import { type PlanStatus, storeSchema } from '@site-inspection/domain/api/plan';
 import { AppError } from '@site-inspection/domain/errors';
 import { getOwnerPlan, getPlanLimit } from '@site-inspection/domain/plan-limits';
-import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import type { WorkspaceRow } from '../../database/rows';
+import { countActiveLinks } from '../links/link-rows';
 import { listMembers } from '../members/members';
 import { listOwnedWorkspaces } from '../workspaces/workspaces';
 import type { PurchaseRow } from './purchases';
@@ -42,12 +42,4 @@ export async function getPlanStatus(
     purchase: purchase ?? null,
     available_stores: storeSchema.options.filter((store) => storeVerifiers[store]),
   };
-}
-
-async function countActiveLinks(database: Knex, workspaceId: string, now: number): Promise<number> {
-  const linkIds = await database('share_links')
-    .where({ workspace_id: workspaceId, revoked: false })
-    .whereRaw('(expires_at IS NULL OR expires_at > ?)', [now])
-    .pluck('id');
-  return linkIds.length;
 }
