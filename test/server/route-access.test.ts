@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { roleSchema } from '@site-inspection/domain/permissions';
+import { type Role, roleSchema } from '@site-inspection/domain/permissions';
 import { ROUTES } from '@site-inspection/server/src/features/registry';
 import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 import { getOutcome } from '../support/outcomes';
 import { createProject, uploadFile } from '../support/record-factories';
-import { createRouteTargets, WORKSPACE_ROUTE_CASES } from '../support/route-cases';
+import { createRouteTargets, type RouteTargets, WORKSPACE_ROUTE_CASES } from '../support/route-cases';
 import { startSuiteServer } from '../support/suite-server';
 import { pullPage } from '../support/sync-requests';
-import { addMember } from '../support/team-factories';
-import { createOwner, signInByMail } from '../support/test-users';
+import { addMember, createProjectWithMembers } from '../support/team-factories';
+import { createOwner, signInByMail, type TestMember } from '../support/test-users';
 
 /** Routes that take no id, and so reach only the caller's own data. */
 const OWN_DATA_ROUTES = [
@@ -30,12 +30,20 @@ const routes = ROUTES.map((route) => ({ ...route, name: `${route.method.toUpperC
 const protectedRoutes = routes.filter(({ access }) => access !== 'public');
 
 const server = await startSuiteServer();
-const owner = await createOwner(server);
+const team = await createProjectWithMembers(server);
+const { owner } = team;
 const targets = await createRouteTargets(server, owner);
 const otherOwner = await createOwner(server);
 const outsider = { ...otherOwner, ...(await signInByMail(server, otherOwner.email)) };
 const formerMember = await addMember(server, owner, 'manager');
 await formerMember.http.post(`/workspaces/${owner.workspaceId}/leave`).expect(204);
+
+/** A successful write can remove its target, so it gets a workspace of its own. */
+async function createWriteScenario(role: Role): Promise<{ caller: TestMember; targets: RouteTargets }> {
+  const newOwner = await createOwner(server);
+  const caller = role === 'owner' ? newOwner : await addMember(server, newOwner, role);
+  return { caller, targets: await createRouteTargets(server, newOwner, role === 'viewer' ? newOwner : caller) };
+}
 
 test('only these routes work without a session', () => {
   const publicRoutes = routes.filter(({ access }) => access === 'public');
@@ -81,7 +89,7 @@ test('every protected route is in WORKSPACE_ROUTE_CASES or OWN_DATA_ROUTES', () 
   );
 });
 
-describe.each(Object.entries(WORKSPACE_ROUTE_CASES))('%s', (_name, { allowedRoles, sendRequest }) => {
+describe.each(Object.entries(WORKSPACE_ROUTE_CASES))('%s', (name, { allowedRoles, sendRequest }) => {
   test.each([
     ['the owner of another workspace', outsider],
     ['a former member', formerMember],
@@ -94,16 +102,14 @@ describe.each(Object.entries(WORKSPACE_ROUTE_CASES))('%s', (_name, { allowedRole
     expect(await pullPage(owner)).toEqual(originalPage);
   });
 
-  const roleCases = roleSchema.options.map((role) => ({ role, isAllowed: allowedRoles.includes(role) }));
+  test.each(roleSchema.options.filter((role) => !allowedRoles.includes(role)))('rejects role %s', async (role) => {
+    expect(await getOutcome(sendRequest(team[role], targets))).toMatch(ROLE_REJECTION_PATTERN);
+  });
 
-  test.each(roleCases)('allows $role: $isAllowed', async ({ role, isAllowed }) => {
-    const newOwner = await createOwner(server);
-    const caller = role === 'owner' ? newOwner : await addMember(server, newOwner, role);
-    const newTargets = await createRouteTargets(server, newOwner, role === 'viewer' ? newOwner : caller);
+  test.each(allowedRoles)('allows role %s', async (role) => {
+    const scenario = name.startsWith('GET ') ? { caller: team[role], targets } : await createWriteScenario(role);
 
-    const outcome = await getOutcome(sendRequest(caller, newTargets));
-
-    expect(outcome).toMatch(isAllowed ? 'success' : ROLE_REJECTION_PATTERN);
+    expect(await getOutcome(sendRequest(scenario.caller, scenario.targets))).toBe('success');
   });
 });
 

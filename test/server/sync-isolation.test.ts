@@ -19,6 +19,8 @@ const recordIds = await createRecordSet(owner);
 // The invalid title gives the workspace a row in `rejections` too.
 await pushUpdate(owner, 'issues', recordIds.issues, { title: '' });
 const originalPage = await pullPage(owner);
+const outsider = await createOwner(server);
+const outsiderIds = await createRecordSet(outsider);
 
 describe('the owner of another workspace', () => {
   test.each(SYNCED_TABLES)('pulls no row of %s', async (table) => {
@@ -32,8 +34,7 @@ describe('the owner of another workspace', () => {
 
   describe.each(['create', 'update', 'delete'] as const)("who pushes a %s with a record's id", (operation) => {
     test.each(writableTableSchema.options)('neither changes nor receives the row of %s', async (table) => {
-      const outsider = await createOwner(server);
-      const mutation = buildMutation(table, operation, await createRecordSet(outsider));
+      const mutation = buildMutation(table, operation, outsiderIds);
 
       await pushMutations(outsider, [{ ...mutation, record_id: recordIds[table] }]);
 
@@ -45,8 +46,6 @@ describe('the owner of another workspace', () => {
   test.each(WRITABLE_REFERENCES)(
     'cannot create $table with a foreign $column',
     async ({ table, column, parentTable }) => {
-      const outsider = await createOwner(server);
-      const outsiderIds = await createRecordSet(outsider);
       const mutation = buildMutation(table, 'create', { ...outsiderIds, [parentTable]: recordIds[parentTable] });
 
       const rejections = await pushMutations(outsider, [
@@ -60,9 +59,6 @@ describe('the owner of another workspace', () => {
   test.each(WRITABLE_REFERENCES)(
     'cannot update $table to a foreign $column',
     async ({ table, column, parentTable }) => {
-      const outsider = await createOwner(server);
-      const outsiderIds = await createRecordSet(outsider);
-
       await pushUpdate(outsider, table, outsiderIds[table], { [column]: recordIds[parentTable] });
 
       expect(JSON.stringify(await pullRecords(outsider, table))).not.toContain(recordIds[parentTable]);
@@ -70,16 +66,12 @@ describe('the owner of another workspace', () => {
   );
 
   test('cannot assign an issue to a member', async () => {
-    const outsider = await createOwner(server);
-
     const issue = await createIssue(outsider, await createProject(outsider), { assignee_id: owner.id });
 
     expect(issue.assignee_id).toBeNull();
   });
 
   test("cannot use a member's client_id", async () => {
-    const outsider = await createOwner(server);
-
     const request = outsider.http.get('/sync').query({ workspace_id: outsider.workspaceId, client_id: owner.clientId });
 
     expect(await getOutcome(request)).toBe('client_id_taken');

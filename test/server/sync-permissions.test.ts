@@ -36,12 +36,13 @@ const server = await startSuiteServer();
 describe.each(writableTableSchema.options)('%s', async (table) => {
   const team = await createProjectWithMembers(server);
   await setPlan(server, team.owner, 'pro');
+  const sharedRecordIds = await createRecordSet(team.owner);
   const cases = (['create', 'update', 'delete'] as const).flatMap((operation) =>
     roleSchema.options.map((role) => ({ operation, role, isAllowed: ALLOWED_ROLES[table][operation].includes(role) })),
   );
 
   test.each(cases)('$operation by $role is allowed: $isAllowed', async ({ operation, role, isAllowed }) => {
-    const recordIds = await createRecordSet(team.owner);
+    const recordIds = operation === 'delete' && isAllowed ? await createRecordSet(team.owner) : sharedRecordIds;
 
     const rejections = await pushMutations(team[role], [buildMutation(table, operation, recordIds)]);
 

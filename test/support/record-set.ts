@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deriveIssuePhotoId, deriveMarkupId } from '@site-inspection/domain/derived-ids';
+import { deriveIssuePhotoId, deriveMarkupId, deriveRecordId } from '@site-inspection/domain/derived-ids';
 import {
   type CreateFields,
   type Operation,
@@ -56,11 +56,7 @@ export function buildMutation(table: WritableTable, operation: Operation, ids: R
   if (operation === 'delete') return { table, operation, record_id: ids[table] };
   if (operation === 'update') return { table, operation, record_id: ids[table], fields: UPDATE_FIELDS[table] };
   const fields = buildCreateFields(ids)[table];
-  const derivedIds: Partial<RecordIds> = {
-    markups: deriveMarkupId(ids.photos),
-    issue_photos: deriveIssuePhotoId(ids.issues, ids.photos),
-  };
-  return { table, operation, record_id: derivedIds[table] ?? randomUUID(), fields };
+  return { table, operation, record_id: deriveRecordId(table, fields) ?? randomUUID(), fields };
 }
 
 function buildCreateFields(ids: RecordIds): { [Table in WritableTable]: CreateFields<Table> } {

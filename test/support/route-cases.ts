@@ -11,7 +11,7 @@ import type { TestServer } from './test-server';
 import { createUniqueEmail, type TestMember } from './test-users';
 
 /** One of each resource that a route can name, all in one workspace. */
-interface RouteTargets {
+export interface RouteTargets {
   workspaceId: string;
   recordIds: RecordIds;
   pendingPhotoId: string;

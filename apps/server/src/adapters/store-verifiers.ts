@@ -18,7 +18,10 @@ const GOOGLE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
 /** Reads the credential files at once, so that a wrong path stops the server at start. */
-export function createStoreVerifiers({ apple, google }: Config): ServerDependencies['storeVerifiers'] {
+export function createStoreVerifiers({
+  apple,
+  google,
+}: Pick<Config, 'apple' | 'google'>): ServerDependencies['storeVerifiers'] {
   return { apple: apple && loadAppleVerifier(apple), google: google && loadGoogleVerifier(google) };
 }
 

@@ -50,13 +50,15 @@ export async function deleteAccount(
   currentPassword: string | undefined,
 ): Promise<void> {
   await confirmIdentity(context, actor, currentPassword);
-  await runUserTransaction(context, actor.userId, async (transactionContext, { id: userId, email }) => {
+  const { id: userId, email } = await getUserRow(context.database, actor.userId);
+  await runUserTransaction(context, userId, async (transactionContext) => {
     await updateActiveMemberships(transactionContext, userId, (transaction, membership) =>
       endMembership({ transaction, userId, time: context.clock.getTime() }, membership),
     );
-    await transactionContext.database('auth_codes').where({ email }).delete();
     await transactionContext.database<UserRow>('users').where({ id: userId }).delete();
   });
+  // Outside the transaction: a redemption locks the codes before the user, so the reverse order could deadlock.
+  await context.database('auth_codes').where({ email }).delete();
 }
 
 async function confirmIdentity(context: ServerContext, actor: Actor, currentPassword = ''): Promise<void> {

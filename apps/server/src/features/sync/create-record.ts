@@ -1,10 +1,9 @@
-import { deriveIssuePhotoId, deriveMarkupId } from '@site-inspection/domain/derived-ids';
+import { deriveRecordId } from '@site-inspection/domain/derived-ids';
 import { AppError } from '@site-inspection/domain/errors';
 import type { Fields } from '@site-inspection/domain/field-merge';
 import { listIssueChanges } from '@site-inspection/domain/issue-changes';
 import { buildRecord, parseWriteFields } from '@site-inspection/domain/record-writes';
 import { issueCreateSchema } from '@site-inspection/domain/records/issue';
-import type { WritableTable } from '@site-inspection/domain/tables';
 import { saveIssueEvents } from './issue-events';
 import type { MutationContext } from './mutation-context';
 import { assertProjectCapacity } from './project-limit';
@@ -30,12 +29,6 @@ export async function createRecord(context: MutationContext): Promise<void> {
   if (table === 'projects' && fields.archived === false) await assertProjectCapacity(context.transaction);
   if (table === 'issues') await insertIssue(context, fields);
   else insertRow(context, fields);
-}
-
-function deriveRecordId(table: WritableTable, fields: Fields): string | null {
-  if (table === 'markups') return deriveMarkupId(String(fields.photo_id));
-  if (table === 'issue_photos') return deriveIssuePhotoId(String(fields.issue_id), String(fields.photo_id));
-  return null;
 }
 
 async function insertIssue(context: MutationContext, fields: Fields): Promise<void> {
