@@ -46,10 +46,11 @@ export class AccountClient {
     private readonly connection: StoreApi<ConnectionType>,
   ) {}
 
-  /** Opens the workspaces that this phone already knows. It needs no connection. */
-  async openStoredWorkspaces(): Promise<void> {
+  /** Opens the workspaces that this phone knows, with no request. Only a first sign-in waits for the list. */
+  async openWorkspaces(): Promise<void> {
     const workspaces = this.preferences.getValue(WORKSPACES_PREFERENCE);
     if (workspaces) await this.runExclusive(() => this.setWorkspaces(workspaces));
+    else await this.refreshWorkspaces();
   }
 
   /** Opens a workspace that the user has just created or joined. */

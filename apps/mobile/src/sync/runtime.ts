@@ -80,7 +80,7 @@ export class Runtime {
         await loadPreferences(this.services, api.userId),
         this.connection,
       );
-      await client.openStoredWorkspaces();
+      await client.openWorkspaces();
       this.account.setState({ client });
     }
     void this.syncAll();

@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'com.example.siteinspectionphoto';
+const CAMERA_REASON = 'Site Inspection Photo uses the camera to photograph site conditions.';
+const LOCATION_REASON =
+  'Site Inspection Photo records where each photo is taken and shows your position on the site map.';
+const LIBRARY_REASON = 'Site Inspection Photo imports the photos that you choose into a project.';
+
+const config: ExpoConfig = {
+  name: 'Site Inspection Photo',
+  slug: 'site-inspection-photo',
+  scheme: 'siteinspection',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  // These paths also resolve from dev/phone, which reuses this config.
+  icon: '../../apps/mobile/assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        'Site Inspection Photo saves a photo to your library when you choose Save Image.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: '../../apps/mobile/assets/adaptive-icon.png', backgroundColor: '#1557E0' },
+    // Without it, Android removes the position from an imported photo.
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    ['expo-router', { root: './src/routes', sitemap: false }],
+    // A build made with the current Xcode crashes at launch without scene support.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: LIBRARY_REASON, cameraPermission: CAMERA_REASON, microphonePermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: '../../apps/mobile/assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F4F5F7',
+        dark: { backgroundColor: '#0C1118' },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    'expo-background-task',
+    'expo-iap',
+  ],
+};
+
+export default config;

@@ -1,0 +1,44 @@
+import {
+  Accuracy,
+  geocodeAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchHeadingAsync,
+  watchPositionAsync,
+} from 'expo-location';
+import type { LocationService } from '../services/location';
+import { convertPermission } from './device';
+
+// A distance filter would stop the updates of someone who stands still, and their fix would become too old.
+const WATCH_OPTIONS = { accuracy: Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
+
+export const nativeLocationService: LocationService = {
+  getPermission: async () => convertPermission(await getForegroundPermissionsAsync()),
+  requestPermission: async () => convertPermission(await requestForegroundPermissionsAsync()),
+
+  async watchPosition(listener) {
+    const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
+      // iOS marks an invalid position with a negative accuracy.
+      if ((coords.accuracy ?? 0) >= 0)
+        listener({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy,
+          time: Math.round(timestamp),
+        });
+    });
+    return () => subscription.remove();
+  },
+
+  async watchHeading(listener) {
+    const subscription = await watchHeadingAsync(({ trueHeading }) => {
+      if (trueHeading >= 0) listener(trueHeading % 360);
+    });
+    return () => subscription.remove();
+  },
+
+  async findAddress(address) {
+    const [match] = await geocodeAsync(address);
+    return match ? { lat: match.latitude, lng: match.longitude } : null;
+  },
+};

@@ -1,0 +1,1 @@
+export { WorkspaceLayout as default } from '../../../features/workspaces/workspace-layout';

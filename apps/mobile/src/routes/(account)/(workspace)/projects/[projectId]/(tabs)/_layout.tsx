@@ -1,0 +1,1 @@
+export { ProjectTabs as default } from '../../../../../../features/projects/project-tabs';

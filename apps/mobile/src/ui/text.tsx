@@ -1,0 +1,57 @@
+import { type ColorName, type FontWeight, TYPE_SCALE } from '@site-inspection/design/tokens';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { FONT_FAMILIES } from './fonts';
+import { useColors } from './theme';
+
+/** The text scale limit inside a control whose width is fixed, such as a tab or a badge. */
+export const COMPACT_FONT_SCALE = 1.25;
+export const MAX_FONT_SCALE = 2;
+
+interface SpanProps extends NativeTextProps {
+  color?: ColorName;
+  weight?: FontWeight;
+}
+
+interface TextProps extends SpanProps {
+  variant?: keyof typeof TYPE_SCALE;
+  align?: 'center' | 'right';
+  /** For a number that changes while it is shown. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const { fontWeight, ...metrics } = TYPE_SCALE[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      {...props}
+      style={[
+        metrics,
+        { color: colors[color], fontFamily: FONT_FAMILIES[weight ?? fontWeight], textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}
+
+/** A run inside a `Text` that inherits its size. */
+export function Span({ color, weight, ...props }: SpanProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[color && { color: colors[color] }, weight && { fontFamily: FONT_FAMILIES[weight] }]}
+    />
+  );
+}

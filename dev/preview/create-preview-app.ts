@@ -1,0 +1,54 @@
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { systemClock } from '@site-inspection/domain/clock';
+import { createApp } from '@site-inspection/mobile/src/create-app';
+import axios from 'axios';
+import type { ComponentType } from 'react';
+import { createAxiosTransferService } from '../stand-ins/axios-transfers';
+import { createFakeLocationService } from '../stand-ins/fake-device';
+import { createServerPrintService } from '../stand-ins/server-print';
+import { previewCameraService } from './camera';
+import { PreviewDatePicker } from './date-picker';
+import { API_URL, device, network } from './device';
+import { previewDocumentService } from './documents';
+import { previewFileService } from './files';
+import { previewImageService } from './images';
+import { PreviewMapView } from './map';
+import { previewPhotoLibraryService } from './photo-library';
+import { previewShareService } from './share';
+
+export function createPreviewApp(): ComponentType {
+  const createUuid = (): string => crypto.randomUUID();
+  return createApp({
+    clock: systemClock,
+    createUuid,
+    createDatabaseAdapter: (options) =>
+      new LokiJSAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
+    secureStorage: AsyncStorage,
+    storage: AsyncStorage,
+    network,
+    files: previewFileService,
+    transfers: createAxiosTransferService(network.http, previewFileService),
+    images: previewImageService,
+    monitoring: { reportError: console.error, setWorkspaceId: () => undefined },
+    camera: previewCameraService,
+    photoLibrary: previewPhotoLibraryService,
+    location: createFakeLocationService(device, systemClock),
+    print: createServerPrintService(axios.create({ baseURL: API_URL }), previewFileService, createUuid),
+    documents: previewDocumentService,
+    share: previewShareService,
+    locale: { regionCode: null, usesFeet: false },
+    MapView: PreviewMapView,
+    DatePicker: PreviewDatePicker,
+    playHaptic: () => undefined,
+    openSettings: grantPermissions,
+    registerBackgroundSync: () => Promise.resolve(),
+  });
+}
+
+/** Acts as a visit to the system settings: grants both permissions, then returns to the foreground. */
+function grantPermissions(): Promise<void> {
+  device.setState({ cameraPermission: 'granted', locationPermission: 'granted' });
+  document.dispatchEvent(new Event('visibilitychange'));
+  return Promise.resolve();
+}

@@ -1,0 +1,72 @@
+import type { Clock } from '@site-inspection/domain/clock';
+import type { DevicePermission, PermissionState } from '@site-inspection/mobile/src/services/device';
+import type { LocationService, PositionFix } from '@site-inspection/mobile/src/services/location';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const FIX_INTERVAL_MS = 5000;
+
+export interface FakeDeviceState {
+  cameraPermission: PermissionState;
+  locationPermission: PermissionState;
+  /** What the user answers to a permission prompt. */
+  promptAnswer: PermissionState;
+  /** Null means no fix. */
+  position: Omit<PositionFix, 'time'> | null;
+  heading: number;
+  freeByteCount: number;
+}
+
+/** The state of the hardware behind the stand-ins. Tests and the preview's control panel set it. */
+export type FakeDevice = StoreApi<FakeDeviceState>;
+
+export function createFakeDevice(): FakeDevice {
+  return createStore<FakeDeviceState>(() => ({
+    cameraPermission: 'granted',
+    locationPermission: 'granted',
+    promptAnswer: 'granted',
+    position: { lat: 33.756, lng: -118.213, accuracyM: 4 },
+    heading: 42,
+    freeByteCount: 32e9,
+  }));
+}
+
+export function createFakePermission(
+  device: FakeDevice,
+  key: 'cameraPermission' | 'locationPermission',
+): DevicePermission {
+  return {
+    getPermission: () => Promise.resolve(device.getState()[key]),
+    requestPermission() {
+      if (device.getState()[key] === 'undetermined') device.setState({ [key]: device.getState().promptAnswer });
+      return Promise.resolve(device.getState()[key]);
+    },
+  };
+}
+
+/** Every address except "nowhere" is found at the device's position. */
+export function createFakeLocationService(device: FakeDevice, clock: Clock): LocationService {
+  return {
+    ...createFakePermission(device, 'locationPermission'),
+    watchPosition(listener) {
+      function sendFix(): void {
+        const { position } = device.getState();
+        if (position) listener({ ...position, time: clock.getTime() });
+      }
+      sendFix();
+      const timer = setInterval(sendFix, FIX_INTERVAL_MS);
+      const unsubscribe = device.subscribe(sendFix);
+      return Promise.resolve(() => {
+        clearInterval(timer);
+        unsubscribe();
+      });
+    },
+    watchHeading(listener) {
+      listener(device.getState().heading);
+      return Promise.resolve(device.subscribe(({ heading }) => listener(heading)));
+    },
+    findAddress(address) {
+      const { position } = device.getState();
+      return Promise.resolve(position && address !== 'nowhere' ? { lat: position.lat, lng: position.lng } : null);
+    },
+  };
+}
