@@ -14,6 +14,8 @@ import { renderElement } from './render-element';
 
 /** Up to this many issues, only pins that would cover each other's number form a cluster. */
 const MAX_SPARSE_ISSUE_COUNT = 60;
+/** Zooming cannot separate the pins of a smaller cluster, so a click lists its issues instead. */
+const MIN_SEPARABLE_EXTENT_M = 1;
 const POPUP_OPTIONS: L.PopupOptions = { closeButton: false, minWidth: 180, maxWidth: 240, maxHeight: 160 };
 
 export function addIssueLayer(map: L.Map, data: MapData, basePath: string): void {
@@ -26,10 +28,12 @@ export function addIssueLayer(map: L.Map, data: MapData, basePath: string): void
       const [issue] = issues;
       const marker =
         issue && issues.length === 1 ? createPinMarker(issue) : createClusterMarker(position, issues.length);
-      if (issues.length === 1 || map.getZoom() > map.getMaxZoom() - 1) {
-        return marker.bindPopup(() => renderElement(<IssuePopup issues={issues} basePath={basePath} />), POPUP_OPTIONS);
+      const bounds = L.latLngBounds(issues.map((clusterIssue) => clusterIssue.position));
+      const extentM = bounds.getNorthWest().distanceTo(bounds.getSouthEast());
+      if (extentM > MIN_SEPARABLE_EXTENT_M && Math.round(map.getZoom()) < map.getMaxZoom()) {
+        return marker.on('click keypress', () => map.setView(position, map.getZoom() + 2));
       }
-      return marker.on('click keypress', () => map.setView(position, map.getZoom() + 2));
+      return marker.bindPopup(() => renderElement(<IssuePopup issues={issues} basePath={basePath} />), POPUP_OPTIONS);
     },
   });
   for (const card of document.querySelectorAll<HTMLElement>('[data-issue-number]')) bindPinHighlight(card);
@@ -59,15 +63,17 @@ function createClusterMarker(position: GeoPoint, issueCount: number): L.Marker {
 function IssuePopup({ issues, basePath }: { issues: MapIssue[]; basePath: string }): JSX.Element {
   return (
     <ul class="popup-issues">
-      {issues.map((issue) => (
-        <li>
-          <IssueLink issue={issue} basePath={basePath} />
-          <div class="tags">
-            <RiskTag risk={issue.risk} />
-            <StatusTag status={issue.status} />
-          </div>
-        </li>
-      ))}
+      {[...issues]
+        .sort((a, b) => a.number - b.number)
+        .map((issue) => (
+          <li>
+            <IssueLink issue={issue} basePath={basePath} />
+            <div class="tags">
+              <RiskTag risk={issue.risk} />
+              <StatusTag status={issue.status} />
+            </div>
+          </li>
+        ))}
     </ul>
   );
 }

@@ -117,6 +117,6 @@ a {
 
 @media (prefers-reduced-motion: reduce) {
   * {
-    transition-duration: 0.01ms !important;
+    transition: none !important;
   }
 }
