@@ -7,45 +7,53 @@ import {
   buildMeasurement,
   buildPhase,
   buildPhoto,
-  listIds,
 } from '../../../test/support/content-builders';
 import { filterContent, filterContentByPhase } from './content-filters';
 
-const CONTENT = buildContent({
-  phases: [buildPhase('survey'), buildPhase('rebuild')],
-  issues: [buildIssue('crack', { phase_id: 'survey' }), buildIssue('leak')],
-  photos: [buildPhoto('repair', { phase_id: 'rebuild' })],
-  markups: [buildMarkup('repair')],
-  issuePhotos: [buildIssuePhoto('crack', 'repair')],
+const survey = buildPhase('Survey');
+const rebuild = buildPhase('Rebuild');
+const issue = buildIssue({ phase_id: survey.id });
+const photo = buildPhoto({ phase_id: rebuild.id });
+const content = buildContent({
+  phases: [survey, rebuild],
+  issues: [issue, buildIssue({ title: 'Leak' })],
+  photos: [photo],
+  markups: [buildMarkup(photo, [])],
+  issuePhotos: [buildIssuePhoto(issue, photo)],
   measurements: [
-    buildMeasurement('attached', { issue_id: 'crack', phase_id: 'rebuild' }),
-    buildMeasurement('unattached', { phase_id: 'rebuild' }),
+    buildMeasurement({ label: 'Attached', issue_id: issue.id, phase_id: rebuild.id }),
+    buildMeasurement({ label: 'Unattached', phase_id: rebuild.id }),
   ],
 });
 
 test("a photo is filtered by its own phase, not by its issue's", () => {
-  const content = filterContentByPhase(CONTENT, { phase_ids: ['rebuild'], include_null_phase: false });
+  const filteredContent = filterContentByPhase(content, { phase_ids: [rebuild.id], include_null_phase: false });
 
-  expect(content).toMatchObject({ phases: [{ id: 'rebuild' }], issues: [], photos: [{ id: 'repair' }] });
+  expect(filteredContent).toMatchObject({ phases: [rebuild], issues: [], photos: [photo] });
 });
 
-test.each([
-  ['survey', ['attached']],
-  ['rebuild', ['unattached']],
-])("an attached measurement has its issue's phase, so %s has %j", (phaseId, expectedIds) => {
-  const content = filterContentByPhase(CONTENT, { phase_ids: [phaseId], include_null_phase: false });
+test("an attached measurement has its issue's phase", () => {
+  const { measurements } = filterContentByPhase(content, { phase_ids: [survey.id], include_null_phase: false });
 
-  expect(listIds(content.measurements)).toEqual(expectedIds);
+  expect(measurements).toMatchObject([{ label: 'Attached' }]);
+});
+
+test('an unattached measurement has its own phase', () => {
+  const { measurements } = filterContentByPhase(content, { phase_ids: [rebuild.id], include_null_phase: false });
+
+  expect(measurements).toMatchObject([{ label: 'Unattached' }]);
 });
 
 test('empty phase_ids selects nothing', () => {
-  expect(filterContentByPhase(CONTENT, { phase_ids: [], include_null_phase: false })).toEqual(buildContent());
+  expect(filterContentByPhase(content, { phase_ids: [], include_null_phase: false })).toEqual(buildContent());
 });
 
 test('include_null_phase selects the records with no phase', () => {
-  expect(listIds(filterContentByPhase(CONTENT, { phase_ids: [], include_null_phase: true }).issues)).toEqual(['leak']);
+  const { issues } = filterContentByPhase(content, { phase_ids: [], include_null_phase: true });
+
+  expect(issues).toMatchObject([{ title: 'Leak' }]);
 });
 
 test('excluding a photo removes its markup and its issue links', () => {
-  expect(filterContent(CONTENT, { isPhotoIncluded: () => false })).toMatchObject({ markups: [], issuePhotos: [] });
+  expect(filterContent(content, { isPhotoIncluded: () => false })).toMatchObject({ markups: [], issuePhotos: [] });
 });

@@ -1,5 +1,6 @@
 import { groupByKey, indexById } from '@site-inspection/domain/collections';
 import { filterContent } from '@site-inspection/domain/content-filters';
+import { sortIssuesByUrgency } from '@site-inspection/domain/issue-urgency';
 import { groupPhotos } from '@site-inspection/domain/photo-groups';
 import {
   groupLinksByIssue,
@@ -8,18 +9,17 @@ import {
   type ProjectContent,
   sortPhases,
 } from '@site-inspection/domain/project-content';
-import { type Issue, type IssueStatus, RISKS } from '@site-inspection/domain/records/issue';
+import type { Issue, IssueStatus } from '@site-inspection/domain/records/issue';
 import type { Shape } from '@site-inspection/domain/records/markup';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import type { Phase } from '@site-inspection/domain/records/project';
-import { isOpenStatus } from '@site-inspection/domain/status-transitions';
 
 /** A link's content, sorted and indexed once, so that a request does work only for the items that it shows. */
 export interface ContentIndex {
   /** In phase order. */
   phasesById: Map<string, Phase>;
-  /** Unresolved first, then by descending risk and number. */
+  /** Most urgent first. */
   issues: Issue[];
   issuesById: Map<string, Issue>;
   issuesByStatus: Map<IssueStatus, Issue[]>;
@@ -41,7 +41,7 @@ export function indexContent(visibleContent: ProjectContent): ContentIndex {
   const records = [...content.issues, ...content.photos, ...content.markups, ...content.measurements];
   return {
     phasesById: indexById(sortPhases(content.phases)),
-    issues: content.issues.toSorted(compareIssues),
+    issues: sortIssuesByUrgency(content.issues),
     issuesById: indexById(content.issues),
     issuesByStatus: groupByKey(content.issues, (issue) => issue.status),
     photos: groupPhotos(content.photos, content.phases).flatMap(({ days }) => days.flatMap((day) => day.photos)),
@@ -52,12 +52,4 @@ export function indexContent(visibleContent: ProjectContent): ContentIndex {
     measurements: content.measurements.toSorted((a, b) => b.created_at - a.created_at || a.id.localeCompare(b.id)),
     updatedAt: records.length === 0 ? null : records.reduce((latest, record) => Math.max(latest, record.updated_at), 0),
   };
-}
-
-function compareIssues(a: Issue, b: Issue): number {
-  return (
-    Number(isOpenStatus(b.status)) - Number(isOpenStatus(a.status)) ||
-    RISKS.indexOf(b.risk) - RISKS.indexOf(a.risk) ||
-    b.number - a.number
-  );
 }
