@@ -22,7 +22,7 @@ export function spawnExpo(
 ): ChildProcess {
   const child = spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: path.resolve(REPOSITORY_DIRECTORY, projectDirectory),
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1', ...environment },
     stdio,
   });
   process.once('exit', () => child.kill());

@@ -1,9 +1,11 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { systemClock } from '@site-inspection/domain/clock';
 import { createApp } from '@site-inspection/mobile/src/create-app';
 import axios from 'axios';
 import type { ComponentType } from 'react';
+import { LogBox } from 'react-native';
 import { createAxiosTransferService } from '../stand-ins/axios-transfers';
 import { createFakeLocationService } from '../stand-ins/fake-device';
 import { createServerPrintService } from '../stand-ins/server-print';
@@ -18,6 +20,9 @@ import { previewPhotoLibraryService } from './photo-library';
 import { previewShareService } from './share';
 
 export function createPreviewApp(): ComponentType {
+  logger.silence();
+  // LokiJS logs this while it creates a database, and then succeeds.
+  LogBox.ignoreLogs(['Deleting database failed']);
   const createUuid = (): string => crypto.randomUUID();
   return createApp({
     clock: systemClock,

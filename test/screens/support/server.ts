@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import type { Role } from '@site-inspection/domain/permissions';
+import type { Plan } from '@site-inspection/domain/plan-limits';
+import type { Phase, Project } from '@site-inspection/domain/records/project';
+import supertest from 'supertest';
+import { createPhase, createProject } from '../../support/record-factories';
+import { createOwner, signUpUser, type TestMember } from '../../support/test-users';
+
+/** The real server, in a child process. The factories of test/support work on it. */
+export const server = { url: String(process.env.TEST_SERVER_URL) };
+
+export interface TestSite {
+  owner: TestMember;
+  project: Project;
+  phase: Phase;
+  /** `/projects/<id>` */
+  projectPath: string;
+}
+
+/** Creates a free workspace with the project "Dock Repair" and its phase "Demolition". */
+export async function createSite(): Promise<TestSite> {
+  const owner = await createOwner(server);
+  const project = await createProject(owner);
+  return { owner, project, phase: await createPhase(owner, project), projectPath: `/projects/${project.id}` };
+}
+
+/** Adds a new user named "Test <role>" with no invitation and no plan check. */
+export async function addMember({ workspaceId }: TestMember, role: Role): Promise<TestMember> {
+  const user = await signUpUser(server, { display_name: `Test ${role}` });
+  await supertest(server.url)
+    .post(`/dev/workspaces/${workspaceId}/members`)
+    .send({ user: user.session.user, role })
+    .expect(204);
+  return { ...user, workspaceId, clientId: randomUUID() };
+}
+
+export async function setPlan({ workspaceId }: TestMember, plan: Plan): Promise<void> {
+  await supertest(server.url).put(`/dev/workspaces/${workspaceId}/plan/${plan}`).expect(204);
+}
+
+/** Waits until the loopback SMTP server has a new message for `email`, and returns its text part. */
+export async function receiveMailText(email: string): Promise<string> {
+  return (await supertest(server.url).get(`/dev/smtp/${email}`).expect(200)).text;
+}
