@@ -36,7 +36,6 @@ configure({ asyncUtilTimeout: Number(process.env.SCREEN_TIMEOUT_MS ?? 30_000) })
 
 afterEach(async () => {
   for (const { app, rootDirectory } of launchedApps.splice(0)) {
-    screen.unmount();
     await app.runtime.stopRuntime();
     rmSync(rootDirectory, { recursive: true, force: true, maxRetries: 5 });
   }
