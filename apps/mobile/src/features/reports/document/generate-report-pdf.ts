@@ -19,6 +19,8 @@ import type { ReportModel } from './report-model';
 const PRINT_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Each resize holds a decoded photo of up to 28 MB. */
 const PHOTO_CONCURRENCY = 3;
+/** The share of the progress that goes to `getPhotoUri`, which may download. */
+const LOOKUP_FRACTION = 0.1;
 
 export interface GenerateReportOptions {
   model: ReportModel;
@@ -59,7 +61,8 @@ async function buildPdf(
   const chunks = splitIntoChunks(layOutReport(context), getContentHeightPx(details.paperSize));
   const loadPhoto = createPhotoLoader({ files, images, chunks, coverPhoto: model.coverPhoto });
   // The steps are each photo, each chunk, the footers and the file write.
-  const completeStep = createStepCounter(chunks.flatMap(listBlockPhotos).length + chunks.length + 2, options);
+  const stepCount = chunks.flatMap(listBlockPhotos).length + chunks.length + 2;
+  const completeStep = createStepCounter(stepCount, [LOOKUP_FRACTION, 1], options);
   const photoFailures: GeneratedReport['photoFailures'] = [];
 
   const pdf = await createPdf(details);
@@ -88,30 +91,31 @@ async function buildPdf(
   return { bytes: await serializePdf(pdf), pageCount, photoFailures };
 }
 
-async function loadContext({
-  model,
-  details,
-  imagery,
-  getPhotoUri,
-  signal,
-}: GenerateReportOptions): Promise<ReportContext> {
+async function loadContext(options: GenerateReportOptions): Promise<ReportContext> {
+  const { model, details, imagery, getPhotoUri, signal } = options;
+  const completeStep = createStepCounter(model.content.photos.length, [0, LOOKUP_FRACTION], options);
   const photoUris = new Map<string, string>();
   await pLimit(PHOTO_CONCURRENCY).map(model.content.photos, async (photo) => {
     assertNotAborted(signal);
     const uri = await getPhotoUri(photo);
     if (uri !== null) photoUris.set(photo.id, uri);
+    completeStep();
   });
   const siteCenter = { lat: details.project.center_lat, lng: details.project.center_lng };
   const maps = await loadReportMaps(model, siteCenter, imagery, signal);
   return createReportContext({ model, details, maps, photoUris });
 }
 
-function createStepCounter(stepCount: number, { signal, onProgress }: GenerateReportOptions): () => void {
+function createStepCounter(
+  stepCount: number,
+  [startFraction, endFraction]: [number, number],
+  { signal, onProgress }: GenerateReportOptions,
+): () => void {
   let completedCount = 0;
   return () => {
     assertNotAborted(signal);
     completedCount += 1;
-    onProgress(completedCount / stepCount);
+    onProgress(startFraction + (endFraction - startFraction) * (completedCount / stepCount));
   };
 }
 

@@ -3,10 +3,8 @@ import type { ResizeOptions } from '../../../services/images';
 
 /** Photos and map tiles together. With text and fonts, a report then stays under 20 MB and can be e-mailed. */
 export const IMAGE_BUDGET_BYTES = 18_000_000;
-export const COVER_RESIZE_OPTIONS: ResizeOptions = { maxLongEdge: 1400, quality: 0.7 };
 
 const BASE_BYTES = 80_000;
-const COVER_BYTES = 150_000;
 const MAP_BYTES = 250_000;
 const BYTES_PER_ISSUE = 2500;
 
@@ -14,7 +12,8 @@ interface PhotoTier extends ResizeOptions {
   averageByteCount: number;
 }
 
-/** Below this size, a crack is no longer visible in print. */
+export const COVER_TIER: PhotoTier = { maxLongEdge: 1400, quality: 0.7, averageByteCount: 200_000 };
+/** No photo is made smaller than this, even if the report then exceeds its budget. */
 const LOWEST_TIER: PhotoTier = { maxLongEdge: 640, quality: 0.5, averageByteCount: 32_000 };
 const PHOTO_TIERS: readonly PhotoTier[] = [
   { maxLongEdge: 1024, quality: 0.65, averageByteCount: 110_000 },
@@ -29,7 +28,7 @@ export function choosePhotoTier(budgetBytes: number, photoCount: number): PhotoT
 
 export function estimateReportByteCount({ photos, issues }: ProjectContent, hasMap: boolean): number {
   const photoBytes = photos.length * choosePhotoTier(IMAGE_BUDGET_BYTES, 1).averageByteCount;
-  const imageBytes = photoBytes + (photos.length > 0 ? COVER_BYTES : 0) + (hasMap ? MAP_BYTES : 0);
+  const imageBytes = photoBytes + (photos.length > 0 ? COVER_TIER.averageByteCount : 0) + (hasMap ? MAP_BYTES : 0);
   return BASE_BYTES + issues.length * BYTES_PER_ISSUE + Math.min(imageBytes, IMAGE_BUDGET_BYTES);
 }
 

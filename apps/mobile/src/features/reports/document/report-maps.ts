@@ -10,8 +10,8 @@ export const MAP_CROP_SIZE_PX = 166;
 
 const OVERVIEW_SIZE = { width: CONTENT_WIDTH_PX, height: 470 };
 const OVERVIEW_FIT = { size: OVERVIEW_SIZE, paddingPx: 48, maxZoom: 19 };
-const SITE_ZOOM = 17;
-const CROP_ZOOM = 18;
+/** Of an issue's map crop, and of an overview with nothing to fit. */
+const DEFAULT_ZOOM = 18;
 
 export interface ReportImagery {
   attribution: string;
@@ -46,14 +46,14 @@ export async function loadReportMaps(
   const vertices = content.measurements.flatMap(({ points }) => points.map(([lat, lng]) => ({ lat, lng })));
   const viewport = fitViewport([...content.issues, ...vertices], OVERVIEW_FIT) ?? {
     center: siteCenter,
-    zoom: SITE_ZOOM,
+    zoom: DEFAULT_ZOOM,
   };
   const overview = await loadMap({ ...viewport, ...OVERVIEW_SIZE });
   for (const { id, lat, lng } of content.issues) {
     assertNotAborted(signal);
     const crop = await loadMap({
       center: { lat, lng },
-      zoom: CROP_ZOOM,
+      zoom: DEFAULT_ZOOM,
       width: MAP_CROP_SIZE_PX,
       height: MAP_CROP_SIZE_PX,
     });

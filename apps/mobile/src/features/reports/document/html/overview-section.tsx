@@ -60,14 +60,12 @@ export function layOutIssueTable({ model }: ReportContext): ReportBlock[] {
 function OverviewMap({ context, map }: OverviewProps): JSX.Element {
   const { issues, measurements } = context.model.content;
   const scaleBar = computeScaleBar(map, MAX_SCALE_BAR_WIDTH_PX, context.details.units.distance);
-  const shapeLabels = measurements.flatMap((measurement) =>
-    measurement.points
-      .slice(0, 1)
-      .map(([lat, lng]) => ({
-        ...projectToMap(map, { lat, lng }),
-        text: formatMeasurementReference(context, measurement),
-      })),
-  );
+  // A label is at the shape's lowest vertex, because pins extend upward.
+  const shapeLabels = measurements.map((measurement) => {
+    const vertices = measurement.points.map(([lat, lng]) => projectToMap(map, { lat, lng }));
+    const lowestVertex = vertices.reduce((lowest, vertex) => (vertex.y > lowest.y ? vertex : lowest));
+    return { ...lowestVertex, text: formatMeasurementReference(context, measurement) };
+  });
   return (
     <div>
       <MapFigure map={map} issues={issues} measurements={measurements}>

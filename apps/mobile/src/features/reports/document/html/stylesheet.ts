@@ -84,7 +84,7 @@ const MAP_CSS = `
   .shape-area { fill: ${OVERLAY_COLORS.measurementFill}; }
   .shape-outline { stroke: ${OVERLAY_COLORS.scrim}; stroke-width: 4.5; }
   .leader { fill: var(--text); stroke: ${OVERLAY_COLORS.text}; stroke-width: 1.5; }
-  .shape-label { padding: 0 4px; font-size: 9px; line-height: 14px; white-space: nowrap; transform: translate(-50%, -50%); }
+  .shape-label { padding: 0 4px; font-size: 9px; line-height: 14px; white-space: nowrap; transform: translate(-50%, 2px); }
   .scale { left: 12px; bottom: 12px; padding-bottom: 7px; }
   .scale div { height: 6px; border: 2px solid; border-top: 0; }
   .north {
