@@ -18,7 +18,12 @@ import { pushDelete, pushMutations, pushUpdate } from '../support/sync-requests'
 import { createJpeg } from '../support/test-images';
 import { createOwner } from '../support/test-users';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({
+  tileSource: {
+    info: { source_id: 'empty', attribution: 'Test', max_zoom: 17 },
+    fetchTile: () => Promise.resolve(null),
+  },
+});
 
 function listIssueNumbers(html: string): number[] {
   return [...html.matchAll(/data-issue-number="(\d+)"/g)].map(([, number]) => Number(number));
@@ -225,6 +230,14 @@ test("serves no tile outside the project's area", async () => {
   const { owner, project } = await createOwnedProject(server);
 
   expect((await createVisitor(await createLink(owner, project)).get('/tiles/17/0/0')).status).toBe(404);
+});
+
+test('serves a transparent image for a tile that the source lacks', async () => {
+  const { owner, project } = await createOwnedProject(server);
+
+  const response = await createVisitor(await createLink(owner, project)).get('/tiles/15/5623/13116');
+
+  expect(response).toMatchObject({ status: 200, type: 'image/svg+xml' });
 });
 
 test('keeps map longitudes continuous across the antimeridian', async () => {

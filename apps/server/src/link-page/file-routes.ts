@@ -4,9 +4,9 @@ import { RENDITIONS } from '@site-inspection/domain/media';
 import { z } from 'zod';
 import { recordLinkAccess } from '../features/links/analytics';
 import { sendMedia } from '../features/media/send-media';
-import { getProjectTile } from '../features/tiles/tile-cache';
 import { defineVisitRoute, tokenParamsSchema } from './link-route';
 import { buildMapData, mapQuerySchema } from './map-data';
+import { sendTile } from './send-tile';
 
 export const FILE_ROUTES = [
   defineVisitRoute({
@@ -66,11 +66,9 @@ export const FILE_ROUTES = [
     summary: "Download one tile of the project's area",
     params: tokenParamsSchema.extend(tileParamsSchema.shape),
     response: 'image/jpeg',
-    async handleVisit({ context, request, response, params }, { link, snapshot, tileSource }) {
+    async handleVisit({ context, response, params }, { link, snapshot }) {
       if (link.kind === 'report') throw new AppError('not_found', 'a report link has no tiles');
-      response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${tileSource.source_id}"` });
-      if (request.fresh) response.status(304).end();
-      else response.type('jpeg').send(await getProjectTile(context, snapshot.project, params));
+      await sendTile(context, response, snapshot.project, params);
     },
   }),
 ];

@@ -6,6 +6,7 @@ import { renderElement } from './render-element';
 
 /** A smaller shape would disappear under its own label. */
 const MIN_LABELED_DIAGONAL_PX = 120;
+const LABEL_HALF_SIZE_PX = L.point(46, 12);
 
 const SHAPE_STYLE: L.PolylineOptions = {
   className: 'map-measurement',
@@ -15,11 +16,35 @@ const SHAPE_STYLE: L.PolylineOptions = {
   weight: 3,
 };
 
-export function addMeasurementLayer(map: L.Map, measurements: readonly MapMeasurement[]): void {
-  for (const measurement of measurements) addMeasurement(map, measurement);
+interface DrawnMeasurement {
+  shape: L.Polyline | L.Polygon;
+  valueLabel: L.Tooltip;
 }
 
-function addMeasurement(map: L.Map, { kind, points, label, value }: MapMeasurement): void {
+export function addMeasurementLayer(map: L.Map, measurements: readonly MapMeasurement[]): void {
+  const drawnMeasurements = measurements.map((measurement) => addMeasurement(map, measurement));
+  updateValueLabels(map, drawnMeasurements);
+  map.on('zoomend', () => updateValueLabels(map, drawnMeasurements));
+}
+
+/** Shows the label of each shape that is large enough, unless it would overlap an earlier label. */
+function updateValueLabels(map: L.Map, drawnMeasurements: readonly DrawnMeasurement[]): void {
+  const labelBoxes: L.Bounds[] = [];
+  for (const { shape, valueLabel } of drawnMeasurements) {
+    const bounds = shape.getBounds();
+    const diagonalPx = map.project(bounds.getNorthWest()).distanceTo(map.project(bounds.getSouthEast()));
+    const center = map.project(shape.getCenter());
+    const labelBox = L.bounds(center.subtract(LABEL_HALF_SIZE_PX), center.add(LABEL_HALF_SIZE_PX));
+    if (diagonalPx < MIN_LABELED_DIAGONAL_PX || labelBoxes.some((box) => box.intersects(labelBox))) {
+      valueLabel.remove();
+      continue;
+    }
+    labelBoxes.push(labelBox);
+    valueLabel.setLatLng(shape.getCenter()).addTo(map);
+  }
+}
+
+function addMeasurement(map: L.Map, { kind, points, label, value }: MapMeasurement): DrawnMeasurement {
   const shape = kind === 'area' ? L.polygon(points, SHAPE_STYLE) : L.polyline(points, SHAPE_STYLE);
   shape.addTo(map).bindPopup(
     () =>
@@ -37,17 +62,6 @@ function addMeasurement(map: L.Map, { kind, points, label, value }: MapMeasureme
     className: 'map-label',
     pane: 'shadowPane',
     opacity: 1,
-  })
-    .setLatLng(shape.getCenter())
-    .setContent(() => renderElement(<>{value}</>));
-
-  function updateValueLabel(): void {
-    const bounds = shape.getBounds();
-    const diagonalPx = map.project(bounds.getNorthWest()).distanceTo(map.project(bounds.getSouthEast()));
-    if (diagonalPx >= MIN_LABELED_DIAGONAL_PX) valueLabel.addTo(map);
-    else valueLabel.remove();
-  }
-
-  updateValueLabel();
-  map.on('zoomend', updateValueLabel);
+  }).setContent(() => renderElement(<>{value}</>));
+  return { shape, valueLabel };
 }

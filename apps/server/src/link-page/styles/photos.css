@@ -38,11 +38,7 @@
   aspect-ratio: 16 / 9;
 }
 
-.photo-half img {
-  aspect-ratio: 1;
-  object-fit: contain;
-}
-
+.photo-half img,
 .photo-full img {
   max-height: 52vh;
   object-fit: contain;
@@ -72,6 +68,7 @@
 .comparison {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
+  align-items: end;
   gap: 8px;
 }
 

@@ -14,7 +14,7 @@ import { useVisit } from '../visit';
 
 const MAP_SIZE = 640;
 /** The panel crops the square map to its own aspect ratio, so the items stay within this central area. */
-const SAFE_AREA = { width: 440, height: 380 };
+const SAFE_AREA = { width: 440, height: 420 };
 
 /** The map as one SVG, for a browser without JavaScript. */
 export function StaticMap({ issues = [], photos = [], measurements = [] }: MapContent): JSX.Element {
@@ -24,10 +24,7 @@ export function StaticMap({ issues = [], photos = [], measurements = [] }: MapCo
   const photoPositions = photos.flatMap(({ lat, lng }) => (lat === null || lng === null ? [] : [{ lat, lng }]));
   const positions = [...issues, ...photoPositions, ...measurements.flatMap(listVertices)];
   const fittedViewport = fitViewport(positions, { size: SAFE_AREA, paddingPx: PIN_HEIGHT / 2, maxZoom });
-  const viewport = {
-    center: fittedViewport?.center ?? { lat: project.center_lat, lng: project.center_lng },
-    zoom: Math.floor(fittedViewport?.zoom ?? maxZoom),
-  };
+  const viewport = fittedViewport ?? { center: { lat: project.center_lat, lng: project.center_lng }, zoom: maxZoom };
   return (
     <svg
       class="static-map"
@@ -59,19 +56,21 @@ export function StaticMap({ issues = [], photos = [], measurements = [] }: MapCo
 function TileImages({ viewport }: { viewport: MapViewport }): JSX.Element {
   const { basePath, snapshot, tileSource } = useVisit();
   const origin = getMapOrigin(viewport);
+  const z = Math.ceil(viewport.zoom);
+  const tileSize = TILE_SIZE * 2 ** (viewport.zoom - z);
   const images: JSX.Element[] = [];
-  for (let column = Math.floor(origin.x / TILE_SIZE); column * TILE_SIZE < origin.x + MAP_SIZE; column += 1) {
-    for (let row = Math.floor(origin.y / TILE_SIZE); row * TILE_SIZE < origin.y + MAP_SIZE; row += 1) {
-      const tile = { z: viewport.zoom, x: wrapColumn(column, viewport.zoom), y: row };
+  for (let column = Math.floor(origin.x / tileSize); column * tileSize < origin.x + MAP_SIZE; column += 1) {
+    for (let row = Math.floor(origin.y / tileSize); row * tileSize < origin.y + MAP_SIZE; row += 1) {
+      const tile = { z, x: wrapColumn(column, z), y: row };
       if (!isTileInPack(tile, snapshot.project, tileSource.max_zoom)) continue;
       // One pixel of overlap hides the seams that scaling leaves between tiles.
       images.push(
         <image
           href={`${basePath}/tiles/${formatTilePath(tile)}`}
-          x={column * TILE_SIZE - origin.x}
-          y={row * TILE_SIZE - origin.y}
-          width={TILE_SIZE + 1}
-          height={TILE_SIZE + 1}
+          x={column * tileSize - origin.x}
+          y={row * tileSize - origin.y}
+          width={tileSize + 1}
+          height={tileSize + 1}
         />,
       );
     }
