@@ -8,6 +8,7 @@ import type { ComponentType } from 'react';
 import { LogBox } from 'react-native';
 import { createAxiosTransferService } from '../stand-ins/axios-transfers';
 import { createFakeLocationService } from '../stand-ins/fake-device';
+import { createFakePurchaseService } from '../stand-ins/fake-purchase-service';
 import { createServerPrintService } from '../stand-ins/server-print';
 import { previewCameraService } from './camera';
 import { PreviewDatePicker } from './date-picker';
@@ -40,6 +41,7 @@ export function createPreviewApp(): ComponentType {
     photoLibrary: previewPhotoLibraryService,
     location: createFakeLocationService(device, systemClock),
     print: createServerPrintService(axios.create({ baseURL: API_URL }), previewFileService, createUuid),
+    purchases: createFakePurchaseService(device, systemClock),
     documents: previewDocumentService,
     share: previewShareService,
     locale: { regionCode: null, usesFeet: false },

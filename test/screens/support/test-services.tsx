@@ -4,6 +4,7 @@ import type { AxiosStatic } from 'axios';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 import { createFakeDevice, createFakeLocationService, type FakeDevice } from '../../../dev/stand-ins/fake-device';
+import { createFakePurchaseService } from '../../../dev/stand-ins/fake-purchase-service';
 import { createNodeCoreServices, type NodeCoreServices } from '../../../dev/stand-ins/node-core-services';
 import { createServerPrintService } from '../../../dev/stand-ins/server-print';
 import { server } from './server';
@@ -32,6 +33,7 @@ export function createTestServices(rootDirectory: string): TestServices {
       core.files,
       core.createUuid,
     ),
+    purchases: createFakePurchaseService(device, core.clock),
     documents: createTestDocuments(),
     share: { shareFiles: createAsyncSpy(), shareUrl: createAsyncSpy(), copyText: createAsyncSpy() },
     locale: { regionCode: 'GB', usesFeet: false },

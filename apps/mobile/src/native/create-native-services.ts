@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { systemClock } from '@site-inspection/domain/clock';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
+import { createPurchaseService } from '../api/purchase-service';
 import type { Services } from '../services/services';
 import { registerBackgroundSync } from './background-sync';
 import { nativeCameraService } from './camera';
@@ -19,6 +20,7 @@ import { nativePhotoLibraryService } from './photo-library';
 import { nativePrintService } from './print';
 import { nativeSecureStorage } from './secure-storage';
 import { createNativeShareService } from './share';
+import { nativeStoreClient } from './store-client';
 import { nativeTransferService } from './transfers';
 
 export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): Services {
@@ -40,6 +42,7 @@ export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     photoLibrary: nativePhotoLibraryService,
     location: nativeLocationService,
     print: nativePrintService,
+    purchases: createPurchaseService(nativeStoreClient),
     documents: nativeDocumentService,
     share: createNativeShareService(files),
     locale: getDeviceLocale(),

@@ -7,6 +7,7 @@ import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { PhotoLibraryService } from './photo-library';
 import type { PrintService } from './print';
+import type { PurchaseService } from './purchases';
 import type { ShareService } from './share';
 
 /** Everything that the device provides. An entry point hands in real or stand-in implementations. */
@@ -15,6 +16,7 @@ export interface Services extends CoreServices {
   photoLibrary: PhotoLibraryService;
   location: LocationService;
   print: PrintService;
+  purchases: PurchaseService;
   documents: DocumentService;
   share: ShareService;
   locale: DeviceLocale;

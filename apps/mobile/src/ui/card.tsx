@@ -28,6 +28,20 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** One row of a virtualized list that looks like a RowGroup. */
+export function GroupedRow({
+  isFirst,
+  isLast,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>{children}</View>;
+}
+
 interface SectionProps {
   title: string;
   /** Usually a TextButton. */
@@ -98,6 +112,8 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   padded: { gap: 12, padding: 16 },
   divider: { height: 1, backgroundColor: colors.border },
   section: { gap: 8 },

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { ErrorText, TextField } from './text-field';
-import { useAction } from './use-action';
+import { type ActionOptions, useAction } from './use-action';
 
 interface ConfirmSheetProps {
   /** Names what the action removes. */
@@ -13,6 +13,7 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   /** The user must type this name first. */
   requiredName?: string;
+  errorMessages?: ActionOptions['messages'];
   /** The sheet closes when this resolves, and shows the error if it rejects. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -24,6 +25,7 @@ export function ConfirmSheet({
   confirmLabel,
   isDestructive = true,
   requiredName,
+  errorMessages,
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactNode {
@@ -33,7 +35,7 @@ export function ConfirmSheet({
       await onConfirm();
       onClose();
     },
-    { errorDisplay: 'inline' },
+    { errorDisplay: 'inline', messages: errorMessages },
   );
   const isNameMissing = requiredName !== undefined && !matchesTypedName(typedName, requiredName);
   const buttons = (

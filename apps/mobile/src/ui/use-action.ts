@@ -1,4 +1,4 @@
-import { AppError, getErrorCode } from '@site-inspection/domain/errors';
+import { AppError, type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
 import { useRef, useState } from 'react';
 import { useServices } from '../services/context';
 import { describeError } from './error-messages';
@@ -12,10 +12,16 @@ export interface Action<Args extends unknown[]> {
   errorMessage: string | null;
 }
 
+export interface ActionOptions {
+  errorDisplay?: 'toast' | 'inline';
+  /** Replaces the standard message of a code that means something else for this command. */
+  messages?: Partial<Record<ErrorCode, string>>;
+}
+
 /** Runs a user's command. A failure shows as a toast, unless the caller renders `errorMessage` inline. */
 export function useAction<Args extends unknown[]>(
   runCommand: (...args: Args) => Promise<unknown>,
-  { errorDisplay }: { errorDisplay: 'toast' | 'inline' } = { errorDisplay: 'toast' },
+  { errorDisplay = 'toast', messages }: ActionOptions = {},
 ): Action<Args> {
   const { monitoring } = useServices();
   const isRunningRef = useRef(false);
@@ -30,7 +36,7 @@ export function useAction<Args extends unknown[]>(
       await runCommand(...args);
     } catch (error) {
       if (!(error instanceof AppError)) monitoring.reportError(error);
-      if (getErrorCode(error) !== 'cancelled') errorMessage = describeError(error);
+      if (getErrorCode(error) !== 'cancelled') errorMessage = messages?.[getErrorCode(error)] ?? describeError(error);
     }
     isRunningRef.current = false;
     setState({ isRunning: false, errorMessage });

@@ -6,6 +6,7 @@ import { useRuntime } from '../shell/runtime-context';
 import { useRejectionToast } from '../sync-status/use-rejection-toast';
 import { useSelectedWorkspace } from '../workspaces/selected-workspace';
 import { AccountContext } from './account-context';
+import { AccountPrompts } from './account-prompts';
 import { ServerCacheProvider } from './server-cache';
 
 export function AccountLayout(): ReactNode {
@@ -19,6 +20,7 @@ export function AccountLayout(): ReactNode {
     <AccountContext key={value.user.id} value={value}>
       <ServerCacheProvider>
         <AccountStack />
+        <AccountPrompts />
       </ServerCacheProvider>
     </AccountContext>
   );

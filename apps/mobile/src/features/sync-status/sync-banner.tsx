@@ -17,7 +17,7 @@ const PENDING_DELAY_MS = 1500;
 /** Shows an expired session, "Not sent" and the pending count. Renders nothing when all work is on the server. */
 export function SyncBanner(): ReactNode {
   const isOnline = useIsOnline();
-  const isExpired = useStore(useRuntime().sessions.store, (state) => state.isExpired);
+  const isExpired = useIsSessionExpired();
   const { pendingCount, notSentCount } = useUnsentCounts();
   const isSlow = useHasLasted(pendingCount > 0, PENDING_DELAY_MS);
   const isPendingShown = pendingCount > 0 && (!isOnline || isSlow);
@@ -25,14 +25,7 @@ export function SyncBanner(): ReactNode {
   if (!isExpired && notSentCount === 0 && !isPendingShown) return null;
   return (
     <View style={{ gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 }}>
-      {isExpired && (
-        <Banner
-          icon={LogIn}
-          tone="warning"
-          title={isOnline ? 'Sign in again to sync' : 'Sign in again when online'}
-          onPress={() => router.push('/sign-in')}
-        />
-      )}
+      {isExpired && <SessionExpiredBanner />}
       {notSentCount > 0 && (
         <Banner
           icon={CircleAlert}
@@ -52,6 +45,15 @@ export function SyncBanner(): ReactNode {
       )}
     </View>
   );
+}
+
+export function useIsSessionExpired(): boolean {
+  return useStore(useRuntime().sessions.store, (state) => state.isExpired);
+}
+
+export function SessionExpiredBanner(): ReactNode {
+  const title = useIsOnline() ? 'Sign in again to sync' : 'Sign in again when online';
+  return <Banner icon={LogIn} tone="warning" title={title} onPress={() => router.push('/sign-in')} />;
 }
 
 export function openSyncStatus(): void {

@@ -1,3 +1,4 @@
+import { hasPermission } from '@site-inspection/domain/permissions';
 import type { Membership } from '@site-inspection/domain/records/workspace';
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -5,6 +6,7 @@ import { useLiveQuery } from '../../database/use-live-query';
 import { useServices } from '../../services/context';
 import type { OpenWorkspace } from '../../sync/account-client';
 import { useAccount } from '../auth/account-context';
+import { useInterruptedPurchases } from '../plan/use-interrupted-purchases';
 import { getStackOptions } from '../shell/navigation-options';
 import { useSelectedWorkspace } from './selected-workspace';
 import { type CurrentWorkspace, WorkspaceContext } from './workspace-context';
@@ -46,6 +48,8 @@ function WorkspaceStack({ selected }: { selected: OpenWorkspace }): ReactNode {
         userId === user.id ? user.display_name : (membershipsByUserId.get(userId)?.display_name ?? 'A teammate'),
     };
   }, [selected, workspaces, memberships, user.id, user.display_name]);
+
+  useInterruptedPurchases(value.client, hasPermission(value.role, 'manage_workspace'));
 
   if (!workspaces || !memberships) return null;
   return (

@@ -1,0 +1,62 @@
+import { hasPermission } from '@site-inspection/domain/permissions';
+import { router } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Gem from 'lucide-react-native/icons/gem';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+import type { OpenWorkspace } from '../../sync/account-client';
+import { RowGroup, Section } from '../../ui/card';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { ListRow } from '../../ui/list-row';
+import { useAccount } from '../auth/account-context';
+
+/** What the user's role lets them manage in the selected workspace. */
+export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): ReactNode {
+  const { account } = useAccount();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const isOwner = hasPermission(workspace.role, 'manage_workspace');
+
+  async function leaveWorkspace(): Promise<void> {
+    await workspace.client.syncNow();
+    await workspace.client.uploadQueue.waitUntilIdle();
+    await account.api.sendRequest({
+      method: 'post',
+      path: `/workspaces/${workspace.id}/leave`,
+      responseSchema: z.void(),
+    });
+    await account.refreshWorkspaces();
+  }
+
+  return (
+    <Section title={`Manage ${workspace.name}`}>
+      <RowGroup>
+        {hasPermission(workspace.role, 'view_members') && (
+          <ListRow icon={Users} label="Members" onPress={() => router.navigate('/members')} />
+        )}
+        {isOwner && <ListRow icon={Gem} label="Plan" onPress={() => router.navigate('/plan')} />}
+        {isOwner && (
+          <ListRow
+            icon={Settings}
+            label="Workspace settings"
+            description="Name, logo and company details"
+            onPress={() => router.navigate('/workspace-settings')}
+          />
+        )}
+        {!isOwner && (
+          <ListRow icon={DoorOpen} label="Leave workspace" isDestructive onPress={() => setIsLeaving(true)} />
+        )}
+      </RowGroup>
+      {isLeaving && (
+        <ConfirmSheet
+          title={`Leave “${workspace.name}”?`}
+          message="Its projects will be removed from this phone. Your photos and issues stay with the team. To return, you’ll need a new invitation."
+          confirmLabel="Leave"
+          onConfirm={leaveWorkspace}
+          onClose={() => setIsLeaving(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export { ProjectSettingsScreen as default } from '../../../../../features/projects/project-settings-screen';

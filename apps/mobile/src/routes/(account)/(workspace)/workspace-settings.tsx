@@ -1,0 +1,1 @@
+export { WorkspaceSettingsScreen as default } from '../../../features/workspaces/workspace-settings-screen';
