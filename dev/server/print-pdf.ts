@@ -11,7 +11,8 @@ export async function printPdf(
 ): Promise<Buffer> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   try {
-    await page.setContent(html);
+    // Like expo-print, this has no timeout: the caller applies one.
+    await page.setContent(html, { timeout: 0 });
     return await page.pdf({ width: `${width / POINTS_PER_INCH}in`, height: `${height / POINTS_PER_INCH}in` });
   } finally {
     await page.close();
