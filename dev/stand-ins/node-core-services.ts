@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-import logger from '@nozbe/watermelondb/utils/common/logger';
+import adapterModule from '@nozbe/watermelondb/adapters/sqlite';
+import loggerModule from '@nozbe/watermelondb/utils/common/logger';
 import { systemClock } from '@site-inspection/domain/clock';
 import type { CoreServices } from '@site-inspection/mobile/src/services/core-services';
 import type { Socket, SocketListeners } from '@site-inspection/mobile/src/services/network';
@@ -13,7 +13,13 @@ import { createNodeFileService } from './node-files';
 import { createNodeImageService } from './node-images';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchable-network';
 
-logger.silence();
+/** Node's own ES module loader imports a CommonJS module's whole `exports` as the default. */
+function getDefaultExport<Value extends object>(importedValue: Value): Value {
+  return 'default' in importedValue ? (importedValue.default as Value) : importedValue;
+}
+
+const SQLiteAdapter = getDefaultExport(adapterModule);
+getDefaultExport(loggerModule).silence();
 
 export interface NodeCoreServices extends CoreServices {
   network: SwitchableNetwork;

@@ -21,3 +21,11 @@ export function deriveRecordId(table: WritableTable, fields: Fields): string | n
   if (table === 'issue_photos') return deriveIssuePhotoId(String(fields.issue_id), String(fields.photo_id));
   return null;
 }
+
+/**
+ * Returns the id that "Try again" gives to mutation `id`, or to a record whose `id` has a tombstone. It is
+ * derived, so that a phone restored from an older copy of itself cannot send the same work under two ids.
+ */
+export function deriveRetryId(id: string): string {
+  return createUuidV5(`retries/${id}`, ID_NAMESPACE);
+}

@@ -32,6 +32,19 @@ export function parseWriteFields(table: WritableTable, operation: 'create' | 'up
   return fields;
 }
 
+/** Returns the fields of the update that makes `record` equal to `target`. Coordinates stay in pairs. */
+export function diffWriteFields(table: WritableTable, record: Fields, target: Fields): Fields {
+  if (table === 'comments') return {};
+  const recordFields = parseWriteFields(table, 'update', record);
+  const targetFields = parseWriteFields(table, 'update', target);
+  const hasChanged = (column: string): boolean =>
+    JSON.stringify(recordFields[column]) !== JSON.stringify(targetFields[column]);
+  const changedCoordinates: string[] = COORDINATE_PAIRS.filter((pair) => pair.some(hasChanged)).flat();
+  return Object.fromEntries(
+    Object.entries(targetFields).filter(([column]) => hasChanged(column) || changedCoordinates.includes(column)),
+  );
+}
+
 interface RecordOrigin {
   id: string;
   workspaceId: string;

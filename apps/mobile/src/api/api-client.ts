@@ -8,6 +8,13 @@ import type { SessionManager } from './session-manager';
 
 type Headers = Record<string, string>;
 
+interface FileTransfer {
+  direction: 'upload' | 'download';
+  path: string;
+  fileUri: string;
+  headers: Headers;
+}
+
 export interface TransferOptions {
   signal?: AbortSignal;
   /** Receives the transferred fraction, from 0 to 1. */
@@ -30,11 +37,11 @@ export class ApiClient {
   fetchJpeg(path: string, abortSignal?: AbortSignal): Promise<Uint8Array> {
     const { http, apiUrl } = this.services.network;
     return this.runAuthorized(async (headers) => {
-      const response = await runTransfer(abortSignal, (signal, onDownloadProgress) =>
+      const response = await runTransfer(abortSignal, (signal, reportProgress) =>
         http.get<ArrayBuffer>(apiUrl + path, {
           headers,
           signal,
-          onDownloadProgress,
+          onDownloadProgress: () => reportProgress(),
           responseType: 'arraybuffer',
           validateStatus: null,
         }),
@@ -49,7 +56,7 @@ export class ApiClient {
   downloadFile(path: string, fileUri: string, options: TransferOptions = {}): Promise<void> {
     return this.runAuthorized(async (headers) => {
       const { status } = await this.transferFile(
-        { path, fileUri, headers },
+        { path, fileUri, headers, direction: 'download' },
         options,
         this.services.transfers.downloadFile,
       );
@@ -63,11 +70,17 @@ export class ApiClient {
   uploadFile({ table, record_id, sha256 }: UploadQuery, fileUri: string, options: TransferOptions): Promise<void> {
     const path = `/media?table=${table}&record_id=${record_id}&sha256=${sha256}`;
     return this.runAuthorized(async (headers) => {
-      const { status, body } = await this.transferFile({ path, fileUri, headers }, options, (request) =>
-        this.services.transfers.uploadFile({ ...request, mimeType: MEDIA_TYPES[table] }),
+      const { status, body } = await this.transferFile(
+        { path, fileUri, headers, direction: 'upload' },
+        options,
+        (request) => this.services.transfers.uploadFile({ ...request, mimeType: MEDIA_TYPES[table] }),
       );
       parseResponse({ status, data: decodeJsonBody(body) }, uploadResponseSchema);
     });
+  }
+
+  hasValidSession(): boolean {
+    return this.sessions.findSession(this.userId) !== null;
   }
 
   getAccessToken(): string {
@@ -75,7 +88,7 @@ export class ApiClient {
   }
 
   private transferFile<Result>(
-    { path, fileUri, headers }: { path: string; fileUri: string; headers: Headers },
+    { path, fileUri, headers, direction }: FileTransfer,
     options: TransferOptions,
     startTransfer: (request: TransferRequest) => Promise<Result>,
   ): Promise<Result> {
@@ -86,7 +99,7 @@ export class ApiClient {
         fileUri,
         signal,
         onProgress(transferredByteCount, totalByteCount) {
-          reportProgress();
+          reportProgress(direction === 'upload' ? transferredByteCount : 0);
           if (totalByteCount > 0) options.onProgress?.(Math.min(1, transferredByteCount / totalByteCount));
         },
       }),

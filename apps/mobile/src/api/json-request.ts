@@ -32,7 +32,7 @@ export async function sendJsonRequest<Result>(
       signal,
       validateStatus: null,
       ...(request.isLarge
-        ? { onUploadProgress: reportProgress, onDownloadProgress: reportProgress }
+        ? { onUploadProgress: ({ loaded }) => reportProgress(loaded), onDownloadProgress: () => reportProgress() }
         : { timeout: API_TIMEOUT_MS }),
     }),
   );

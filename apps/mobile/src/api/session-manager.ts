@@ -41,11 +41,15 @@ export class SessionManager {
     await this.services.secureStorage.removeItem(SESSION_KEY);
   }
 
-  /** Throws `session_expired` unless `userId` is signed in, so one account never uses another's token. */
-  getSession(userId: string): Session {
+  /** Returns null unless `userId` is signed in, so one account never uses another's token. */
+  findSession(userId: string): Session | null {
     const { session, isExpired } = this.store.getState();
-    if (session?.user.id !== userId || isExpired)
-      throw new AppError('session_expired', `user ${userId} has no valid session`);
+    return session?.user.id === userId && !isExpired ? session : null;
+  }
+
+  getSession(userId: string): Session {
+    const session = this.findSession(userId);
+    if (!session) throw new AppError('session_expired', `user ${userId} has no valid session`);
     return session;
   }
 

@@ -89,7 +89,7 @@ export class LocalDatabase {
   }
 
   /** Commits a pulled page as one batch. `writes` already has the unacknowledged local edits applied. */
-  writePulledPage(writes: readonly RecordWrite[], timestamp: number): Promise<void> {
+  writePulledPage(writes: readonly RecordWrite[]): Promise<void> {
     const tableChanges = groupLastWrites(writes).map(([table, tableWrites]) => {
       const updated = tableWrites.flatMap(({ record }) => (record ? [encodeRecord(table, record)] : []));
       const deleted = tableWrites.filter(({ record }) => !record).map(({ id }) => id);
@@ -97,7 +97,8 @@ export class LocalDatabase {
     });
     return synchronize({
       database: this.database,
-      pullChanges: () => Promise.resolve({ changes: Object.fromEntries(tableChanges), timestamp }),
+      // synchronize() stores `timestamp` in a second write, so the cursor is a row in `writes` instead.
+      pullChanges: () => Promise.resolve({ changes: Object.fromEntries(tableChanges), timestamp: 1 }),
       sendCreatedAsUpdated: true,
       // synchronize() skips a row that equals its cached `synced` model. After a failed batch the model has
       // values that were never stored, so a changed row is not marked `synced`, and a retry writes it.

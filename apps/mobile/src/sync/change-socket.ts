@@ -18,7 +18,10 @@ interface ChangeSocketListeners {
   runSync: () => Promise<void>;
 }
 
-/** Keeps a socket open until the client stops. Returns a function that reconnects at once if it is closed. */
+/**
+ * Keeps a socket open until the client stops or the session expires. Returns a function that reconnects at
+ * once if it is closed.
+ */
 export function openChangeSocket(context: SyncContext, { onConnect, runSync }: ChangeSocketListeners): () => void {
   let closeSocket: (() => void) | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -26,7 +29,7 @@ export function openChangeSocket(context: SyncContext, { onConnect, runSync }: C
 
   function connectSocket(): void {
     clearTimeout(reconnectTimer);
-    if (closeSocket || context.signal.aborted) return;
+    if (closeSocket || context.signal.aborted || !context.api.hasValidSession()) return;
     let isSubscribed = false;
     closeSocket = subscribeToVersions(context, {
       onVersion(syncVersion) {

@@ -4,7 +4,7 @@ import type { SyncContext } from './workspace-state';
 
 // Layout below the workspace's directory:
 //   intents/{id}.json           a save in progress
-//   captures/{id}.{ext}         a file as the camera, the library or the printer produced it
+//   captures/{id}.{ext}         a photo as the camera or the library produced it
 //   originals/{id}.{jpg|pdf}    the file that is hashed and uploaded
 //   projects/{project_id}/      downloadable again: media/{id}/{size}.{jpg|pdf}, and the tile pack
 
@@ -20,9 +20,17 @@ export function getIntentDirectoryUri(context: PathContext): string {
   return getFileUri(context, `${context.directoryPath}intents/`);
 }
 
-/** Keeps the extension of `sourceUri`, from which some native decoders take the format. */
-export function getCapturePath({ directoryPath }: PathContext, id: string, sourceUri: string): string {
-  return `${directoryPath}captures/${id}${/\.\w{1,5}$/.exec(sourceUri)?.[0].toLowerCase() ?? ''}`;
+export function getCaptureDirectoryPath({ directoryPath }: PathContext): string {
+  return `${directoryPath}captures/`;
+}
+
+/** A photo keeps the extension of `sourceUri`, from which some native decoders take the format. */
+export function getSavedFilePath(
+  context: PathContext,
+  { table, id, sourceUri }: { table: MediaTable; id: string; sourceUri: string },
+): string {
+  if (table === 'reports') return getOriginalPath(context, table, id);
+  return `${getCaptureDirectoryPath(context)}${id}${/\.\w{1,5}$/.exec(sourceUri)?.[0].toLowerCase() ?? ''}`;
 }
 
 export function getOriginalPath({ directoryPath }: PathContext, table: MediaTable, id: string): string {

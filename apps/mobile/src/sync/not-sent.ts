@@ -1,11 +1,8 @@
-import { deriveRecordId } from '@site-inspection/domain/derived-ids';
+import { mediaTableSchema } from '@site-inspection/domain/api/media';
 import { AppError } from '@site-inspection/domain/errors';
-import type { Fields } from '@site-inspection/domain/field-merge';
-import { TABLE_REFERENCES } from '@site-inspection/domain/tables';
-import type { RecordWrite } from '../database/local-database';
-import type { FailedMutation, Upload } from '../database/tables';
 import { getFileUri } from './media-paths';
-import { hasFailedPermanently } from './upload-steps';
+import { replayEntry } from './replay-entry';
+import { hasFailedPermanently, restartUpload } from './upload-steps';
 import type { WorkItem } from './work-items';
 import { sortBySequence, type SyncContext } from './workspace-state';
 import { ChangeBatch } from './write-changes';
@@ -19,13 +16,21 @@ export type IdReplacements = ReadonlyMap<string, string>;
  */
 export function retryNotSent(context: SyncContext, projectReplacements: IdReplacements): Promise<void> {
   return context.runExclusive(async () => {
-    const { failedMutations, uploads } = context.store.getState();
+    const { failedMutations, uploads, cursor, syncErrorCode } = context.store.getState();
+    // Only a complete pull shows which entries the server applied before the user was removed.
+    if (!cursor.has_completed_pull)
+      throw new AppError(syncErrorCode ?? 'network_unavailable', 'a retry requires has_completed_pull');
     const replacements = new Map(projectReplacements);
+    const mediaCreates = [...failedMutations.values()].filter(
+      ({ mutation }) => mutation.operation === 'create' && mediaTableSchema.safeParse(mutation.table).success,
+    );
+    // The user deleted these, and so their files, before the rejection arrived.
+    const deletedMediaIds = new Set(mediaCreates.map((entry) => entry.item_id).filter((id) => !uploads.has(id)));
     const batch = new ChangeBatch(context);
-    for (const upload of [...uploads.values()].filter(hasFailedPermanently)) batch.addWrite(restartUpload(upload, {}));
+    for (const upload of [...uploads.values()].filter(hasFailedPermanently)) batch.addWrite(restartUpload(upload));
     for (const entry of sortBySequence(failedMutations.values())) {
       try {
-        await replayEntry(context, batch, entry, replacements);
+        if (!deletedMediaIds.has(entry.item_id)) await replayEntry(context, batch, entry, replacements);
         batch.addWrite({ table: 'failed_mutations', id: entry.id, record: null });
       } catch (error) {
         if (!(error instanceof AppError)) throw error;
@@ -35,7 +40,7 @@ export function retryNotSent(context: SyncContext, projectReplacements: IdReplac
   });
 }
 
-/** Forgets a "Not sent" item. Discarding a new photo or report deletes its file and its record. */
+/** Forgets a "Not sent" item. A new photo or report loses its file, and its record if the server has no file. */
 export async function discardNotSent(context: SyncContext, item: WorkItem): Promise<void> {
   const upload = item.operation === 'create' ? item.upload : null;
   await context.runExclusive(async () => {
@@ -43,63 +48,10 @@ export async function discardNotSent(context: SyncContext, item: WorkItem): Prom
     for (const { id } of item.entries) batch.addWrite({ table: 'failed_mutations', id, record: null });
     if (upload) {
       batch.addWrite({ table: 'uploads', id: item.id, record: null });
-      await batch.addChange({ table: item.table, id: item.id, operation: 'delete' });
+      const record = await batch.findRecord(item.table, item.id);
+      if (record?.sha256 === null) await batch.addChange({ table: item.table, id: item.id, operation: 'delete' });
     }
     await batch.commitWrites();
   });
   if (upload) await context.services.files.deleteFile(getFileUri(context, upload.local_path));
-}
-
-async function replayEntry(
-  context: SyncContext,
-  batch: ChangeBatch,
-  entry: FailedMutation,
-  replacements: Map<string, string>,
-): Promise<void> {
-  const { table, operation, record_id: recordId, from_status } = entry.mutation;
-  const fields = replaceIds(entry.mutation.fields, replacements);
-  if (operation !== 'create') {
-    await batch.addChange({ table, operation, id: replacements.get(recordId) ?? recordId, fields, from_status });
-    return;
-  }
-
-  await assertParentsExist(batch, entry, fields);
-  const derivedId = deriveRecordId(table, fields);
-  // The server applied the create if only its acknowledgement was lost.
-  if (derivedId === null && (await batch.findRecord(table, recordId))) return;
-  // The server keeps a tombstone for a deleted id, so the record returns under a new one.
-  const id = derivedId ?? (entry.error_code === 'record_deleted' ? context.services.createUuid() : recordId);
-  await batch.addChange({ table, operation, id, fields });
-  replacements.set(recordId, id);
-
-  const upload = context.store.getState().uploads.get(recordId);
-  if (!upload) return;
-  batch.addWrite({ table: 'uploads', id: recordId, record: null });
-  batch.addWrite(restartUpload(upload, { id, project_id: String(fields.project_id) }));
-}
-
-async function assertParentsExist(batch: ChangeBatch, { mutation }: FailedMutation, fields: Fields): Promise<void> {
-  for (const { table, column, parentTable, onDelete } of TABLE_REFERENCES) {
-    if (
-      table === mutation.table &&
-      onDelete === 'cascade' &&
-      !(await batch.findRecord(parentTable, String(fields[column])))
-    ) {
-      throw new AppError('record_deleted', `${column} of ${table} record ${mutation.record_id} does not exist`);
-    }
-  }
-}
-
-function replaceIds(fields: Fields, replacements: IdReplacements): Fields {
-  return Object.fromEntries(
-    Object.entries(fields).map(([column, value]) => [
-      column,
-      (column.endsWith('_id') && replacements.get(String(value))) || value,
-    ]),
-  );
-}
-
-function restartUpload(upload: Upload, fields: Partial<Upload>): RecordWrite {
-  const record: Upload = { ...upload, ...fields, upload_state: 'pending', error_code: null };
-  return { table: 'uploads', id: record.id, record };
 }

@@ -1,33 +1,26 @@
 import { type PullResponse, pullResponseSchema } from '@site-inspection/domain/api/sync';
 import { groupByKey } from '@site-inspection/domain/collections';
-import { AppError, type ErrorCode, errorCodeSchema } from '@site-inspection/domain/errors';
+import { AppError, type ErrorCode } from '@site-inspection/domain/errors';
 import type { Fields } from '@site-inspection/domain/field-merge';
 import { SYNCED_TABLES } from '@site-inspection/domain/tables';
 import type { RecordWrite } from '../database/local-database';
 import type { FailedMutation, OutboxEntry } from '../database/tables';
+import { resolveAcknowledgements } from './acknowledgements';
 import { applyMutation } from './record-change';
 import { prepareRemovals } from './removed-records';
+import { restartUpload } from './upload-steps';
 import type { SyncContext } from './workspace-state';
 
 export const STORED_SYNCED_TABLES = SYNCED_TABLES.filter((table) => table !== 'rejections');
 
-/** Pulls and applies pages until none is left. Calls `onRejected` for work that a page rolled back. */
-export async function pullChanges(context: SyncContext, onRejected: (codes: ErrorCode[]) => void): Promise<void> {
+/** Receives the error code of each mutation or file that was rolled back. */
+export type RejectionListener = (codes: ErrorCode[]) => void;
+
+/** Pulls and applies pages until none is left. */
+export async function pullChanges(context: SyncContext, onRejected: RejectionListener): Promise<void> {
   for (let hasMore = true; hasMore;) {
     const { cursor } = context.store.getState();
-    const page = await context.api.sendRequest({
-      method: 'get',
-      path: '/sync',
-      query: {
-        workspace_id: context.workspaceId,
-        client_id: cursor.client_id,
-        since: cursor.last_pulled_at,
-        sync_epoch: cursor.sync_epoch,
-      },
-      responseSchema: pullResponseSchema,
-      isLarge: true,
-      signal: context.signal,
-    });
+    const page = await fetchPage(context, cursor.last_pulled_at, cursor.sync_epoch);
     if (page.timestamp !== cursor.last_pulled_at)
       onRejected(await context.runExclusive(() => applyPage(context, page)));
     context.store.setState({ pullProgress: page.timestamp / page.latest_version });
@@ -35,52 +28,72 @@ export async function pullChanges(context: SyncContext, onRejected: (codes: Erro
   }
 }
 
-/** Stores the rows, the acknowledgements, the "Not sent" entries and the cursor in one batch. */
-async function applyPage(context: SyncContext, page: PullResponse): Promise<ErrorCode[]> {
-  const { cursor } = context.store.getState();
-  const rejectedEntries = listRejectedEntries(context, page);
-  // A status conflict loses no work: the user is told, and sees the issue's current status.
-  const failedMutations = rejectedEntries.filter((entry) => entry.error_code !== 'status_conflict');
-  const recordWrites = overlayOutbox(context, page);
-  const removals = await prepareRemovals(context, recordWrites, failedMutations, 'record_deleted');
-
-  await context.database.writePulledPage(
-    [
-      ...recordWrites,
-      ...removals.writes,
-      ...page.acknowledged_mutation_ids.map((id): RecordWrite => ({ table: 'outbox', id, record: null })),
-      {
-        table: 'sync_cursors',
-        id: cursor.id,
-        record: {
-          ...cursor,
-          last_pulled_at: page.timestamp,
-          sync_epoch: page.sync_epoch,
-          has_completed_pull: cursor.has_completed_pull || !page.has_more,
-        },
-      },
-    ],
-    page.timestamp,
-  );
-  await removals.deleteFiles();
-  return [...rejectedEntries, ...removals.rescuedEntries].map((entry) => entry.error_code);
+export function fetchPage(context: SyncContext, since: number, syncEpoch: string | null): Promise<PullResponse> {
+  const { client_id } = context.store.getState().cursor;
+  return context.api.sendRequest({
+    method: 'get',
+    path: '/sync',
+    query: { workspace_id: context.workspaceId, client_id, since, sync_epoch: syncEpoch },
+    responseSchema: pullResponseSchema,
+    isLarge: true,
+    signal: context.signal,
+  });
 }
 
-function listRejectedEntries({ store }: SyncContext, page: PullResponse): FailedMutation[] {
-  const { outbox } = store.getState();
-  return (page.changes.rejections?.updated ?? []).flatMap((rejection) => {
-    const entry = outbox.get(String(rejection.mutation_id));
-    // A newer server may reject with a code that this version does not know.
-    return entry ? [{ ...entry, error_code: errorCodeSchema.catch('invalid_input').parse(rejection.code) }] : [];
+/**
+ * Stores the rows, the acknowledgements, the "Not sent" entries and the cursor in one batch. `lostEntries` also
+ * go to "Not sent", and leave the outbox if they are in it. Call it only inside `runExclusive`.
+ */
+export async function applyPage(
+  context: SyncContext,
+  page: PullResponse,
+  lostEntries: readonly FailedMutation[] = [],
+): Promise<ErrorCode[]> {
+  const { cursor } = context.store.getState();
+  const { rejectedEntries, settledIds } = resolveAcknowledgements(context.store.getState(), page);
+  // A status conflict loses no work: the user is told, and sees the issue's current status.
+  const failedMutations = [
+    ...lostEntries,
+    ...rejectedEntries.filter((entry) => entry.error_code !== 'status_conflict'),
+  ];
+  const removedIds = [...page.acknowledged_mutation_ids, ...lostEntries.map((entry) => entry.id)];
+  const recordWrites = overlayOutbox(context, page, new Set(removedIds));
+  const removals = await prepareRemovals(context, recordWrites, failedMutations, 'record_deleted');
+
+  await context.database.writePulledPage([
+    ...recordWrites,
+    ...listUploadRestarts(context, recordWrites),
+    ...[...settledIds].map((id): RecordWrite => ({ table: 'failed_mutations', id, record: null })),
+    ...removals.writes,
+    ...removedIds.map((id): RecordWrite => ({ table: 'outbox', id, record: null })),
+    {
+      table: 'sync_cursors',
+      id: cursor.id,
+      record: {
+        ...cursor,
+        last_pulled_at: page.timestamp,
+        sync_epoch: page.sync_epoch,
+        has_completed_pull: cursor.has_completed_pull || !page.has_more,
+      },
+    },
+  ]);
+  await removals.deleteFiles();
+  const newEntries = rejectedEntries.filter((entry) => !settledIds.has(entry.id));
+  return [...lostEntries, ...newEntries, ...removals.rescuedEntries].map((entry) => entry.error_code);
+}
+
+/** A finished upload starts again if the server's row has no file, as after a restore from backup. */
+function listUploadRestarts({ store }: SyncContext, recordWrites: readonly RecordWrite[]): RecordWrite[] {
+  const { uploads } = store.getState();
+  return recordWrites.flatMap(({ id, record }) => {
+    const upload = uploads.get(id);
+    return upload?.upload_state === 'done' && record?.sha256 === null ? [restartUpload(upload)] : [];
   });
 }
 
 /** Returns the page's rows with this phone's unacknowledged mutations applied on top. */
-function overlayOutbox(context: SyncContext, page: PullResponse): RecordWrite[] {
-  const acknowledgedIds = new Set(page.acknowledged_mutation_ids);
-  const pendingEntries = [...context.store.getState().outbox.values()].filter(
-    (entry) => !acknowledgedIds.has(entry.id),
-  );
+function overlayOutbox(context: SyncContext, page: PullResponse, removedIds: ReadonlySet<string>): RecordWrite[] {
+  const pendingEntries = [...context.store.getState().outbox.values()].filter((entry) => !removedIds.has(entry.id));
   const entriesByRecordId = groupByKey(pendingEntries, (entry) => entry.mutation.record_id);
 
   function overlayRecord(id: string, serverRecord: Fields | null): Fields | null {

@@ -5,31 +5,27 @@ import type { SyncContext } from './workspace-state';
 /** A request is closed once it passes this many characters, which keeps it far below MAX_PUSH_BYTES. */
 const TARGET_BATCH_LENGTH = 500_000;
 
-/** Sends the outbox in order. Entries stay in it until a pull acknowledges them. */
-export async function pushOutbox({ workspaceId, services, api, store, signal }: SyncContext): Promise<void> {
-  const { outbox, cursor } = store.getState();
-  for (const mutations of splitIntoBatches([...outbox.values()].map((entry) => entry.mutation))) {
-    await api.sendRequest({
-      method: 'post',
-      path: '/sync',
-      body: {
-        workspace_id: workspaceId,
-        client_id: cursor.client_id,
-        sync_epoch: cursor.sync_epoch,
-        sent_at: services.clock.getTime(),
-        mutations,
-      },
-      responseSchema: pushResponseSchema,
-      isLarge: true,
-      signal,
-    });
-  }
+/** The entries stay in the outbox until a pull acknowledges them. */
+export async function pushBatch(
+  { workspaceId, services, api, store, signal }: SyncContext,
+  mutations: readonly Mutation[],
+): Promise<void> {
+  const { client_id, sync_epoch } = store.getState().cursor;
+  await api.sendRequest({
+    method: 'post',
+    path: '/sync',
+    body: { workspace_id: workspaceId, client_id, sync_epoch, sent_at: services.clock.getTime(), mutations },
+    responseSchema: pushResponseSchema,
+    isLarge: true,
+    signal,
+  });
 }
 
-function splitIntoBatches(mutations: readonly Mutation[]): Mutation[][] {
+/** Splits the outbox, in order, into the mutations of each request. */
+export function listPushBatches({ store }: SyncContext): Mutation[][] {
   const batches: Mutation[][] = [];
   let batchLength = 0;
-  for (const mutation of mutations) {
+  for (const { mutation } of store.getState().outbox.values()) {
     const batch = batches.at(-1);
     if (batch && batch.length < MAX_MUTATIONS_PER_PUSH && batchLength < TARGET_BATCH_LENGTH) {
       batch.push(mutation);

@@ -1,10 +1,9 @@
-import type { MediaTable } from '@site-inspection/domain/api/media';
 import type { ErrorCode } from '@site-inspection/domain/errors';
 import { parseWriteFields } from '@site-inspection/domain/record-writes';
 import type { RecordWrite } from '../database/local-database';
-import type { FailedMutation, LocalRecord } from '../database/tables';
+import type { FailedMutation } from '../database/tables';
 import { getCacheDirectoryUri, getFileUri, getProjectDirectoryUri } from './media-paths';
-import { getRecordLabel } from './record-change';
+import { buildFailedMutation } from './outbox-entries';
 import type { SyncContext } from './workspace-state';
 
 interface Removals {
@@ -23,9 +22,11 @@ export async function prepareRemovals(
   failedMutations: readonly FailedMutation[],
   errorCode: ErrorCode,
 ): Promise<Removals> {
-  const { uploads } = context.store.getState();
+  const { uploads, failedMutations: earlierFailures } = context.store.getState();
   const failedCreateIds = new Set(
-    failedMutations.filter(({ mutation }) => mutation.operation === 'create').map(({ mutation }) => mutation.record_id),
+    [...earlierFailures.values(), ...failedMutations]
+      .filter(({ mutation }) => mutation.operation === 'create')
+      .map(({ mutation }) => mutation.record_id),
   );
   const writes: RecordWrite[] = [];
   const rescuedEntries: FailedMutation[] = [];
@@ -44,7 +45,8 @@ export async function prepareRemovals(
       writes.push({ table: 'uploads', id, record: null });
       fileUris.push(getFileUri(context, upload.local_path));
     } else {
-      rescuedEntries.push(buildFailedCreate(context, table, record, errorCode));
+      const fields = parseWriteFields(table, 'create', record);
+      rescuedEntries.push(buildFailedMutation(context, record, { table, operation: 'create', fields }, errorCode));
     }
   }
   for (const entry of [...rescuedEntries, ...failedMutations])
@@ -55,31 +57,4 @@ export async function prepareRemovals(
     for (const uri of directoryUris) await context.services.files.deleteDirectory(uri);
   }
   return { writes, rescuedEntries, deleteFiles };
-}
-
-function buildFailedCreate(
-  { services }: SyncContext,
-  table: MediaTable,
-  record: LocalRecord<MediaTable>,
-  errorCode: ErrorCode,
-): FailedMutation {
-  const id = services.createUuid();
-  const fields = parseWriteFields(table, 'create', record);
-  return {
-    id,
-    // The server had acknowledged this create, so it precedes every mutation that is still unsent.
-    sequence: 0,
-    project_id: record.project_id,
-    item_id: record.id,
-    label: getRecordLabel(record),
-    error_code: errorCode,
-    mutation: {
-      mutation_id: id,
-      table,
-      record_id: record.id,
-      operation: 'create',
-      fields,
-      edited_at: record.created_at,
-    },
-  };
 }

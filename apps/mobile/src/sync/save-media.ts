@@ -1,9 +1,10 @@
 import { mediaTableSchema } from '@site-inspection/domain/api/media';
 import { mutationSchema } from '@site-inspection/domain/api/sync';
+import { AppError } from '@site-inspection/domain/errors';
 import { z } from 'zod';
 import { decodeJsonBody } from '../api/http-errors';
 import type { Upload } from '../database/tables';
-import { getCapturePath, getFileUri, getIntentDirectoryUri } from './media-paths';
+import { getCaptureDirectoryPath, getFileUri, getIntentDirectoryUri, getSavedFilePath } from './media-paths';
 import type { RecordChange } from './record-change';
 import { classifyFailure, type SyncContext } from './workspace-state';
 import { writeChanges } from './write-changes';
@@ -48,19 +49,40 @@ export async function recoverInterruptedSaves(context: SyncContext): Promise<voi
     try {
       const text = new TextDecoder().decode(await files.readBytes(directoryUri + fileName));
       const intent = intentSchema.safeParse(decodeJsonBody(text)).data;
-      if (intent && (await isRecoverable(context, intent))) await completeIntent(context, intent);
+      if (intent && (await isRecoverable(context, intent))) await recoverIntent(context, intent);
       else await files.deleteFile(directoryUri + fileName);
     } catch (error) {
       // The intent stays for the next start, and the workspace still opens.
       classifyFailure(context, error);
     }
   }
+  await deleteConvertedCaptures(context).catch(context.services.monitoring.reportError);
 }
 
-async function isRecoverable(context: SyncContext, { id, sourceUri }: Intent): Promise<boolean> {
-  if (context.store.getState().uploads.has(id)) return false;
-  const captureUri = getFileUri(context, getCapturePath(context, id, sourceUri));
-  const byteCounts = await Promise.all([captureUri, sourceUri].map(context.services.files.getByteCount));
+/** A related change can have become invalid, for example if its issue was deleted. The file is still saved. */
+async function recoverIntent(context: SyncContext, intent: Intent): Promise<void> {
+  try {
+    await completeIntent(context, intent);
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    await completeIntent(context, { ...intent, relatedChanges: [] });
+  }
+}
+
+/** Deletes each captured file whose upload already has its original. */
+async function deleteConvertedCaptures(context: SyncContext): Promise<void> {
+  const { files } = context.services;
+  const directoryUri = getFileUri(context, getCaptureDirectoryPath(context));
+  for (const fileName of await files.listFiles(directoryUri)) {
+    const upload = context.store.getState().uploads.get(fileName.replace(/\.\w+$/, ''));
+    if (upload?.sha256) await files.deleteFile(directoryUri + fileName);
+  }
+}
+
+async function isRecoverable(context: SyncContext, intent: Intent): Promise<boolean> {
+  if (context.store.getState().uploads.has(intent.id)) return false;
+  const captureUri = getFileUri(context, getSavedFilePath(context, intent));
+  const byteCounts = await Promise.all([captureUri, intent.sourceUri].map(context.services.files.getByteCount));
   return byteCounts.some((byteCount) => byteCount !== null);
 }
 
@@ -70,7 +92,7 @@ async function completeIntent(context: SyncContext, { sourceUri, relatedChanges,
     id: change.id,
     table_name: change.table,
     project_id: String(change.fields.project_id),
-    local_path: getCapturePath(context, change.id, sourceUri),
+    local_path: getSavedFilePath(context, { ...change, sourceUri }),
     sha256: null,
     upload_state: 'pending',
     error_code: null,

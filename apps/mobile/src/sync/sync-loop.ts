@@ -1,9 +1,8 @@
 import type { ErrorCode } from '@site-inspection/domain/errors';
+import { exchangeChanges } from './exchange-changes';
 import { handleLostMembership } from './lost-membership';
-import { pullChanges } from './pull';
-import { pushOutbox } from './push';
 import { computeRetryDelayMs } from './retry-delay';
-import { classifyFailure, type SyncContext } from './workspace-state';
+import type { SyncContext } from './workspace-state';
 
 export interface SyncLoop {
   /** Resolves after a cycle that started after this call. Never rejects: the outcome is `syncErrorCode`. */
@@ -50,17 +49,4 @@ export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCo
   }
 
   return { runSync, waitUntilIdle: () => lastCycle };
-}
-
-async function exchangeChanges(
-  context: SyncContext,
-  onRejected: (codes: ErrorCode[]) => void,
-): Promise<ErrorCode | null> {
-  try {
-    await pushOutbox(context);
-    await pullChanges(context, onRejected);
-    return null;
-  } catch (error) {
-    return classifyFailure(context, error);
-  }
 }

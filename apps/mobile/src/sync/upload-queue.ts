@@ -18,6 +18,7 @@ export class UploadQueue {
   readonly activity = createStore<UploadActivity>(() => ({ progressById: {}, retryTimesById: {} }));
   private readonly preparations = new Map<string, Promise<void>>();
   private readonly transfers = new Map<string, Promise<void>>();
+  private readonly preparationCounts = new Map<string, number>();
   private readonly failureCounts = new Map<string, number>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
 
@@ -65,7 +66,7 @@ export class UploadQueue {
     for (const upload of candidates) {
       const { id, sha256 } = upload;
       if (sha256 === null) {
-        if (this.preparations.size === 0) this.trackTask(this.preparations, id, prepareOriginal(this.context, upload));
+        if (this.preparations.size === 0) this.startPreparation(upload);
       } else if (
         this.transfers.size < MAX_PARALLEL_UPLOAD_COUNT &&
         !unsentRecordIds.has(id) &&
@@ -78,6 +79,12 @@ export class UploadQueue {
         );
       }
     }
+  }
+
+  private startPreparation(upload: Upload): void {
+    const attemptCount = (this.preparationCounts.get(upload.id) ?? 0) + 1;
+    this.preparationCounts.set(upload.id, attemptCount);
+    this.trackTask(this.preparations, upload.id, prepareOriginal(this.context, upload, attemptCount));
   }
 
   private isRunnable(upload: Upload): boolean {
@@ -98,7 +105,8 @@ export class UploadQueue {
   }
 
   private async handleFailure(id: string, error: unknown): Promise<void> {
-    if (this.context.signal.aborted) return;
+    // A task also fails if the user deletes its file while it runs.
+    if (this.context.signal.aborted || !this.context.store.getState().uploads.has(id)) return;
     const failureCount = (this.failureCounts.get(id) ?? 0) + 1;
     const delayMs = computeRetryDelayMs(failureCount);
     const timer = setTimeout(() => {

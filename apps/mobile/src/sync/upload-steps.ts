@@ -1,10 +1,13 @@
 import { AppError, type ErrorCode } from '@site-inspection/domain/errors';
+import { MAX_PHOTO_BYTES } from '@site-inspection/domain/limits';
 import { PHOTO_LONG_EDGES } from '@site-inspection/domain/media';
+import type { RecordWrite } from '../database/local-database';
 import type { Upload } from '../database/tables';
 import { getFileUri, getOriginalPath } from './media-paths';
 import type { SyncContext } from './workspace-state';
 
 const ORIGINAL_QUALITY = 0.85;
+const MAX_DECODE_ATTEMPT_COUNT = 3;
 
 /** Retrying cannot fix these, so the upload waits in "Not sent" for the user. */
 const PERMANENT_ERROR_CODES: readonly (ErrorCode | null)[] = [
@@ -16,6 +19,7 @@ const PERMANENT_ERROR_CODES: readonly (ErrorCode | null)[] = [
   'file_missing',
   'media_conflict',
   'permission_denied',
+  'record_deleted',
 ];
 
 export function hasFailedPermanently(upload: Upload): boolean {
@@ -31,19 +35,22 @@ export function updateUpload(context: SyncContext, id: string, fields: Partial<U
   });
 }
 
+export function restartUpload(upload: Upload): RecordWrite {
+  return { table: 'uploads', id: upload.id, record: { ...upload, upload_state: 'pending', error_code: null } };
+}
+
 /** Turns the captured file into the original, which is never rewritten, and hashes it. Safe to repeat. */
-export async function prepareOriginal(context: SyncContext, upload: Upload): Promise<void> {
-  const { files, images } = context.services;
+export async function prepareOriginal(context: SyncContext, upload: Upload, attemptCount: number): Promise<void> {
+  const { files } = context.services;
+  // A PDF needs no conversion, so it is saved as the original.
+  const originalPath =
+    upload.table_name === 'photos' ? getOriginalPath(context, 'photos', upload.id) : upload.local_path;
   const captureUri = getFileUri(context, upload.local_path);
-  const originalPath = getOriginalPath(context, upload.table_name, upload.id);
   const originalUri = getFileUri(context, originalPath);
 
   if ((await files.getByteCount(originalUri)) === null) {
     await assertFileExists(context, captureUri);
-    const options = { maxLongEdge: PHOTO_LONG_EDGES.original, quality: ORIGINAL_QUALITY };
-    const sourceUri =
-      upload.table_name === 'photos' ? (await images.compressPhoto(captureUri, options)).uri : captureUri;
-    await files.moveFile(sourceUri, originalUri);
+    await files.moveFile(await compressCapture(context, captureUri, attemptCount), originalUri);
   }
   const sha256 = await files.computeSha256(originalUri);
   const isUpdated = await updateUpload(context, upload.id, {
@@ -52,7 +59,19 @@ export async function prepareOriginal(context: SyncContext, upload: Upload): Pro
     upload_state: 'pending',
     error_code: null,
   });
-  await files.deleteFile(isUpdated ? captureUri : originalUri);
+  if (captureUri !== originalUri) await files.deleteFile(isUpdated ? captureUri : originalUri);
+}
+
+/** A decoder's error does not tell a damaged file from a lack of memory, so only repeated failure is permanent. */
+async function compressCapture({ services }: SyncContext, captureUri: string, attemptCount: number): Promise<string> {
+  try {
+    const options = { maxLongEdge: PHOTO_LONG_EDGES.original, quality: ORIGINAL_QUALITY };
+    return (await services.images.compressPhoto(captureUri, options)).uri;
+  } catch (error) {
+    if (attemptCount < MAX_DECODE_ATTEMPT_COUNT || (await services.files.getFreeByteCount()) < MAX_PHOTO_BYTES)
+      throw error;
+    throw new AppError('file_truncated', `compressPhoto failed ${attemptCount} times`, { cause: error });
+  }
 }
 
 export async function sendOriginal(
@@ -62,8 +81,9 @@ export async function sendOriginal(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const record = await context.database.findRecord(upload.table_name, upload.id);
+  if (!record) throw new AppError('record_deleted', `${upload.table_name} has no record ${upload.id}`);
   // The record already has the hash if the response to an earlier attempt was lost.
-  if (record?.sha256 !== sha256) {
+  if (record.sha256 !== sha256) {
     const fileUri = getFileUri(context, upload.local_path);
     await assertFileExists(context, fileUri);
     await updateUpload(context, upload.id, { upload_state: 'uploading' });

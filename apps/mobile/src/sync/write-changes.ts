@@ -7,9 +7,11 @@ import type { WritableTable } from '@site-inspection/domain/tables';
 import type { RecordWrite } from '../database/local-database';
 import type { OutboxEntry } from '../database/tables';
 import { getCacheDirectoryUri, getFileUri } from './media-paths';
-import { applyMutation, getRecordLabel, type StoredChange } from './record-change';
-import { ITEM_ID_COLUMNS } from './work-items';
+import { buildOutboxEntry } from './outbox-entries';
+import { applyMutation, type StoredChange } from './record-change';
 import type { SyncContext } from './workspace-state';
+
+export type MutationOverrides = Partial<Pick<Mutation, 'mutation_id' | 'edited_at' | 'base_version'>>;
 
 /**
  * Stores each changed record together with its outbox entry, and `extraWrites`, in one batch. It does not
@@ -55,24 +57,17 @@ export class ChangeBatch {
   }
 
   /** Throws, and adds nothing, if `change` is invalid or updates a record that does not exist. */
-  async addChange(change: StoredChange): Promise<void> {
+  async addChange(change: StoredChange, overrides: MutationOverrides = {}): Promise<void> {
     const { table, id, operation } = change;
     const current = await this.findRecord(table, id);
     if (!current && operation === 'delete') return;
-    const mutation = buildMutation(this.context, change, current);
+    const mutation = { ...buildMutation(this.context, change, current), ...overrides };
     const record = applyMutation(this.context, current, mutation);
     const subject = record ?? current;
     if (!subject) throw new AppError('record_deleted', `${table} has no record ${id} to update`);
 
     this.lastSequence += 1;
-    const entry: OutboxEntry = {
-      id: mutation.mutation_id,
-      sequence: this.lastSequence,
-      project_id: table === 'projects' ? id : String(subject.project_id),
-      item_id: String(subject[ITEM_ID_COLUMNS[table]]),
-      label: getRecordLabel(subject),
-      mutation,
-    };
+    const entry = buildOutboxEntry(mutation, subject, this.lastSequence);
     this.writes.push({ table, id, record }, { table: 'outbox', id: entry.id, record: entry });
     this.changedRecords.set(id, record);
     if (operation === 'delete') this.addFileDeletions(entry);

@@ -33,7 +33,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   status_conflict: 'A teammate changed that issue’s status first. Check it again.',
   invalid_transition: 'The issue can’t move to that status from its current one.',
   client_id_taken: 'This phone’s data belongs to another account. Sign in again.',
-  stale_epoch: 'The server was restored from a backup. Your work is being checked against it.',
+  stale_epoch: 'The server was restored from a backup that doesn’t have this work. Send it again.',
   too_few_points: 'Add more points to measure.',
   edges_cross: 'Shape edges cross',
   zero_area: 'Shape has no area',

@@ -4,6 +4,7 @@ import { WORKSPACES_SQL } from './migrations/002-workspaces';
 import { PROJECT_CONTENT_SQL } from './migrations/003-project-content';
 import { SYNC_SQL } from './migrations/004-sync';
 import { LINKS_SQL } from './migrations/005-links';
+import { RESTORE_SQL } from './migrations/006-restore';
 
 interface Migration {
   name: string;
@@ -17,6 +18,7 @@ const MIGRATIONS: Migration[] = [
   { name: '003-project-content', sql: PROJECT_CONTENT_SQL },
   { name: '004-sync', sql: SYNC_SQL },
   { name: '005-links', sql: LINKS_SQL },
+  { name: '006-restore', sql: RESTORE_SQL },
 ];
 
 const migrationSource: Knex.MigrationSource<Migration> = {

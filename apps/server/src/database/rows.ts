@@ -30,7 +30,11 @@ export interface Rows {
 
 export type RowTable = keyof Rows;
 
-export type WorkspaceRow = Workspace & { last_sync_version: number; sync_epoch: string };
+export type WorkspaceRow = Workspace & {
+  last_sync_version: number;
+  sync_epoch: string;
+  restored_version: number | null;
+};
 
 export interface TombstoneRow {
   workspace_id: string;

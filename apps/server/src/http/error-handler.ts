@@ -2,6 +2,8 @@ import { AppError, type ErrorCode } from '@site-inspection/domain/errors';
 import type { ErrorRequestHandler } from 'express';
 import { hasSystemErrorCode } from '../system-errors';
 
+const DISK_FULL_SQLSTATE = '53100';
+
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   invalid_input: 400,
   not_found: 404,
@@ -67,7 +69,8 @@ export const handleError: ErrorRequestHandler = (error: unknown, request, respon
 
 function convertToAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
-  if (hasSystemErrorCode(error, 'ENOSPC', 'EDQUOT')) return new AppError('storage_full', 'server storage is full');
+  if (hasSystemErrorCode(error, 'ENOSPC', 'EDQUOT', 'EFBIG', DISK_FULL_SQLSTATE))
+    return new AppError('storage_full', 'server storage is full');
   if (hasSystemErrorCode(error, 'ERR_STREAM_PREMATURE_CLOSE')) return new AppError('cancelled', 'client disconnected');
   // Express and its body parsers report a malformed request as an error with a 4xx `status`.
   if (error instanceof Error && 'status' in error && Number(error.status) < 500) {

@@ -55,6 +55,8 @@ export const pullResponseSchema = z.object({
   latest_version: z.int(),
   acknowledged_mutation_ids: z.array(z.string()),
   sync_epoch: z.string(),
+  /** The last version in the backup that the workspace was last restored from. */
+  restored_version: z.int().nullable(),
 });
 
 export const SOCKET_PATH = '/socket';

@@ -1,3 +1,4 @@
+import type { PushRequest } from '@site-inspection/domain/api/sync';
 import { AppError } from '@site-inspection/domain/errors';
 import type { Knex } from 'knex';
 import type { WorkspaceRow } from '../../database/rows';
@@ -22,10 +23,23 @@ export async function claimClientId(database: Knex, clientId: string, userId: st
 }
 
 export function assertCurrentEpoch(
-  workspace: Pick<WorkspaceRow, 'sync_epoch'>,
+  workspace: Pick<WorkspaceRow, 'sync_epoch'> | undefined,
   clientEpoch: string | null | undefined,
 ): void {
-  if (clientEpoch && clientEpoch !== workspace.sync_epoch) {
+  if (clientEpoch && clientEpoch !== workspace?.sync_epoch) {
     throw new AppError('stale_epoch', 'sync_epoch predates a restore from backup: pull again with since=0');
   }
+}
+
+/**
+ * A client that has an epoch but no row first synced after the backup, so the restore may have removed its
+ * membership or its workspace. It must get `stale_epoch` before `not_a_member`, which erases its records.
+ */
+export async function assertClientNotLost(
+  database: Knex,
+  { workspace_id, client_id, sync_epoch }: Pick<PushRequest, 'workspace_id' | 'client_id' | 'sync_epoch'>,
+): Promise<void> {
+  if (!sync_epoch || (await database<SyncClientRow>('sync_clients').where({ id: client_id }).first('id'))) return;
+  const workspace = await database<WorkspaceRow>('workspaces').where({ id: workspace_id }).first('sync_epoch');
+  assertCurrentEpoch(workspace, sync_epoch);
 }

@@ -44,9 +44,11 @@ async function readPage(snapshot: Knex, query: PullQuery): Promise<PullResponse>
   const { workspace_id, client_id, since, limit } = query;
   const workspace = await snapshot<WorkspaceRow>('workspaces')
     .where({ id: workspace_id })
-    .first('last_sync_version', 'sync_epoch');
+    .first('last_sync_version', 'sync_epoch', 'restored_version');
   if (!workspace) throw new AppError('not_a_member', `workspace ${workspace_id} does not exist`);
   assertCurrentEpoch(workspace, query.sync_epoch);
+  if (since > workspace.last_sync_version)
+    throw new AppError('stale_epoch', `since ${since} exceeds last_sync_version ${workspace.last_sync_version}`);
 
   const { rows } = await snapshot.raw<{ rows: ChangeEntry[] }>(CHANGE_ENTRIES_SQL, {
     workspace_id,
@@ -69,6 +71,7 @@ async function readPage(snapshot: Knex, query: PullQuery): Promise<PullResponse>
     latest_version: workspace.last_sync_version,
     acknowledged_mutation_ids: acknowledgedIds,
     sync_epoch: workspace.sync_epoch,
+    restored_version: workspace.restored_version,
   };
 }
 

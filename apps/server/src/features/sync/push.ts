@@ -26,13 +26,15 @@ const numberProposalSchema = issueCreateSchema.pick({ project_id: true, number: 
 
 /**
  * Applies each new mutation in order and returns the workspace's version. Every operation validates before
- * its first write, so a rejected mutation leaves nothing but its rejection.
+ * its first write, so a rejected mutation leaves nothing but its rejection. With `knownError`, every
+ * new mutation is rejected with it instead.
  */
 export function pushMutations(
   context: ServerContext,
   member: Member,
   push: PushRequest,
   receivedAt: number,
+  knownError?: AppError,
 ): Promise<number> {
   const validMutations = push.mutations.flatMap((input) => mutationSchema.safeParse(input).data ?? []);
 
@@ -56,6 +58,7 @@ export function pushMutations(
       const version = transaction.nextVersion;
       versionsByMutationId.set(input.mutation_id, version);
       try {
+        if (knownError) throw knownError;
         const mutation = parseInput(mutationSchema, input);
         assertPermission(role, getWritePermission(mutation.table, mutation.operation));
         const time = correctEditTime(mutation.edited_at, push.sent_at, receivedAt);

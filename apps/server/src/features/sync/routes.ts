@@ -6,9 +6,9 @@ import {
 } from '@site-inspection/domain/api/sync';
 import { MAX_PUSH_BYTES } from '@site-inspection/domain/limits';
 import { defineMemberRoute } from '../../http/route';
-import { claimClientId } from './clients';
+import { assertClientNotLost, claimClientId } from './clients';
 import { pullChanges } from './pull';
-import { pushMutations } from './push';
+import { pushIsolatingFailures } from './push-isolation';
 
 export const SYNC_ROUTES = [
   defineMemberRoute({
@@ -19,10 +19,13 @@ export const SYNC_ROUTES = [
     body: pushRequestSchema,
     maxBodyBytes: MAX_PUSH_BYTES,
     response: pushResponseSchema,
-    getWorkspaceId: ({ body }) => body.workspace_id,
+    async getWorkspaceId({ context, body }) {
+      await assertClientNotLost(context.database, body);
+      return body.workspace_id;
+    },
     async handleRequest({ context, member, body, receivedAt }) {
       await claimClientId(context.database, body.client_id, member.userId);
-      return { sync_version: await pushMutations(context, member, body, receivedAt) };
+      return { sync_version: await pushIsolatingFailures(context, member, body, receivedAt) };
     },
   }),
   defineMemberRoute({
@@ -32,7 +35,10 @@ export const SYNC_ROUTES = [
     permission: 'read',
     query: pullQuerySchema,
     response: pullResponseSchema,
-    getWorkspaceId: ({ query }) => query.workspace_id,
+    async getWorkspaceId({ context, query }) {
+      await assertClientNotLost(context.database, query);
+      return query.workspace_id;
+    },
     async handleRequest({ context, member, query }) {
       await claimClientId(context.database, query.client_id, member.userId);
       return pullChanges(context.database, query);

@@ -98,19 +98,31 @@ export async function runWorkspaceTransaction<Result>(
   workspaceId: string,
   runWrites: (transaction: WorkspaceTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { result, prefixes } = await context.database.transaction(async (sql) => {
+  const { result, prefixes } = await commitWorkspaceWrites(context.database, workspaceId, async (transaction) => ({
+    result: await runWrites(transaction),
+    prefixes: transaction.deletedMediaPrefixes,
+  }));
+  if (prefixes.length > 0) await context.jobs.enqueueJob(DELETE_MEDIA_JOB, { prefixes });
+  return result;
+}
+
+/** `runWorkspaceTransaction` for a command that has no job queue. It ignores `deletedMediaPrefixes`. */
+export function commitWorkspaceWrites<Result>(
+  database: Knex,
+  workspaceId: string,
+  runWrites: (transaction: WorkspaceTransaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async (sql) => {
     const workspace = await sql<WorkspaceRow>('workspaces').where({ id: workspaceId }).forNoKeyUpdate().first();
     if (!workspace) throw new AppError('not_a_member', `workspace ${workspaceId} does not exist`);
     const transaction = new WorkspaceTransaction(sql, { ...workspace });
-    const writeResult = await runWrites(transaction);
+    const result = await runWrites(transaction);
     await transaction.flushWrites();
     const syncVersion = transaction.workspace.last_sync_version;
     if (syncVersion > workspace.last_sync_version)
       await publishVersion(sql, { workspace_id: workspaceId, sync_version: syncVersion });
-    return { result: writeResult, prefixes: transaction.deletedMediaPrefixes };
+    return result;
   });
-  if (prefixes.length > 0) await context.jobs.enqueueJob(DELETE_MEDIA_JOB, { prefixes });
-  return result;
 }
 
 /** Checks `permission` again under the lock: the role may have changed while the request waited for it. */

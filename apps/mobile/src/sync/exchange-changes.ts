@@ -1,0 +1,50 @@
+import { type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
+import { pullChanges, type RejectionListener } from './pull';
+import { listPushBatches, pushBatch } from './push';
+import { reconcileWithRestoredServer } from './restored-server';
+import { classifyFailure, type SyncContext } from './workspace-state';
+
+/** Runs one sync cycle. Returns why it failed, or null. */
+export async function exchangeChanges(context: SyncContext, onRejected: RejectionListener): Promise<ErrorCode | null> {
+  try {
+    await exchangeWithRecovery(context, onRejected);
+    return null;
+  } catch (error) {
+    return classifyFailure(context, error);
+  }
+}
+
+async function exchangeWithRecovery(context: SyncContext, onRejected: RejectionListener): Promise<void> {
+  try {
+    await pushAndPull(context, onRejected);
+  } catch (error) {
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'stale_epoch') await reconcileWithRestoredServer(context, onRejected);
+    else if (errorCode === 'client_id_taken') await replaceClientId(context);
+    else throw error;
+    await pushAndPull(context, onRejected);
+  }
+}
+
+/** Pulls after each batch, so that a connection that keeps dropping still empties a long outbox. */
+async function pushAndPull(context: SyncContext, onRejected: RejectionListener): Promise<void> {
+  const batches = listPushBatches(context);
+  if (batches.length === 0) await pullChanges(context, onRejected);
+  for (const mutations of batches) {
+    try {
+      await pushBatch(context, mutations);
+    } catch (error) {
+      // A server that cannot write can still deliver teammates' changes.
+      if (['service_unavailable', 'storage_full'].includes(getErrorCode(error))) await pullChanges(context, onRejected);
+      throw error;
+    }
+    await pullChanges(context, onRejected);
+  }
+}
+
+function replaceClientId({ runExclusive, store, database, services }: SyncContext): Promise<void> {
+  return runExclusive(() => {
+    const cursor = { ...store.getState().cursor, client_id: services.createUuid() };
+    return database.writeRecords([{ table: 'sync_cursors', id: cursor.id, record: cursor }]);
+  });
+}
