@@ -31,7 +31,7 @@ module.exports = {
     },
     {
       name: 'only-entry-points-import-adapters',
-      from: { pathNot: '^apps/server/src/(main\\.ts$|adapters/)' },
+      from: { pathNot: '^apps/server/src/((main|finish-restore)\\.ts$|adapters/)' },
       to: { path: '^apps/server/src/adapters/' },
     },
     {

@@ -109,6 +109,9 @@ export const WORKSPACE_ROUTE_CASES: Record<string, RouteCase> = {
   'GET /projects/:id/tiles/:z/:x/:y': defineCase(ALL_ROLES, ({ http }, { recordIds }) =>
     http.get(`/projects/${recordIds.projects}/tiles/${CENTER_TILE_PATH}`),
   ),
+  'GET /projects/:id/export': defineCase(FROM_MANAGER, ({ http }, { recordIds }) =>
+    http.get(`/projects/${recordIds.projects}/export`),
+  ),
   'POST /projects/:id/links': defineCase(FROM_MANAGER, ({ http }, { recordIds }) =>
     http.post(`/projects/${recordIds.projects}/links`).send(LINK_FIELDS),
   ),

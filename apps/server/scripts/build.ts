@@ -10,7 +10,7 @@ const outputDirectory = path.join(serverDirectory, 'dist');
 await rm(outputDirectory, { recursive: true, force: true });
 await buildAssets(path.join(outputDirectory, 'assets'));
 await build({
-  entryPoints: [path.join(serverDirectory, 'src/main.ts')],
+  entryPoints: ['src/main.ts', 'src/finish-restore.ts'].map((file) => path.join(serverDirectory, file)),
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

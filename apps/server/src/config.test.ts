@@ -21,6 +21,8 @@ const APPLE_VARIABLES = {
   APPLE_ROOT_CERTIFICATE_PATHS: 'g2.cer, g3.cer',
 };
 
+const S3_VARIABLES = { S3_BUCKET: 'media', S3_REGION: 'auto', S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'key' };
+
 test('an empty optional variable has its default', () => {
   expect(loadConfig({ ...REQUIRED_VARIABLES, PORT: '' }).PORT).toBe(3000);
 });
@@ -62,4 +64,18 @@ test("parses Apple's variables, with only the production environment by default"
     APPLE_ROOT_CERTIFICATE_PATHS: ['g2.cer', 'g3.cer'],
     APPLE_ENVIRONMENTS: ['Production'],
   });
+});
+
+test('one S3 variable makes the others required', () => {
+  expect(() => loadConfig({ ...REQUIRED_VARIABLES, MEDIA_DIRECTORY: '', S3_BUCKET: 'media' })).toThrow(
+    'S3_ACCESS_KEY_ID: is required',
+  );
+});
+
+test('the S3 variables replace MEDIA_DIRECTORY', () => {
+  expect(loadConfig({ ...REQUIRED_VARIABLES, ...S3_VARIABLES, MEDIA_DIRECTORY: '' }).media.kind).toBe('s3');
+});
+
+test('rejects two media stores', () => {
+  expect(() => loadConfig({ ...REQUIRED_VARIABLES, ...S3_VARIABLES })).toThrow('MEDIA_DIRECTORY: must be unset');
 });

@@ -18,13 +18,30 @@ const environmentSchema = z.object({
   ),
   TILE_ATTRIBUTION: requiredTextSchema,
   TILE_MAX_ZOOM: z.coerce.number().int().min(MIN_PACK_ZOOM).max(MAX_MAP_ZOOM).default(19),
-  MEDIA_DIRECTORY: requiredTextSchema,
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   COUNTRY_HEADER: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+const diskSchema = z.object({ kind: z.literal('disk'), MEDIA_DIRECTORY: requiredTextSchema });
+
+const s3Schema = z.object({
+  S3_BUCKET: requiredTextSchema,
+  S3_REGION: requiredTextSchema,
+  S3_ACCESS_KEY_ID: requiredTextSchema,
+  S3_SECRET_ACCESS_KEY: requiredTextSchema,
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
+});
+
+const mediaSchema = z.discriminatedUnion('kind', [
+  diskSchema,
+  s3Schema.extend({
+    kind: z.literal('s3'),
+    MEDIA_DIRECTORY: z.never('must be unset if an S3 variable is set').optional(),
+  }),
+]);
 
 const listSchema = requiredTextSchema.transform((text) => text.split(',').map((item) => item.trim()));
 
@@ -44,15 +61,21 @@ const googleSchema = z.object({
   GOOGLE_PLAY_SERVICE_ACCOUNT_PATH: requiredTextSchema,
 });
 
-const configSchema = environmentSchema.extend({ apple: appleSchema.optional(), google: googleSchema.optional() });
+const configSchema = environmentSchema.extend({
+  media: mediaSchema,
+  apple: appleSchema.optional(),
+  google: googleSchema.optional(),
+});
 
 export type Config = z.infer<typeof configSchema>;
+export type S3Config = z.infer<typeof s3Schema>;
 
 /** Validates the environment. An empty variable counts as unset. The error names every invalid variable. */
 export function loadConfig(environment: Environment = process.env): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
   const result = configSchema.safeParse({
     ...variables,
+    media: { ...variables, kind: hasAnyVariable(variables, s3Schema) ? 's3' : 'disk' },
     apple: hasAnyVariable(variables, appleSchema) ? variables : undefined,
     google: hasAnyVariable(variables, googleSchema) ? variables : undefined,
   });

@@ -2,6 +2,7 @@ import type { Server as HttpServer, RequestListener } from 'node:http';
 import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { deleteStaleUploadDirectories } from './features/media/upload-directories';
 import { startRealtime } from './features/realtime/realtime';
 import { ROUTES, WORKERS } from './features/registry';
 import { createHttpApp } from './http/app';
@@ -25,6 +26,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const context: ServerContext = { ...dependencies, database, jobs };
 
   await migrateDatabase(database);
+  await deleteStaleUploadDirectories(logger);
   await jobs.startWorkers(context, WORKERS);
   const realtime = await startRealtime(context);
 

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@site-inspection/domain/clock';
 import closeWithGrace from 'close-with-grace';
-import { createDiskMediaStore } from './adapters/disk-media-store';
 import { createHttpTileSource } from './adapters/http-tile-source';
+import { createMediaStore } from './adapters/media-stores';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createStoreVerifiers } from './adapters/store-verifiers';
 import { type Config, loadConfig } from './config';
@@ -26,7 +26,7 @@ function createDependencies(config: Config): ServerDependencies {
     logger: createLogger(config.LOG_LEVEL),
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    mediaStore: createMediaStore(config),
     storeVerifiers: createStoreVerifiers(config),
     tileSource: createHttpTileSource({
       urlTemplate: config.TILE_SOURCE_URL,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import type { MediaStore } from '../ports/media-store';
+import type { ListedObject, MediaStore } from '../ports/media-store';
 import { hasSystemErrorCode } from '../system-errors';
 
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
@@ -11,17 +11,29 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     putFile: (key, sourcePath) => writeAtomically(path.join(rootDirectory, key), () => createReadStream(sourcePath)),
     putBytes: (key, bytes) => writeAtomically(path.join(rootDirectory, key), () => bytes),
     async getObject(key) {
-      try {
-        const handle = await open(path.join(rootDirectory, key));
-        const { size } = await handle.stat();
-        return { stream: handle.createReadStream(), byteCount: size };
-      } catch (error) {
-        if (hasSystemErrorCode(error, 'ENOENT')) return null;
-        throw error;
-      }
+      const handle = await open(path.join(rootDirectory, key)).catch(convertMissingToNull);
+      if (!handle) return null;
+      const { size } = await handle.stat();
+      return { stream: handle.createReadStream(), byteCount: size };
     },
+    listObjects: (prefix) => listFiles(rootDirectory, prefix),
+    deleteObject: (key) => rm(path.join(rootDirectory, key), { force: true }),
     deletePrefix: (prefix) => rm(path.join(rootDirectory, prefix), { recursive: true, force: true }),
   };
+}
+
+async function* listFiles(rootDirectory: string, prefix: string): AsyncIterable<ListedObject> {
+  for (const name of (await readdir(path.join(rootDirectory, prefix)).catch(convertMissingToNull)) ?? []) {
+    const key = `${prefix}/${name}`;
+    const stats = await stat(path.join(rootDirectory, key)).catch(convertMissingToNull);
+    if (stats?.isDirectory()) yield* listFiles(rootDirectory, key);
+    else if (stats) yield { key, modifiedAt: stats.mtimeMs };
+  }
+}
+
+function convertMissingToNull(error: unknown): null {
+  if (hasSystemErrorCode(error, 'ENOENT')) return null;
+  throw error;
 }
 
 /** Flushes the file and then its directory, so that an acknowledged write survives a power loss. */

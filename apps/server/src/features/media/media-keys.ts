@@ -1,4 +1,5 @@
-import type { MediaTable } from '@site-inspection/domain/api/media';
+import { type MediaTable, mediaTableSchema } from '@site-inspection/domain/api/media';
+import { idSchema } from '@site-inspection/domain/fields';
 import type { PhotoSize } from '@site-inspection/domain/media';
 
 export interface MediaOwner {
@@ -9,8 +10,10 @@ export interface MediaOwner {
 
 // Layout: workspaces/{workspace_id}/{project_id}/{table}/{record_id}/{sha256}.{size}
 
+export const MEDIA_ROOT_PREFIX = 'workspaces';
+
 export function getWorkspacePrefix(workspaceId: string): string {
-  return `workspaces/${workspaceId}`;
+  return `${MEDIA_ROOT_PREFIX}/${workspaceId}`;
 }
 
 export function getProjectPrefix(workspaceId: string, projectId: string): string {
@@ -24,4 +27,12 @@ export function getRecordPrefix(table: MediaTable, owner: MediaOwner): string {
 /** The hash is part of the key, so a conflicting upload can never overwrite a stored original. */
 export function getMediaKey(table: MediaTable, owner: MediaOwner, sha256: string, size: PhotoSize): string {
   return `${getRecordPrefix(table, owner)}/${sha256}.${size}`;
+}
+
+/** Returns the record that `key` belongs to, or null if `key` does not follow the layout. */
+export function parseMediaKey(key: string): { table: MediaTable; id: string } | null {
+  const [tableSegment, idSegment] = key.split('/').slice(3);
+  const table = mediaTableSchema.safeParse(tableSegment).data;
+  const id = idSchema.safeParse(idSegment).data;
+  return table && id ? { table, id } : null;
 }

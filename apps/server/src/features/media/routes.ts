@@ -1,5 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import {
   type MediaTable,
@@ -20,6 +19,7 @@ import { defineMemberRoute } from '../../http/route';
 import { receiveUpload } from './receive-upload';
 import { sendMedia } from './send-media';
 import { assertUploadAllowed, getMediaUrl, storeUpload } from './store-upload';
+import { createUploadDirectory } from './upload-directories';
 
 const MAX_BYTE_COUNTS: Record<MediaTable, number> = { photos: MAX_PHOTO_BYTES, reports: MAX_REPORT_BYTES };
 
@@ -38,7 +38,7 @@ export const MEDIA_ROUTES = [
       const row = await getRow(context.database, query.table, query.record_id);
       assertUploadAllowed(row, member, query);
 
-      const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'site-inspection-upload-'));
+      const temporaryDirectory = await createUploadDirectory();
       try {
         const file = await receiveUpload(
           request,
