@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 
 interface JpegOptions {
@@ -18,6 +18,14 @@ export function createJpeg({
   return sharp({ create: { width, height, channels: 3, background: color } })
     .withMetadata({ orientation })
     .jpeg()
+    .toBuffer();
+}
+
+/** Random pixels do not compress: the default size gives about 3 MB, also after the phone has compressed it. */
+export function createNoiseJpeg(size = { width: 2400, height: 1900 }): Promise<Buffer> {
+  const raw = { ...size, channels: 3 } as const;
+  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .jpeg({ quality: 85 })
     .toBuffer();
 }
 

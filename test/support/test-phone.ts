@@ -1,49 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import type { Project } from '@site-inspection/domain/records/project';
 import type { CreateFields } from '@site-inspection/domain/tables';
-import { Runtime } from '@site-inspection/mobile/src/sync/runtime';
 import { listPendingItems } from '@site-inspection/mobile/src/sync/work-items';
-import type { WorkspaceClient } from '@site-inspection/mobile/src/sync/workspace-client';
-import axios from 'axios';
 import { onTestFinished } from 'vitest';
-import { createNodeCoreServices, type NodeCoreServices } from '../../dev/stand-ins/node-core-services';
+import { closePhone, openPhone, type TestPhone } from './phone-runtime';
 import { SITE_CENTER } from './record-factories';
 import { createJpeg } from './test-images';
 import type { TestMember } from './test-users';
 import { waitUntil } from './wait-until';
 
-/** The real sync client on SQLite, signed in as one member. */
-export interface TestPhone {
-  services: NodeCoreServices;
-  runtime: Runtime;
-  client: WorkspaceClient;
-}
+export { restartPhone, type TestPhone } from './phone-runtime';
 
 /** Resolves after the first pull. The phone stops when the current test finishes. */
 export async function startPhone(server: { url: string }, member: TestMember): Promise<TestPhone> {
-  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'site-inspection-phone-'));
-  const services = createNodeCoreServices(rootDirectory, server.url, axios.create());
-  const runtime = new Runtime(services);
-  await runtime.startRuntime();
-  await runtime.startSession(member.session);
-  const phone = { services, runtime, client: await waitForClient(runtime, member.workspaceId) };
-  onTestFinished(async () => {
-    await phone.runtime.stopRuntime();
-    await rm(rootDirectory, { recursive: true, force: true });
-  });
-  await phone.client.syncNow();
+  const phone = await openPhone(server, member);
+  onTestFinished(() => closePhone(phone));
   return phone;
-}
-
-/** Discards everything in memory and starts again from the phone's storage. */
-export async function restartPhone(phone: TestPhone): Promise<void> {
-  await phone.runtime.stopRuntime();
-  phone.runtime = new Runtime(phone.services);
-  await phone.runtime.startRuntime();
-  phone.client = await waitForClient(phone.runtime, phone.client.workspaceId);
 }
 
 export function goOffline(phone: TestPhone): void {
@@ -92,14 +64,4 @@ export async function addIssue(
     },
   ]);
   return id;
-}
-
-function waitForClient(runtime: Runtime, workspaceId: string): Promise<WorkspaceClient> {
-  return waitUntil(
-    () =>
-      runtime.account
-        .getState()
-        .client?.listWorkspaces()
-        .find(({ id }) => id === workspaceId)?.client,
-  );
 }

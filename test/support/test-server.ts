@@ -34,11 +34,19 @@ export type TestServerOverrides = Partial<Omit<ServerDependencies, 'settings' | 
 /** Starts the real server on a loopback port, with a new database and a temporary media directory. */
 export async function startTestServer(overrides: TestServerOverrides = {}): Promise<TestServer> {
   const databaseName = `site_inspection_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = getSiblingDatabaseUrl(databaseName);
   const templateName = process.env.TEMPLATE_DATABASE_NAME ?? 'template0';
   await runMaintenanceQuery(`CREATE DATABASE ${databaseName} ENCODING 'UTF8' TEMPLATE ${templateName}`);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'site-inspection-test-'));
-  const mediaDirectory = path.join(dataDirectory, 'media');
+  return startInstance({ databaseName, mediaDirectory: path.join(dataDirectory, 'media') }, overrides);
+}
+
+/** Starts a server on the database and the media directory of another, which may be running or stopped. */
+export async function startInstance(
+  { databaseName, mediaDirectory }: Pick<TestServer, 'databaseName' | 'mediaDirectory'>,
+  overrides: TestServerOverrides = {},
+): Promise<TestServer> {
+  const databaseUrl = getSiblingDatabaseUrl(databaseName);
+  const dataDirectory = path.dirname(mediaDirectory);
   const clock = createFakeClock();
   const sentMessages: MailMessage[] = [];
   const fakeStores = createFakeStoreVerifiers(clock);
