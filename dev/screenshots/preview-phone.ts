@@ -1,4 +1,4 @@
-import type { Browser, CDPSession, Locator, Page } from '@playwright/test';
+import type { Browser, CDPSession, Locator, Page, Route } from '@playwright/test';
 import { sessionSchema } from '@site-inspection/domain/api/auth';
 import type { Role } from '@site-inspection/domain/permissions';
 import axios from 'axios';
@@ -38,8 +38,7 @@ export class PreviewPhone {
   ) {
     page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !EXPECTED_LOG_PATTERN.test(message.text()))
-        this.errors.push(message.text());
+      if (message.type() === 'error' && !EXPECTED_LOG_PATTERN.test(message.text())) this.errors.push(message.text());
     });
   }
 
@@ -68,6 +67,17 @@ export class PreviewPhone {
 
   setDevice(changes: PreviewDeviceChanges): Promise<void> {
     return this.page.evaluate((deviceChanges) => window.setPreviewDevice(deviceChanges), changes);
+  }
+
+  /** Delays the requests that match `urlPattern`, to show a loading state. Returns the function that lets them go. */
+  async holdRequests(urlPattern: string | RegExp): Promise<() => Promise<void>> {
+    const heldRoutes: Route[] = [];
+    let isReleased = false;
+    await this.page.route(urlPattern, (route) => (isReleased ? route.continue() : heldRoutes.push(route)));
+    return async () => {
+      isReleased = true;
+      await Promise.all(heldRoutes.map((route) => route.continue()));
+    };
   }
 
   /** Moves one finger through `points`. `whileDown` runs before the finger lifts, for a long press. */

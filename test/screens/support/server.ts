@@ -4,6 +4,7 @@ import type { Plan } from '@site-inspection/domain/plan-limits';
 import type { Phase, Project } from '@site-inspection/domain/records/project';
 import supertest from 'supertest';
 import { createPhase, createProject } from '../../support/record-factories';
+import { pullRecords } from '../../support/sync-requests';
 import { createOwner, signUpUser, type TestMember } from '../../support/test-users';
 
 /** The real server, in a child process. The factories of test/support work on it. */
@@ -41,4 +42,23 @@ export async function setPlan({ workspaceId }: TestMember, plan: Plan): Promise<
 /** Waits until the loopback SMTP server has a new message for `email`, and returns its text part. */
 export async function receiveMailText(email: string): Promise<string> {
   return (await supertest(server.url).get(`/dev/smtp/${email}`).expect(200)).text;
+}
+
+export async function receiveMailCode(email: string): Promise<string> {
+  return /^\d{6}$/m.exec(await receiveMailText(email))?.[0] ?? '';
+}
+
+export async function changeRole(owner: TestMember, member: TestMember, role: Role): Promise<void> {
+  await owner.http
+    .patch(await getMemberPath(member))
+    .send({ role })
+    .expect(204);
+}
+
+export async function removeMember(owner: TestMember, member: TestMember): Promise<void> {
+  await owner.http.delete(await getMemberPath(member)).expect(204);
+}
+
+async function getMemberPath(member: TestMember): Promise<string> {
+  return `/members/${(await pullRecords(member, 'memberships')).find(({ user_id }) => user_id === member.id)?.id}`;
 }

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { getStackOptions } from '../shell/navigation-options';
 import { useRuntime } from '../shell/runtime-context';
 import { useRejectionToast } from '../sync-status/use-rejection-toast';
-import { useSelectedWorkspace } from '../workspaces/selected-workspace';
 import { AccountContext } from './account-context';
 import { AccountPrompts } from './account-prompts';
 import { ServerCacheProvider } from './server-cache';
@@ -27,14 +26,10 @@ export function AccountLayout(): ReactNode {
 }
 
 function AccountStack(): ReactNode {
-  const hasWorkspace = useSelectedWorkspace() !== null;
   useRejectionToast();
   return (
     <Stack screenOptions={getStackOptions}>
-      <Stack.Protected guard={hasWorkspace}>
-        <Stack.Screen name="(workspace)" />
-      </Stack.Protected>
-      <Stack.Screen name="workspaces" />
+      <Stack.Screen name="(workspace)" />
     </Stack>
   );
 }

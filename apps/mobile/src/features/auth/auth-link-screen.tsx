@@ -1,6 +1,5 @@
 import { type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { router, useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
@@ -18,12 +17,11 @@ import { useAuthRequests } from './auth-requests';
 export function AuthLinkScreen(): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
   const { redeemLink } = useAuthRequests();
-  const navigation = useNavigation();
   const isSignedIn = useStore(useRuntime().account, ({ client }) => client !== null);
   const [result, setResult] = useState<ErrorCode | 'redeemed' | null>(null);
 
   function leaveScreen(): void {
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: isSignedIn ? '(account)' : 'sign-in' }] }));
+    router.dismissTo(isSignedIn ? '/' : '/sign-in');
   }
 
   function redeemToken(): Promise<void> {

@@ -1,27 +1,18 @@
 import type { WorkspaceSummary } from '@site-inspection/domain/api/workspaces';
 import { useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
 import { useAccount, usePreference } from '../auth/account-context';
-import { SELECTED_WORKSPACE_PREFERENCE, useSelectedWorkspace } from './selected-workspace';
+import { SELECTED_WORKSPACE_PREFERENCE } from './selected-workspace';
 
 /** Returns a function that selects a workspace, also one just created or joined, and shows its projects. */
 export function useOpenWorkspace(): (workspace: WorkspaceSummary) => Promise<void> {
   const { account } = useAccount();
   const navigation = useNavigation();
   const [, setSelectedId] = usePreference(SELECTED_WORKSPACE_PREFERENCE);
-  const [targetId, setTargetId] = useState<string | null>(null);
-
-  // The workspace's routes exist only after a render in which it is selected.
-  const isTargetSelected = useSelectedWorkspace()?.id === targetId;
-  useEffect(() => {
-    if (isTargetSelected) navigation.dispatch(CommonActions.reset({ routes: [{ name: '(workspace)' }] }));
-  }, [isTargetSelected, navigation]);
-
   return async (workspace) => {
     if (!account.listWorkspaces().some(({ id, isMember }) => id === workspace.id && isMember))
       await account.addWorkspace(workspace);
     setSelectedId(workspace.id);
-    setTargetId(workspace.id);
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(workspace)' }] }));
   };
 }

@@ -1,6 +1,6 @@
 import { hasPermission } from '@site-inspection/domain/permissions';
 import type { Membership } from '@site-inspection/domain/records/workspace';
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useLiveQuery } from '../../database/use-live-query';
 import { useServices } from '../../services/context';
@@ -13,7 +13,7 @@ import { type CurrentWorkspace, WorkspaceContext } from './workspace-context';
 
 export function WorkspaceLayout(): ReactNode {
   const selected = useSelectedWorkspace();
-  return selected && <WorkspaceStack key={selected.id} selected={selected} />;
+  return selected ? <WorkspaceStack key={selected.id} selected={selected} /> : <Redirect href="/workspaces" />;
 }
 
 function WorkspaceStack({ selected }: { selected: OpenWorkspace }): ReactNode {
