@@ -174,3 +174,18 @@ test('a phone restored from an older copy does not send a photo twice', async ()
 
   expect(await pullRecords(owner, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
 });
+
+test('does not create a photo that the user deleted before its rejection arrived', async () => {
+  const { project, owner, editor } = await createProjectWithMembers(server);
+  const phone = await startPhone(server, editor);
+  goOffline(phone);
+  await phone.client.writeChanges([
+    { table: 'photos', operation: 'delete', id: await takePhoto(phone, project, jpeg) },
+  ]);
+  await pushDelete(owner, 'projects', project.id);
+  await syncPhone(phone);
+
+  await phone.client.retryNotSent(new Map([[project.id, (await createProject(owner)).id]]));
+
+  expect(await pullRecords(owner, 'photos')).toEqual([]);
+});

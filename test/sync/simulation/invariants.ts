@@ -27,6 +27,10 @@ export async function assertInvariants(simulation: Simulation, serverState: Serv
   assertNothingDoubled(serverState);
   for (const phone of simulation.phones) {
     assert.deepEqual(phone.services.reportedErrors, []);
+    // The phone validates its work, so the server finds it invalid only if it applies a create twice.
+    const rejection = { client_id: phone.client.store.getState().cursor.client_id, code: 'invalid_input' };
+    const rejections: unknown[] = await simulation.deployment.server.context.database('rejections').where(rejection);
+    assert.equal(rejections.length, 0, `server got a doubled record: ${JSON.stringify(rejections)}`);
     for (const table of STORED_SYNCED_TABLES) {
       const records = indexById(await phone.client.database.fetchRecords(table));
       assert.deepEqual({ [table]: records }, { [table]: indexById(serverState[table]?.updated ?? []) });

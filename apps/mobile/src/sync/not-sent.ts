@@ -21,11 +21,7 @@ export function retryNotSent(context: SyncContext, projectReplacements: IdReplac
     if (!cursor.has_completed_pull)
       throw new AppError(syncErrorCode ?? 'network_unavailable', 'a retry requires has_completed_pull');
     const replacements = new Map(projectReplacements);
-    const mediaCreates = [...failedMutations.values()].filter(
-      ({ mutation }) => mutation.operation === 'create' && mediaTableSchema.safeParse(mutation.table).success,
-    );
-    // The user deleted these, and so their files, before the rejection arrived.
-    const deletedMediaIds = new Set(mediaCreates.map((entry) => entry.item_id).filter((id) => !uploads.has(id)));
+    const deletedMediaIds = await listDeletedMediaIds(context);
     const batch = new ChangeBatch(context);
     for (const upload of [...uploads.values()].filter(hasFailedPermanently)) batch.addWrite(restartUpload(upload));
     for (const entry of sortBySequence(failedMutations.values())) {
@@ -54,4 +50,15 @@ export async function discardNotSent(context: SyncContext, item: WorkItem): Prom
     await batch.commitWrites();
   });
   if (upload) await context.services.files.deleteFile(getFileUri(context, upload.local_path));
+}
+
+/** Returns the rejected photos and reports that the user deleted, with their files, before the rejection arrived. */
+async function listDeletedMediaIds({ store, database }: SyncContext): Promise<Set<string>> {
+  const { failedMutations, uploads } = store.getState();
+  const ids = new Set<string>();
+  for (const { mutation, item_id: id } of failedMutations.values()) {
+    const isMediaCreate = mutation.operation === 'create' && mediaTableSchema.safeParse(mutation.table).success;
+    if (isMediaCreate && !uploads.has(id) && !(await database.findRecord(mutation.table, id))) ids.add(id);
+  }
+  return ids;
 }

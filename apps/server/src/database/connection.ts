@@ -9,7 +9,7 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 export function connectDatabase(databaseUrl: string, logger: Logger): Knex {
   return knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl },
+    connection: { connectionString: databaseUrl, keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 10_000,
     // Keeps bound values, such as captions and tokens, out of error messages and thus out of the log.
