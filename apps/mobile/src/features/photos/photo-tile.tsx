@@ -1,0 +1,101 @@
+import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import { formatCaptureTime } from '@site-inspection/domain/dates';
+import type { Issue } from '@site-inspection/domain/records/issue';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import Check from 'lucide-react-native/icons/check';
+import Import from 'lucide-react-native/icons/import';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { OverlayTag, Tag } from '../../ui/tag';
+import { createStyleHook } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { IssuePin } from '../issues/issue-pin';
+import { PhotoImage } from './photo-image';
+import { useUploadBadge } from './use-upload-badge';
+
+interface PhotoTileProps {
+  photo: Photo;
+  issue?: Issue;
+  hasMarkup: boolean;
+  /** Makes the tile a checkbox. */
+  isSelected?: boolean;
+  onOpen?: (photo: Photo) => void;
+  onToggle: (photos: readonly Photo[]) => void;
+}
+
+export const PhotoTile = memo(function PhotoTile({
+  photo,
+  issue,
+  hasMarkup,
+  isSelected,
+  onOpen,
+  onToggle,
+}: PhotoTileProps): ReactNode {
+  const styles = useStyles();
+  const uploadBadge = useUploadBadge(photo.id);
+  const isSelecting = isSelected !== undefined;
+  const details = [
+    'Photo',
+    photo.caption,
+    formatCaptureTime(photo),
+    issue && `Issue ${issue.number}`,
+    hasMarkup && 'Marked up',
+    photo.imported && 'Imported',
+    photo.lat === null && 'No GPS',
+    uploadBadge?.label,
+  ];
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={details.filter(Boolean).join(', ')}
+      onPress={() => (isSelecting ? onToggle([photo]) : onOpen?.(photo))}
+      onLongPress={() => onToggle([photo])}
+      style={styles.tile}
+    >
+      <PhotoImage photo={photo} style={[styles.image, isSelected && styles.selectedImage]} />
+      <View style={styles.topBadges}>
+        {issue && <IssuePin risk={issue.risk} number={issue.number} width={32} />}
+        {isSelecting && (
+          <View style={[styles.checkbox, isSelected && styles.checked]}>
+            {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
+          </View>
+        )}
+      </View>
+      <View style={styles.bottomBadges}>
+        {photo.lat === null && <OverlayTag label="No GPS" icon={MapPinOff} />}
+        {uploadBadge?.tone === 'danger' && <Tag {...uploadBadge} label="Failed" />}
+        <View style={styles.icons}>
+          {photo.imported && <OverlayTag label="Imported" icon={Import} isIconOnly />}
+          {hasMarkup && <OverlayTag label="Marked up" icon={PenLine} isIconOnly />}
+          {uploadBadge?.tone === 'accent' && <OverlayTag {...uploadBadge} isIconOnly />}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  tile: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.accentSurface },
+  image: { ...StyleSheet.absoluteFill },
+  selectedImage: { borderRadius: RADII.field, transform: [{ scale: 0.86 }] },
+  topBadges: { flexDirection: 'row', padding: 4 },
+  checkbox: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: 2,
+    marginLeft: 'auto',
+    borderWidth: 2,
+    borderColor: OVERLAY_COLORS.text,
+    borderRadius: RADII.pill,
+    backgroundColor: OVERLAY_COLORS.scrim,
+  },
+  checked: { backgroundColor: colors.accent },
+  bottomBadges: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 3, padding: 6 },
+  icons: { flexDirection: 'row', gap: 3, marginLeft: 'auto' },
+}));
