@@ -27,6 +27,7 @@ export default [
       await phone.pressControl('Send invitation');
       await phone.waitForText('invited just now');
       await captureState('pending');
+      await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
       for (const [action, stateName] of [
         ['Change role', 'role-picker'],
         ['Make Owner', 'transfer'],

@@ -34,13 +34,7 @@ export function PlanUsage({ status }: { status: PlanStatus }): ReactNode {
                 {limit === null ? `${usedCount} · no limit` : `${usedCount} of ${limit}`}
               </Text>
             </View>
-            {limit !== null && (
-              <ProgressBar
-                label={label}
-                fraction={usedCount / limit}
-                color={usedCount >= limit ? 'warning' : 'accent'}
-              />
-            )}
+            {limit !== null && <ProgressBar label={label} fraction={usedCount / limit} />}
           </View>
         );
       })}

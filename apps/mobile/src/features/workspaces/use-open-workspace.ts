@@ -1,18 +1,16 @@
 import type { WorkspaceSummary } from '@site-inspection/domain/api/workspaces';
-import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useAccount, usePreference } from '../auth/account-context';
 import { SELECTED_WORKSPACE_PREFERENCE } from './selected-workspace';
 
 /** Returns a function that selects a workspace, also one just created or joined, and shows its projects. */
 export function useOpenWorkspace(): (workspace: WorkspaceSummary) => Promise<void> {
   const { account } = useAccount();
-  const navigation = useNavigation();
   const [, setSelectedId] = usePreference(SELECTED_WORKSPACE_PREFERENCE);
   return async (workspace) => {
     if (!account.listWorkspaces().some(({ id, isMember }) => id === workspace.id && isMember))
       await account.addWorkspace(workspace);
     setSelectedId(workspace.id);
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(workspace)' }] }));
+    router.dismissTo('/');
   };
 }
