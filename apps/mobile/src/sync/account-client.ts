@@ -11,6 +11,7 @@ import type { ApiClient } from '../api/api-client';
 import type { CoreServices } from '../services/core-services';
 import type { ConnectionType } from '../services/network';
 import { definePreference, type Preferences } from './preferences';
+import { listNotSentItems } from './work-items';
 import { openWorkspaceClient, type WorkspaceClient } from './workspace-client';
 import { classifyFailure } from './workspace-state';
 
@@ -103,8 +104,8 @@ export class AccountClient {
     for (const former of this.listWorkspaces().filter(({ id }) => !workspaces.some((summary) => summary.id === id))) {
       // This cycle gets `not_a_member`, which moves the unsent work to "Not sent" and removes the rest.
       await former.client.syncNow();
-      const { syncErrorCode, failedMutations } = former.client.store.getState();
-      if (syncErrorCode !== 'not_a_member' || failedMutations.size > 0)
+      const state = former.client.store.getState();
+      if (state.syncErrorCode !== 'not_a_member' || listNotSentItems(state).length > 0)
         knownWorkspaces.push({ ...former, isMember: false });
       else await former.client.stopSync();
     }

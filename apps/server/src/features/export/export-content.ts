@@ -10,7 +10,7 @@ import { getRow, selectRows } from '../../database/queries';
 import type { Rows } from '../../database/rows';
 import { loadProjectContent } from '../links/project-rows';
 
-export type ExportedReport = Omit<Rows['reports'], 'manifest' | 'workspace_id' | 'field_clocks'>;
+type ExportedReport = Omit<Rows['reports'], 'manifest' | 'workspace_id' | 'field_clocks'>;
 
 export interface ExportContent extends ProjectContent {
   project: Project;
