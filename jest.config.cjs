@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
   'p-limit',
   'yocto-queue',
+  'exifreader',
 ];
 
 function createProject(platform) {
