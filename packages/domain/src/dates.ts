@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -48,6 +49,10 @@ export function formatDate(calendarDate: string, style: keyof typeof DATE_PATTER
   return format(parseISO(calendarDate), DATE_PATTERNS[style]);
 }
 
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
+}
+
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
@@ -76,7 +81,7 @@ export function formatRelativeTime(instant: number, now: number): string {
   return formatShortDate(getLocalDate(instant), getLocalDate(now));
 }
 
-function isSameYear(firstDate: string, secondDate: string): boolean {
+export function isSameYear(firstDate: string, secondDate: string): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }
 

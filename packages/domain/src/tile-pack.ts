@@ -1,3 +1,5 @@
+import type { Coordinates, GeoPoint } from './fields';
+import { computeDistanceM } from './geodesy';
 import { MAX_TILE_COUNT } from './limits';
 import type { Project } from './records/project';
 import { computeMetresPerPixel, projectToPixel, type Tile, TILE_SIZE } from './tile-math';
@@ -36,6 +38,25 @@ export function isTileInPack(tile: Tile, area: PackArea, sourceMaxZoom: number):
   if (!range || tile.x >= 2 ** tile.z) return false;
   const isInColumns = wrapColumn(tile.x - range.minX, tile.z) <= range.maxX - range.minX;
   return isInColumns && tile.y >= range.minY && tile.y <= range.maxY;
+}
+
+export function getSiteCenter(area: PackArea): Coordinates {
+  return { lat: area.center_lat, lng: area.center_lng };
+}
+
+/** The pack is a square that extends `tile_radius_m` from the center to each side. */
+export function isPositionInPack({ lat, lng }: Coordinates, area: PackArea): boolean {
+  const center: GeoPoint = [area.center_lat, area.center_lng];
+  const offsetsM = [computeDistanceM(center, [lat, area.center_lng]), computeDistanceM(center, [area.center_lat, lng])];
+  return Math.max(...offsetsM) <= area.tile_radius_m;
+}
+
+export function isSameArea(first: PackArea | null, second: PackArea): boolean {
+  return (
+    first?.center_lat === second.center_lat &&
+    first.center_lng === second.center_lng &&
+    first.tile_radius_m === second.tile_radius_m
+  );
 }
 
 function listPackRanges(area: PackArea, sourceMaxZoom: number): TileRange[] {

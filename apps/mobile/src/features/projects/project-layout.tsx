@@ -3,6 +3,7 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { DeletedScreen } from '../../ui/error-state';
 import { usePreference } from '../auth/account-context';
+import { useTilePackDownload } from '../map/use-tile-pack';
 import { getStackOptions } from '../shell/navigation-options';
 import { useRecord, useRecords } from '../workspaces/workspace-context';
 import { LAST_PROJECT_PREFERENCE } from './last-project';
@@ -24,7 +25,14 @@ export function ProjectLayout(): ReactNode {
   if (!value) return null;
   return (
     <ProjectContext key={projectId} value={value}>
+      <OfflineDownloads />
       <Stack screenOptions={getStackOptions} />
     </ProjectContext>
   );
+}
+
+/** Fetches what the project needs with no signal. It is its own component, so that progress renders no screen. */
+function OfflineDownloads(): ReactNode {
+  useTilePackDownload();
+  return null;
 }
