@@ -36,7 +36,7 @@ export function createPreviewApp(): ComponentType {
     files: previewFileService,
     transfers: createAxiosTransferService(network.http, previewFileService),
     images: previewImageService,
-    monitoring: { reportError: console.error, setWorkspaceId: () => undefined },
+    monitoring: { reportError: console.warn, setWorkspaceId: () => undefined },
     camera: previewCameraService,
     photoLibrary: previewPhotoLibraryService,
     location: createFakeLocationService(device, systemClock),

@@ -1,5 +1,5 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import type { Browser } from '@playwright/test';
 import { systemClock } from '@site-inspection/domain/clock';
 import { createDiskMediaStore } from '@site-inspection/server/src/adapters/disk-media-store';
@@ -17,7 +17,8 @@ import { createFakeStoreVerifiers } from './fake-store-verifier';
 import { createMailbox } from './mailbox';
 import { printPdf } from './print-pdf';
 
-const CANVASKIT_PATH = createRequire(import.meta.url).resolve('canvaskit-wasm/bin/full/canvaskit.wasm');
+/** Libraries that the preview loads outside its bundle. */
+const LIBRARY_SPECIFIERS = { 'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm', 'pdfjs.mjs': 'unpdf/pdfjs' };
 
 const printRequestSchema = z.object({ html: z.string(), page: z.object({ width: z.number(), height: z.number() }) });
 
@@ -96,7 +97,10 @@ export async function startDevServer({
 
 function createDeviceRouter({ siteCenter, photoPaths }: DevServerOptions['assets']): express.Router {
   const router = express.Router();
-  router.get('/canvaskit.wasm', (_request, response) => response.sendFile(CANVASKIT_PATH, { dotfiles: 'allow' }));
+  for (const [fileName, specifier] of Object.entries(LIBRARY_SPECIFIERS)) {
+    const filePath = fileURLToPath(import.meta.resolve(specifier));
+    router.get(`/${fileName}`, (_request, response) => response.sendFile(filePath, { dotfiles: 'allow' }));
+  }
   router.get('/device', (_request, response) => {
     response.json({
       position: `${siteCenter.lat}, ${siteCenter.lng}`,

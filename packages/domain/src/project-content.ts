@@ -68,3 +68,9 @@ export function pairComparisonPhotos(linkedPhotos: readonly LinkedPhoto[]): {
   const pairedPhotos = new Set(pairs.flatMap(({ before, after }) => [before, after]));
   return { pairs, unpairedPhotos: linkedPhotos.map(({ photo }) => photo).filter((photo) => !pairedPhotos.has(photo)) };
 }
+
+/** Whether a phase filter needs the choice "No phase". */
+export function hasNullPhase({ issues, photos, measurements }: ProjectContent): boolean {
+  const unattachedMeasurements = measurements.filter((measurement) => measurement.issue_id === null);
+  return [...issues, ...photos, ...unattachedMeasurements].some((record) => record.phase_id === null);
+}

@@ -1,5 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import supertest from 'supertest';
+import type { PdfContent } from '../../support/pdf-content';
 import { createUniqueEmail, TEST_PASSWORD } from '../../support/test-users';
+import type { TestApp } from './app';
 import { fillField, findControl, pressControl } from './interactions';
+import { server } from './server';
 
 export async function signInOnScreen(email: string, password = TEST_PASSWORD): Promise<void> {
   await fillField('E-mail', email);
@@ -27,4 +32,16 @@ export async function createProjectOnScreen(name: string): Promise<void> {
   await fillField('Project name', name);
   await pressControl('Create project');
   await findControl('Gallery');
+}
+
+/** Waits for a report's preview and returns its PDF's content. PDF.js does not load in Jest, so the server reads it. */
+export async function readPreviewedPdf({ services }: TestApp): Promise<PdfContent> {
+  await findControl('Share PDF');
+  const bytes = await services.files.readBytes(String(screen.getByTestId('pdf').props.uri));
+  const response = await supertest(server.url)
+    .post('/dev/pdf-content')
+    .type('application/octet-stream')
+    .send(Buffer.from(bytes))
+    .expect(200);
+  return response.body as PdfContent;
 }

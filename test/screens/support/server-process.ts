@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../../dev/server/postgres';
 import { insertMembership, setWorkspacePlan } from '../../../dev/server/workspace-setup';
+import { readPdf } from '../../support/pdf-content';
 import { SITE_CENTER } from '../../support/record-factories';
 import { startSmtpServer } from '../../support/smtp-server';
 import { createJpeg } from '../../support/test-images';
@@ -24,7 +25,10 @@ await createDatabaseIfMissing(databaseUrl);
 const dataDirectory = await mkdtemp(path.join(tmpdir(), 'site-inspection-test-'));
 const smtpServer = await startSmtpServer();
 const tileJpeg = await createJpeg({ width: 256, height: 256 });
-const tileSource = { info: { source_id: 'test', attribution: 'Test imagery', max_zoom: 15 }, fetchTile: () => Promise.resolve(tileJpeg) };
+const tileSource = {
+  info: { source_id: 'test', attribution: 'Test imagery', max_zoom: 15 },
+  fetchTile: () => Promise.resolve(tileJpeg),
+};
 const { url, context, router, stopServer } = await startDevServer({
   databaseUrl,
   dataDirectory,
@@ -46,6 +50,9 @@ router.get('/smtp/:email', async ({ params }, response) => {
   const message = await waitUntil(() => sentMessages.find(({ to }) => to === params.email));
   sentMessages.splice(sentMessages.indexOf(message), 1);
   response.type('text').send(message.text);
+});
+router.post('/pdf-content', express.raw({ limit: '100mb' }), async (request, response) => {
+  response.json(await readPdf(new Uint8Array(z.instanceof(Buffer).parse(request.body))));
 });
 
 process.send?.(url);

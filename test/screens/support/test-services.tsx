@@ -35,7 +35,12 @@ export function createTestServices(rootDirectory: string): TestServices {
     ),
     purchases: createFakePurchaseService(device, core.clock),
     documents: createTestDocuments(),
-    share: { shareFiles: createAsyncSpy(), shareUrl: createAsyncSpy(), copyText: createAsyncSpy() },
+    share: {
+      shareFiles: createAsyncSpy(),
+      saveFile: createAsyncSpy(),
+      shareUrl: createAsyncSpy(),
+      copyText: createAsyncSpy(),
+    },
     locale: { regionCode: 'GB', usesFeet: false },
     MapView: TestMapView,
     DatePicker,

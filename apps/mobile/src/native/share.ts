@@ -1,4 +1,6 @@
+import { AppError } from '@site-inspection/domain/errors';
 import { setStringAsync } from 'expo-clipboard';
+import { Directory } from 'expo-file-system';
 import Share from 'react-native-share';
 import type { FileService } from '../services/files';
 import type { ShareService } from '../services/share';
@@ -17,6 +19,10 @@ export function createNativeShareService(files: FileService): ShareService {
       }
       await Share.open({ urls, type: mimeType, failOnCancel: false });
     },
+    async saveFile({ uri, fileName }, mimeType) {
+      const directory = await pickDirectory();
+      directory.createFile(findUnusedName(directory, fileName), mimeType).write(await files.readBytes(uri));
+    },
     async shareUrl(url, title) {
       await Share.open({ url, title, subject: title, failOnCancel: false });
     },
@@ -24,4 +30,22 @@ export function createNativeShareService(files: FileService): ShareService {
       await setStringAsync(text);
     },
   };
+}
+
+async function pickDirectory(): Promise<Directory> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (/cancel/i.test(String(error))) throw new AppError('cancelled', 'directory picker was dismissed');
+    throw error;
+  }
+}
+
+/** On iOS, `createFile` fails if the name exists. */
+function findUnusedName(directory: Directory, fileName: string): string {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let candidate = fileName;
+  for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1)
+    candidate = fileName.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+  return candidate;
 }

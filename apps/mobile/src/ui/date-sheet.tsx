@@ -8,17 +8,28 @@ import { RowGroup } from './card';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
 
+const DEFAULT_EMPTY_LABEL = 'No date';
+
 interface DateSheetProps {
   title: string;
   /** A calendar date, `YYYY-MM-DD`. */
   value: string | null;
   /** One-tap choices, such as "Tomorrow". */
   shortcuts?: readonly { label: string; date: string }[];
+  /** What null means. */
+  emptyLabel?: string;
   onSelect: (date: string | null) => void;
   onClose: () => void;
 }
 
-export function DateSheet({ title, value, shortcuts = [], onSelect, onClose }: DateSheetProps): ReactNode {
+export function DateSheet({
+  title,
+  value,
+  shortcuts = [],
+  emptyLabel = DEFAULT_EMPTY_LABEL,
+  onSelect,
+  onClose,
+}: DateSheetProps): ReactNode {
   const { DatePicker, clock } = useServices();
   const [pickedDate, setPickedDate] = useState<string | null>(null);
 
@@ -61,9 +72,29 @@ export function DateSheet({ title, value, shortcuts = [], onSelect, onClose }: D
           onPress={() => setPickedDate(value ?? getLocalDate(clock.getTime()))}
         />
         {value !== null && (
-          <ListRow icon={CalendarX} label="No date" trailing={null} onPress={() => selectDate(null)} />
+          <ListRow icon={CalendarX} label={emptyLabel} trailing={null} onPress={() => selectDate(null)} />
         )}
       </RowGroup>
     </Sheet>
+  );
+}
+
+/** A ListRow that shows a date and opens a DateSheet. */
+export function DateRow({
+  label,
+  ...sheetProps
+}: Omit<DateSheetProps, 'title' | 'onClose'> & { label: string }): ReactNode {
+  const [isPicking, setIsPicking] = useState(false);
+  const { value, emptyLabel = DEFAULT_EMPTY_LABEL } = sheetProps;
+  return (
+    <>
+      <ListRow
+        icon={Calendar}
+        label={label}
+        value={value ? formatDate(value, 'medium') : emptyLabel}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && <DateSheet {...sheetProps} title={label} onClose={() => setIsPicking(false)} />}
+    </>
   );
 }

@@ -24,6 +24,10 @@ export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactNode {
   );
 }
 
+export function TagGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
 /** A dark label over a photo or a map. With `isIconOnly`, only screen readers get `label`. */
 export function OverlayTag({
   label,
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.tag,
   },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   overlay: { backgroundColor: OVERLAY_COLORS.label },
   iconOnly: { paddingHorizontal: 5, paddingVertical: 5 },
   label: { flexShrink: 1 },

@@ -15,7 +15,7 @@ const idListSchema = z
   .overwrite((ids) => [...new Set(ids)]);
 
 /** The filters intersect. */
-const linkScopeSchema = z.object({
+export const linkScopeSchema = z.object({
   kind: linkKindSchema,
   /** Empty selects no phase. */
   phase_ids: idListSchema,

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatDate } from '@site-inspection/domain/dates';
 import { MAX_TITLE_LENGTH } from '@site-inspection/domain/limits';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
-import { type Control, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { DateSheet } from '../../ui/date-sheet';
+import { DateRow } from '../../ui/date-sheet';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { ErrorText, FormField } from '../../ui/text-field';
@@ -28,6 +26,8 @@ export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSh
     resolver: zodResolver(phaseDraftSchema),
     defaultValues: phase,
   });
+  const { value: startDate, onChange: setStartDate } = useController({ control, name: 'start_date' }).field;
+  const { value: endDate, onChange: setEndDate } = useController({ control, name: 'end_date' }).field;
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function closeAfter(change: unknown): Promise<void> {
@@ -53,8 +53,8 @@ export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSh
         onSubmitEditing={submission.run}
       />
       <RowGroup>
-        <DateRow control={control} name="start_date" label="Starts" />
-        <DateRow control={control} name="end_date" label="Ends" />
+        <DateRow label="Starts" value={startDate} onSelect={setStartDate} />
+        <DateRow label="Ends" value={endDate} onSelect={setEndDate} />
         {onDelete && <ListRow icon={Trash} label="Delete phase" isDestructive onPress={() => setIsDeleting(true)} />}
       </RowGroup>
       <ErrorText message={formState.errors.end_date?.message ?? submission.errorMessage} />
@@ -68,29 +68,5 @@ export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSh
         />
       )}
     </Sheet>
-  );
-}
-
-function DateRow({
-  control,
-  name,
-  label,
-}: {
-  control: Control<PhaseDraft>;
-  name: 'start_date' | 'end_date';
-  label: string;
-}): ReactNode {
-  const { value, onChange } = useController({ control, name }).field;
-  const [isPicking, setIsPicking] = useState(false);
-  return (
-    <>
-      <ListRow
-        icon={Calendar}
-        label={label}
-        value={value ? formatDate(value, 'medium') : 'No date'}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && <DateSheet title={label} value={value} onSelect={onChange} onClose={() => setIsPicking(false)} />}
-    </>
   );
 }

@@ -1,6 +1,11 @@
 import { filterContent } from '@site-inspection/domain/content-filters';
 import { MAX_REPORT_PHOTO_COUNT } from '@site-inspection/domain/limits';
-import { groupLinksByIssue, pairComparisonPhotos, type ProjectContent } from '@site-inspection/domain/project-content';
+import {
+  groupLinksByIssue,
+  hasNullPhase,
+  pairComparisonPhotos,
+  type ProjectContent,
+} from '@site-inspection/domain/project-content';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import type { ReportFilters, ReportManifest } from '@site-inspection/domain/records/report';
 import { estimateReportByteCount } from './image-budget';
@@ -10,6 +15,8 @@ import type { BaselineReport, ReportProgress } from './report-progress';
 export interface ReportModelInput {
   /** All records of the project. */
   content: ProjectContent;
+  /** The part of `content` that the report may show, such as what a link shows. By default all of it. */
+  visibleContent?: ProjectContent;
   filters: ReportFilters;
   /** `YYYY-MM-DD`: the date of the report. */
   today: string;
@@ -42,9 +49,9 @@ export interface ReportModel {
 
 /** Decides what a report contains. It reads no file, so a form can call it on every change. */
 export function buildReportModel(input: ReportModelInput): ReportModel {
-  const { filters, today } = input;
+  const { filters, today, visibleContent = input.content } = input;
   const baseline = input.reports?.find((report) => report.id === filters.baseline_report_id);
-  const { content: matchingContent, progress } = applyReportFilters(input.content, filters, baseline, today);
+  const { content: matchingContent, progress } = applyReportFilters(visibleContent, filters, baseline, today);
 
   const matchingPhotos = prioritizePhotos(matchingContent);
   const selectedIds = input.selectedPhotoIds ? new Set(input.selectedPhotoIds) : null;
@@ -96,9 +103,4 @@ function chooseCoverPhoto(photos: readonly Photo[], { issuePhotos }: ProjectCont
   const linkedIds = new Set(issuePhotos.map((link) => link.photo_id));
   const landscapePhotos = photos.filter((photo) => photo.width > photo.height);
   return landscapePhotos.find((photo) => !linkedIds.has(photo.id)) ?? landscapePhotos[0] ?? photos[0] ?? null;
-}
-
-function hasNullPhase({ issues, photos, measurements }: ProjectContent): boolean {
-  const unattachedMeasurements = measurements.filter((measurement) => measurement.issue_id === null);
-  return [...issues, ...photos, ...unattachedMeasurements].some((record) => record.phase_id === null);
 }

@@ -1,0 +1,120 @@
+import { AppError } from '@site-inspection/domain/errors';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../services/context';
+import type { WorkspaceClient } from '../../sync/workspace-client';
+import { classifyFailure } from '../../sync/workspace-state';
+import { FONT_ASSETS } from '../../ui/fonts';
+import { useTilePack } from '../map/use-tile-pack';
+import { useUnits } from '../measurements/use-units';
+import { useProject } from '../projects/project-context';
+import { useRecords, useWorkspace } from '../workspaces/workspace-context';
+import { generateReportPdf } from './document/generate-report-pdf';
+import { getPaperSize } from './document/page-layout';
+import type { ReportModel } from './document/report-model';
+
+interface SavedReport {
+  reportId: string;
+  /** Photos that the PDF shows as a notice, because their file was not available. */
+  missingPhotoCount: number;
+}
+
+interface ReportGeneration {
+  /** From 0 to 100, or null while nothing is generated. */
+  percent: number | null;
+  /** Prints the PDF and saves it as a report. */
+  generateReport: (model: ReportModel, text: { title: string; summary: string }) => Promise<SavedReport>;
+  cancelGeneration: () => void;
+}
+
+export function useReportGeneration(): ReportGeneration {
+  const { files, images, print, documents, locale, createUuid } = useServices();
+  const { client, workspace, getMemberName } = useWorkspace();
+  const { project } = useProject();
+  const memberships = useRecords('memberships') ?? [];
+  const { imagery, readTile } = useTilePack();
+  const [units] = useUnits();
+  const [percent, setPercent] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const saveReport: ReportGeneration['generateReport'] = async (model, text) => {
+    const { signal } = (controllerRef.current = new AbortController());
+    const reportId = createUuid();
+    const outputUri = `${files.cacheDirectory}${reportId}.pdf`;
+    const { getPhotoUri, missingPhotoIds } = createPhotoSource(client);
+    const { pageCount, photoFailures } = await generateReportPdf({
+      model,
+      details: {
+        ...text,
+        project,
+        workspace,
+        memberships,
+        units,
+        authorName: getMemberName(client.api.userId),
+        paperSize: getPaperSize(locale.regionCode),
+      },
+      fonts: {
+        400: await documents.readFont(FONT_ASSETS.Inter_400Regular),
+        600: await documents.readFont(FONT_ASSETS.Inter_600SemiBold),
+        700: await documents.readFont(FONT_ASSETS.Inter_700Bold),
+      },
+      imagery: imagery && { ...imagery, readTile },
+      onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+      outputUri,
+      files,
+      images,
+      print,
+      getPhotoUri,
+      signal,
+    });
+    const fields = {
+      ...text,
+      project_id: project.id,
+      filters: model.filters,
+      manifest: model.manifest,
+      page_count: pageCount,
+    };
+    await client.saveMedia({ table: 'reports', operation: 'create', id: reportId, fields, sourceUri: outputUri });
+    return {
+      reportId,
+      missingPhotoCount: new Set([...missingPhotoIds, ...photoFailures.map(({ photoId }) => photoId)]).size,
+    };
+  };
+
+  return {
+    percent,
+    cancelGeneration: () => controllerRef.current?.abort(),
+    generateReport(model, text) {
+      setPercent(0);
+      return saveReport(model, text).finally(() => setPercent(null));
+    },
+  };
+}
+
+/** After one network failure it uses only local files, so a weak signal costs one timeout, not one per photo. */
+function createPhotoSource(client: WorkspaceClient): {
+  getPhotoUri: (photo: Photo) => Promise<string | null>;
+  missingPhotoIds: string[];
+} {
+  const { media } = client;
+  const missingPhotoIds: string[] = [];
+  let isServerReachable = true;
+
+  async function getPhotoUri(photo: Photo): Promise<string | null> {
+    try {
+      if (!isServerReachable && !(await media.isPhotoOnPhone(photo, 'preview')))
+        throw new AppError('network_unavailable', 'an earlier download failed');
+      return (
+        media.peekPhotoUri(photo, 'preview') ??
+        (await media.findOwnFileUri(photo.id)) ??
+        (await media.getPhotoUri(photo, 'preview'))
+      );
+    } catch (error) {
+      if (classifyFailure(client, error) === 'network_unavailable') isServerReachable = false;
+      missingPhotoIds.push(photo.id);
+      return null;
+    }
+  }
+  return { getPhotoUri, missingPhotoIds };
+}

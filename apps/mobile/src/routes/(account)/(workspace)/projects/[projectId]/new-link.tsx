@@ -1,0 +1,1 @@
+export { NewLinkScreen as default } from '../../../../../features/links/new-link-screen';
