@@ -1,20 +1,27 @@
+import { AppError } from '@site-inspection/domain/errors';
+import { embedMetadata } from '@site-inspection/mobile/src/exif/embed-metadata';
 import type { CameraService, ViewfinderProps } from '@site-inspection/mobile/src/services/camera';
 import { type ReactNode, useImperativeHandle } from 'react';
 import { useStore } from 'zustand';
 import { createFakePermission } from '../stand-ins/fake-device';
 import { cameraFeed, device } from './device';
-import { writeCacheFile } from './files';
+import { previewFileService } from './files';
+import { writeImage } from './images';
+
+const PICTURE_SIZE = { width: 1200, height: 1600 };
 
 export const previewCameraService: CameraService = { ...createFakePermission(device, 'cameraPermission'), Viewfinder };
 
-function Viewfinder({ ref, zoom, onReady }: ViewfinderProps): ReactNode {
+function Viewfinder({ ref, zoomFactor, onError }: ViewfinderProps): ReactNode {
   const [imageUrl = '', ...laterUrls] = useStore(cameraFeed).imageUrls;
   useImperativeHandle(ref, () => ({
-    async takePicture() {
-      const blob = await (await fetch(imageUrl)).blob();
-      const { width, height } = await createImageBitmap(blob);
+    async takePicture(metadata) {
+      if (device.getState().freeByteCount === 0) throw new AppError('storage_full', 'freeByteCount is 0');
+      const source = await createImageBitmap(await (await fetch(imageUrl)).blob());
+      const image = await writeImage(source, { ...PICTURE_SIZE, quality: 0.9, zoomFactor });
+      await embedMetadata(previewFileService, image.uri, metadata);
       cameraFeed.setState({ imageUrls: [...laterUrls, imageUrl] });
-      return { uri: await writeCacheFile(blob, 'jpg'), width, height };
+      return image;
     },
   }));
   return (
@@ -22,8 +29,8 @@ function Viewfinder({ ref, zoom, onReady }: ViewfinderProps): ReactNode {
       src={imageUrl}
       alt=""
       crossOrigin="anonymous"
-      onLoad={onReady}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', scale: 1 + 4 * zoom }}
+      onError={onError}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', scale: zoomFactor }}
     />
   );
 }

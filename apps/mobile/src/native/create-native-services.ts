@@ -11,7 +11,7 @@ import { NativeDatePicker } from './date-picker';
 import { getDeviceLocale, playHaptic } from './device';
 import { nativeDocumentService } from './documents';
 import { createNativeFileService } from './files';
-import { nativeImageService } from './images';
+import { createNativeImageService } from './images';
 import { nativeLocationService } from './location';
 import { NativeMapView } from './map';
 import { createSentryMonitoring } from './monitoring';
@@ -36,7 +36,7 @@ export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     network: createNativeNetworkService(apiUrl),
     files,
     transfers: nativeTransferService,
-    images: nativeImageService,
+    images: createNativeImageService(files),
     monitoring,
     camera: nativeCameraService,
     photoLibrary: nativePhotoLibraryService,

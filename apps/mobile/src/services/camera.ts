@@ -1,21 +1,30 @@
 import type { ComponentType, Ref } from 'react';
+import type { CaptureMetadata } from '../exif/capture-metadata';
 import type { DevicePermission } from './device';
 import type { ImageFile } from './images';
 
+export const FLASH_MODES = ['off', 'auto', 'on'] as const;
+
+export type FlashMode = (typeof FLASH_MODES)[number];
+
 export interface CameraHandle {
-  /** Writes a JPEG with `exif` to the cache directory. */
-  takePicture: (exif: Record<string, string | number>) => Promise<ImageFile>;
+  /**
+   * Waits until the camera has started, then writes a JPEG with `metadata` in its EXIF data to the cache
+   * directory. The returned size is the upright one. Calls must not overlap.
+   */
+  takePicture: (metadata: CaptureMetadata) => Promise<ImageFile>;
 }
 
 export interface ViewfinderProps {
   ref: Ref<CameraHandle>;
-  flash: 'off' | 'auto' | 'on';
-  /** From 0 to 1. */
-  zoom: number;
-  onReady: () => void;
+  flash: FlashMode;
+  /** The approximate magnification, from 1. */
+  zoomFactor: number;
+  /** The camera could not start, for example because another app holds it. */
+  onError: () => void;
 }
 
 export interface CameraService extends DevicePermission {
-  /** Fills its parent. */
+  /** Fills its parent, which must be 3:4, because iOS crops each photo to it. */
   Viewfinder: ComponentType<ViewfinderProps>;
 }

@@ -1,0 +1,47 @@
+import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../ui/text';
+import { createStyleHook } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { PhotoImage } from '../photos/photo-image';
+import { useProject } from '../projects/project-context';
+
+/** The last shot's thumbnail, with the number of shots since the camera opened. */
+export function LastShotButton({ photo, shotCount }: { photo: Photo; shotCount: number }): ReactNode {
+  const styles = useStyles();
+  const { projectPath } = useProject();
+  return (
+    <Touchable
+      aria-label={`Last photo, ${shotCount} taken`}
+      onPress={() => router.navigate(`${projectPath}/photo/${photo.id}`)}
+      style={styles.button}
+    >
+      <PhotoImage photo={photo} style={styles.image} />
+      <View style={styles.badge}>
+        <Text variant="tag" weight={700} color="onAccent" isTabular allowFontScaling={false}>
+          {shotCount}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  button: { width: 58, height: 58 },
+  image: { flex: 1, borderWidth: 2, borderColor: OVERLAY_COLORS.text, borderRadius: RADII.field },
+  badge: {
+    position: 'absolute',
+    top: -8,
+    right: -8,
+    minWidth: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+}));

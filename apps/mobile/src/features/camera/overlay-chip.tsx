@@ -1,0 +1,66 @@
+import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import type { ReactNode } from 'react';
+import { Icon, type IconComponent } from '../../ui/icon';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
+import { createStyleHook } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+interface OverlayChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  /** Makes the chip a switch. */
+  isOn?: boolean;
+  onPress: () => void;
+}
+
+/** A translucent chip over the viewfinder. */
+export function OverlayChip({
+  label,
+  accessibilityLabel,
+  icon,
+  trailingIcon,
+  isOn,
+  onPress,
+}: OverlayChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isOn ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      aria-label={accessibilityLabel ?? label}
+      hitSlop={{ top: 6, bottom: 6, left: 4, right: 4 }}
+      onPress={onPress}
+      style={[styles.chip, isOn && styles.activeChip]}
+    >
+      {icon && <Icon icon={icon} size={16} color={color} />}
+      <Text
+        weight={600}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 12,
+    borderRadius: RADII.pill,
+    backgroundColor: OVERLAY_COLORS.label,
+  },
+  activeChip: { backgroundColor: colors.accent },
+  label: { flexShrink: 1, fontSize: 14 },
+}));
