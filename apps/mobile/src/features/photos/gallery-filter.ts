@@ -1,0 +1,54 @@
+import { formatShortDate, getCaptureDate, getLocalDate } from '@site-inspection/domain/dates';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { createTextMatcher } from '@site-inspection/domain/text-search';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+
+export const NO_PHASE_ID = 'none';
+
+/** Inclusive calendar dates. An absent end is open. */
+export type DateRange = Partial<Record<'startDate' | 'endDate', string>>;
+
+/** It has only strings, because the gallery passes it to Photo detail as route parameters. */
+export type GalleryFilter = DateRange & Partial<Record<'phaseId' | 'query', string>>;
+
+/** A date range applies to the local day where each photo was taken. */
+export function filterPhotos(
+  photos: readonly Photo[],
+  { phaseId, startDate, endDate, query = '' }: GalleryFilter,
+): Photo[] {
+  const isMatch = createTextMatcher(query);
+  return photos.filter(
+    (photo) =>
+      (!phaseId || (photo.phase_id ?? NO_PHASE_ID) === phaseId) &&
+      (!startDate || getCaptureDate(photo) >= startDate) &&
+      (!endDate || getCaptureDate(photo) <= endDate) &&
+      isMatch(`${photo.caption} ${photo.location_label ?? ''}`),
+  );
+}
+
+export function listDatePresets(today: string): (DateRange & { label: string })[] {
+  const subtractDays = (dayCount: number): string => getLocalDate(subDays(parseISO(today), dayCount).getTime());
+  return [
+    { label: 'Any date' },
+    { label: 'Today', startDate: today, endDate: today },
+    { label: 'Yesterday', startDate: subtractDays(1), endDate: subtractDays(1) },
+    { label: 'Last 7 days', startDate: subtractDays(6), endDate: today },
+    { label: 'Last 30 days', startDate: subtractDays(29), endDate: today },
+  ];
+}
+
+export function describeDateRange({ startDate, endDate }: DateRange, today: string): string {
+  const preset = listDatePresets(today).find((range) => range.startDate === startDate && range.endDate === endDate);
+  if (preset) return preset.label;
+  const [start, end] = [startDate, endDate].map((date) => date && formatShortDate(date, today));
+  if (!start) return `Until ${end}`;
+  if (!end) return `From ${start}`;
+  return start === end ? start : `${start} – ${end}`;
+}
+
+export function sortDateRange({ startDate, endDate }: DateRange): DateRange {
+  return startDate && endDate && startDate > endDate
+    ? { startDate: endDate, endDate: startDate }
+    : { startDate, endDate };
+}

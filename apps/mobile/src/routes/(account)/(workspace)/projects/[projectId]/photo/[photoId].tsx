@@ -1,0 +1,1 @@
+export { PhotoDetailScreen as default } from '../../../../../../features/photos/photo-detail-screen';
