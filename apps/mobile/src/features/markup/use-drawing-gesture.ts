@@ -98,15 +98,14 @@ export function useDrawingGesture({
     if (shape) onEditText(shape);
   }
 
+  // The worklets plugin would compile handlers that are attached in these two chains, and break their hoisting.
+  const dragGesture = Gesture.Pan()
+    .withTestId('drag')
+    .runOnJS(true)
+    .minDistance(isMoving ? MIN_SHAPE_SIZE : DRAG_START_DISTANCE);
+  const tapGesture = Gesture.Tap().withTestId('tap').runOnJS(true);
   return Gesture.Race(
-    Gesture.Pan()
-      .withTestId('drag')
-      .runOnJS(true)
-      .minDistance(isMoving ? MIN_SHAPE_SIZE : DRAG_START_DISTANCE)
-      .onBegin(beginStroke)
-      .onStart(startDrag)
-      .onUpdate(extendDrag)
-      .onEnd(endDrag),
-    Gesture.Tap().withTestId('tap').runOnJS(true).onStart(handleTap),
+    dragGesture.onBegin(beginStroke).onStart(startDrag).onUpdate(extendDrag).onEnd(endDrag),
+    tapGesture.onStart(handleTap),
   );
 }

@@ -38,7 +38,7 @@ export function usePagerGesture(
 
   useEffect(() => pagePosition.set(withTiming(index, ANIMATION)), [pagePosition, index]);
   useEffect(() => {
-    if (!isZoomed) zoom.set(withTiming({ ...NO_ZOOM }, ANIMATION));
+    if (!isZoomed) zoom.set(withTiming(NO_ZOOM, ANIMATION));
   }, [zoom, isZoomed]);
 
   pinchGesture.onEnd(() => {

@@ -4,9 +4,7 @@ import type { Point } from './fit-image';
 const MAX_SCALE = 6;
 
 /** Scales about the frame's center, then moves by `x` and `y`. */
-export interface Zoom extends Point {
-  scale: number;
-}
+export type Zoom = Record<'scale' | 'x' | 'y', number>;
 
 export interface ZoomBounds {
   frame: PixelSize;
