@@ -1,7 +1,7 @@
 import type { Coordinates } from './fields';
-import { wrapLongitude } from './geodesy';
+import { computeDistanceM, wrapLongitude } from './geodesy';
 import type { PixelSize } from './media';
-import { computeMetresPerPixel, projectToPixel, unprojectPixel } from './tile-math';
+import { computeMetresPerPixel, projectToPixel, TILE_SIZE, unprojectPixel } from './tile-math';
 import { type DistanceUnit, UNIT_SIZES } from './units';
 
 export interface MapViewport {
@@ -52,6 +52,26 @@ export function computeScaleBar(
   const isKilometres = unit === 'm' && length >= 1000;
   const label = isKilometres ? `${length / 1000} km` : `${length.toLocaleString('en-US')} ${unit}`;
   return { widthPx: length / unitsPerPixel, label };
+}
+
+/** The distance on screen between two nearby positions. */
+export function computeDistancePx(from: Coordinates, to: Coordinates, zoom: number): number {
+  return computeDistanceM([from.lat, from.lng], [to.lat, to.lng]) / computeMetresPerPixel(from.lat, zoom);
+}
+
+/** The area of `viewport` and half as much again on each side. Longitudes may lie beyond ±180. */
+export function computeNearbyBounds(
+  { center, zoom }: MapViewport,
+  size: PixelSize,
+): Record<'west' | 'south' | 'east' | 'north', number> {
+  const { x, y } = projectToPixel(center, zoom);
+  const lngSpan = (360 * size.width) / (TILE_SIZE * 2 ** zoom);
+  return {
+    west: center.lng - lngSpan,
+    east: center.lng + lngSpan,
+    north: unprojectPixel({ x, y: y - size.height }, zoom).lat,
+    south: unprojectPixel({ x, y: y + size.height }, zoom).lat,
+  };
 }
 
 function computeExtent(values: readonly number[]): [min: number, max: number] {

@@ -8,9 +8,20 @@ export type GeometryErrorCode = 'too_few_points' | 'edges_cross' | 'zero_area';
 type PlanePoint = [x: number, y: number];
 type PlaneSegment = [PlanePoint, PlanePoint];
 
+/** An edge with its index in the ring and its bounding box. */
+interface EdgeBox {
+  edge: PlaneSegment;
+  index: number;
+  minX: number;
+  maxX: number;
+  minY: number;
+  maxY: number;
+}
+
 /** Points closer than this are one point, and a ring thinner than this on average has no area. */
 const TOLERANCE_M = 0.001;
-const MIN_POINT_COUNTS: Record<MeasurementKind, number> = { distance: 2, area: 3 };
+const ROUNDING_RADIANS = 1e-14;
+export const MIN_POINT_COUNTS: Record<MeasurementKind, number> = { distance: 2, area: 3 };
 
 /** Removes each point that repeats its predecessor and, for an area, a last point that repeats the first. */
 export function removeRepeatedPoints(kind: MeasurementKind, points: readonly GeoPoint[]): GeoPoint[] {
@@ -22,9 +33,9 @@ export function removeRepeatedPoints(kind: MeasurementKind, points: readonly Geo
 
 /** Returns why `points` cannot be saved as a measurement of `kind`, or null if they can. */
 export function findGeometryError(kind: MeasurementKind, points: readonly GeoPoint[]): GeometryErrorCode | null {
+  if (kind === 'distance') return points.length < MIN_POINT_COUNTS.distance ? 'too_few_points' : null;
   const distinctPoints = removeRepeatedPoints(kind, points);
-  if (distinctPoints.length < MIN_POINT_COUNTS[kind]) return 'too_few_points';
-  if (kind === 'distance') return null;
+  if (distinctPoints.length < MIN_POINT_COUNTS.area) return 'too_few_points';
   if (hasCrossingEdges(distinctPoints)) return 'edges_cross';
   const isDegenerate = computeAreaM2(distinctPoints) < TOLERANCE_M * computePathLengthM(distinctPoints, true);
   return isDegenerate ? 'zero_area' : null;
@@ -48,11 +59,31 @@ function hasCrossingEdges(ring: readonly GeoPoint[]): boolean {
     ring.map((point) => projectGnomonic(point, origin)),
     true,
   );
-  return edges.some((edge, index) => {
-    // Adjacent edges share a vertex. The last edge is adjacent to the first.
-    const laterEdges = edges.slice(index + 2, index === 0 ? -1 : undefined);
-    return laterEdges.some((other) => isStraddling(edge, other) && isStraddling(other, edge));
-  });
+  // Sorted by `minX`, an edge can only cross the later edges that start before it ends.
+  const boxes = edges.map(buildEdgeBox).sort((a, b) => a.minX - b.minX);
+  for (const [sortedIndex, box] of boxes.entries()) {
+    for (const other of boxes.slice(sortedIndex + 1)) {
+      if (other.minX > box.maxX) break;
+      if (other.minY > box.maxY || box.minY > other.maxY) continue;
+      // Adjacent edges share a vertex. The last edge is adjacent to the first.
+      const indexGap = Math.abs(box.index - other.index);
+      if (indexGap === 1 || indexGap === edges.length - 1) continue;
+      if (isStraddling(box.edge, other.edge) && isStraddling(other.edge, box.edge)) return true;
+    }
+  }
+  return false;
+}
+
+function buildEdgeBox(edge: PlaneSegment, index: number): EdgeBox {
+  const [[startX, startY], [endX, endY]] = edge;
+  return {
+    edge,
+    index,
+    minX: Math.min(startX, endX),
+    maxX: Math.max(startX, endX) + ROUNDING_RADIANS,
+    minY: Math.min(startY, endY),
+    maxY: Math.max(startY, endY) + ROUNDING_RADIANS,
+  };
 }
 
 /** The gnomonic projection maps geodesics to straight lines, also across the antimeridian and the poles. */
@@ -75,5 +106,5 @@ function isStraddling(segment: PlaneSegment, line: PlaneSegment): boolean {
 function computeOrientation([[startX, startY], [endX, endY]]: PlaneSegment, [x, y]: PlanePoint): number {
   const crossProduct = (endX - startX) * (y - startY) - (endY - startY) * (x - startX);
   const offsetRadians = crossProduct / Math.hypot(endX - startX, endY - startY);
-  return Math.abs(offsetRadians) < 1e-14 ? 0 : Math.sign(offsetRadians);
+  return Math.abs(offsetRadians) < ROUNDING_RADIANS ? 0 : Math.sign(offsetRadians);
 }

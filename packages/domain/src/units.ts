@@ -42,3 +42,11 @@ export function formatMeasurement(
   const unit = units[measurement.kind];
   return `${formatUnitValue(measurement.value_m, unit)} ${unit}`;
 }
+
+/** Applies the choice of one unit. The other kind follows it into the same system, so a perimeter matches its area. */
+export function selectUnit(units: UnitPreference, unit: Unit): UnitPreference {
+  if (unit === units.distance) return units;
+  if (unit === 'm') return METRIC_UNITS;
+  if (unit === 'ft') return IMPERIAL_UNITS;
+  return { distance: unit === 'm²' || unit === 'ha' ? 'm' : 'ft', area: unit };
+}

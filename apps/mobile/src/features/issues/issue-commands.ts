@@ -1,3 +1,4 @@
+import { listIssueChanges } from '@site-inspection/domain/issue-changes';
 import { MAX_ISSUE_NUMBER } from '@site-inspection/domain/limits';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
@@ -25,4 +26,13 @@ export async function createIssue(
 
 export function buildIssueUpdate({ id }: Issue, fields: UpdateFields<'issues'>): RecordChange {
   return { table: 'issues', operation: 'update', id, fields };
+}
+
+/** Writes nothing if `fields` equal those of `issue`. */
+export async function updateIssue(
+  client: WorkspaceClient,
+  issue: Issue,
+  fields: UpdateFields<'issues'>,
+): Promise<void> {
+  if (listIssueChanges(issue, fields).length > 0) await client.writeChanges([buildIssueUpdate(issue, fields)]);
 }

@@ -1,9 +1,12 @@
 import { addCalendarDays } from '@site-inspection/domain/dates';
+import { RISK_LABELS } from '@site-inspection/domain/labels';
+import { RISKS } from '@site-inspection/domain/records/issue';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { DateSheet } from '../../ui/date-sheet';
 import { type Option, OptionSheet } from '../../ui/option-sheet';
 import { useWorkspace } from '../workspaces/workspace-context';
+import { IssuePin } from './issue-pin';
 import { UNASSIGNED_LABEL } from './issue-text';
 import { useToday } from './use-today';
 
@@ -19,6 +22,10 @@ const DUE_DATE_SHORTCUTS = [
   { label: 'In a week', dayCount: 7 },
   { label: 'In two weeks', dayCount: 14 },
 ];
+
+export const RISK_OPTIONS = [...RISKS]
+  .reverse()
+  .map((value) => ({ value, label: RISK_LABELS[value], leading: <IssuePin risk={value} width={24} /> }));
 
 export function useAssigneeOptions(): Option<string | null>[] {
   const { members } = useWorkspace();

@@ -6,12 +6,13 @@ import type { Photo } from '@site-inspection/domain/records/photo';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { Icon } from '../../ui/icon';
 import { Span, Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { PhotoImage } from '../photos/photo-image';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { IssuePin } from './issue-pin';
@@ -40,7 +41,7 @@ export const IssueRow = memo(function IssueRow({
 }: IssueRowProps): ReactNode {
   const styles = useStyles();
   const { getMemberName } = useWorkspace();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   const pictureStyle = [styles.picture, isNarrow && styles.narrowPicture];
   const assigneeName = issue.assignee_id && getMemberName(issue.assignee_id);
   const deadline = describeDeadline(issue, today);

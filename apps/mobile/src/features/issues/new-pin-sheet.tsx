@@ -3,9 +3,8 @@ import type { Issue } from '@site-inspection/domain/records/issue';
 import { getSiteCenter } from '@site-inspection/domain/tile-pack';
 import type { ReactNode } from 'react';
 import { buildIssueMarker } from '../map/issue-marker';
-import { PositionSheet } from '../map/position-sheet';
+import { ProjectPositionSheet } from '../map/position-sheet';
 import { SITE_ZOOM } from '../map/use-map-camera';
-import { useMapLayers } from '../map/use-map-layers';
 import { useProject } from '../projects/project-context';
 
 interface NewPinSheetProps {
@@ -20,14 +19,12 @@ export function NewPinSheet({ position, previousIssue, ...props }: NewPinSheetPr
   const { project } = useProject();
   const previousMarker = previousIssue && buildIssueMarker(previousIssue);
   const center = position ?? previousMarker?.position ?? getSiteCenter(project);
-  const layers = useMapLayers(center);
   return (
-    <PositionSheet
+    <ProjectPositionSheet
       {...props}
       title="Where is the issue?"
       confirmLabel="Place pin here"
       initialViewport={{ center, zoom: SITE_ZOOM }}
-      layers={layers}
       markers={previousMarker && [previousMarker]}
     />
   );

@@ -1,4 +1,5 @@
 import { deriveIssuePhotoId } from '@site-inspection/domain/derived-ids';
+import type { Issue } from '@site-inspection/domain/records/issue';
 import type { IssuePhoto } from '@site-inspection/domain/records/issue-photo';
 import type { RecordChange } from '../../sync/record-change';
 
@@ -13,4 +14,22 @@ export function buildLinkChange(fields: LinkFields): RecordChange {
     id: deriveIssuePhotoId(fields.issue_id, fields.photo_id),
     fields,
   };
+}
+
+/** Returns the changes that turn the links of `issue` to `previousIds` into links to `photoIds`. */
+export function listLinkChanges(
+  issue: Issue,
+  previousIds: readonly string[],
+  photoIds: readonly string[],
+): RecordChange[] {
+  const addedIds = photoIds.filter((id) => !previousIds.includes(id));
+  const removedIds = previousIds.filter((id) => !photoIds.includes(id));
+  return [
+    ...addedIds.map((photo_id) => buildLinkChange({ project_id: issue.project_id, issue_id: issue.id, photo_id })),
+    ...removedIds.map((id): RecordChange => ({
+      table: 'issue_photos',
+      operation: 'delete',
+      id: deriveIssuePhotoId(issue.id, id),
+    })),
+  ];
 }

@@ -35,7 +35,8 @@ export function MiniMap({
 }: MiniMapProps): ReactNode {
   const { MapView } = useServices();
   const position = { lat, lng };
-  const { attribution, ...layers } = useMapLayers(position);
+  const getLayers = useMapLayers();
+  const { attribution, ...layers } = getLayers(position);
   const Container = onPress ? Touchable : View;
   return (
     <Container

@@ -9,15 +9,17 @@ export interface MapLayers extends Pick<MapViewProps, 'background' | 'tiles'> {
   attribution?: string;
 }
 
-/** The layers of a project map at `center`. Online, the platform's imagery fills in where the pack has none. */
-export function useMapLayers(center: Coordinates): MapLayers {
+/** Gives the layers of a project map at `center`. Online, the platform's imagery fills in where the pack has none. */
+export function useMapLayers(): (center: Coordinates) => MapLayers {
   const { project } = useProject();
   const { status, tiles, imagery } = useTilePack();
   const isOnline = useIsOnline();
-  const isCovered = status === 'loading' || (status === 'ready' && isPositionInPack(center, project));
-  return {
-    background: isOnline && !isCovered ? 'satellite' : 'grid',
-    tiles,
-    attribution: tiles ? imagery?.attribution : undefined,
+  return function getLayers(center) {
+    const isCovered = status === 'loading' || (status === 'ready' && isPositionInPack(center, project));
+    return {
+      background: isOnline && !isCovered ? 'satellite' : 'grid',
+      tiles,
+      attribution: tiles ? imagery?.attribution : undefined,
+    };
   };
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { DeletedScreen } from '../../ui/error-state';
 import { usePreference } from '../auth/account-context';
 import { useTilePackDownload } from '../map/use-tile-pack';
+import { usePhotoPrefetch } from '../photos/use-photo-prefetch';
 import { getStackOptions } from '../shell/navigation-options';
 import { useRecord, useRecords } from '../workspaces/workspace-context';
 import { LAST_PROJECT_PREFERENCE } from './last-project';
@@ -34,5 +35,6 @@ export function ProjectLayout(): ReactNode {
 /** Fetches what the project needs with no signal. It is its own component, so that progress renders no screen. */
 function OfflineDownloads(): ReactNode {
   useTilePackDownload();
+  usePhotoPrefetch();
   return null;
 }

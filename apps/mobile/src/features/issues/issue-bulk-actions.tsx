@@ -1,0 +1,112 @@
+import { formatCount } from '@site-inspection/domain/format-text';
+import type { Issue } from '@site-inspection/domain/records/issue';
+import type { UpdateFields } from '@site-inspection/domain/tables';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { RecordChange } from '../../sync/record-change';
+import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { Header } from '../../ui/header';
+import { Icon } from '../../ui/icon';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
+import { createStyleHook } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useAction } from '../../ui/use-action';
+import { useWorkspace } from '../workspaces/workspace-context';
+import { buildIssueUpdate } from './issue-commands';
+import { AssigneeSheet, DueDateSheet } from './issue-field-sheets';
+import { describeAdvances, listStatusAdvances } from './status-advances';
+import type { IssueSelection } from './use-issue-selection';
+
+export function IssueSelectionHeader({ selection }: { selection: IssueSelection }): ReactNode {
+  return (
+    <Header
+      title={`${selection.selectedIssues.length} selected`}
+      navigation="close"
+      onNavigate={selection.stopSelecting}
+    >
+      <Button
+        label={selection.isAllSelected ? 'Select none' : 'Select all'}
+        variant="plain"
+        shape="small"
+        onPress={selection.toggleAll}
+      />
+    </Header>
+  );
+}
+
+/** Assigns, dates or advances all of `issues` in one write. */
+export function IssueBulkActions({ issues, onDone }: { issues: readonly Issue[]; onDone: () => void }): ReactNode {
+  const styles = useStyles();
+  const { client, role } = useWorkspace();
+  const [openSheet, setOpenSheet] = useState<'assignee' | 'due_date' | 'status' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const advances = listStatusAdvances(issues, role);
+
+  async function applyChanges(changes: RecordChange[]): Promise<void> {
+    await client.writeChanges(changes);
+    onDone();
+    showToast(`${formatCount(changes.length, 'issue')} updated.`);
+  }
+  const update = useAction((fields: UpdateFields<'issues'>) =>
+    applyChanges(issues.map((issue) => buildIssueUpdate(issue, fields))),
+  );
+
+  const actions = [
+    { name: 'assignee', label: 'Assign', icon: UserRound, isDisabled: issues.length === 0 },
+    { name: 'due_date', label: 'Due date', icon: Calendar, isDisabled: issues.length === 0 },
+    { name: 'status', label: 'Next status', icon: CircleArrowRight, isDisabled: advances.length === 0 },
+  ] as const;
+  return (
+    <View style={styles.bar}>
+      {actions.map(({ name, label, icon, isDisabled }) => (
+        <Touchable
+          key={name}
+          disabled={isDisabled}
+          onPress={() => setOpenSheet(name)}
+          style={[styles.action, isDisabled && styles.disabled]}
+        >
+          <Icon icon={icon} size={22} color="accent" />
+          <Text variant="caption" weight={600} color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+      {openSheet === 'assignee' && (
+        <AssigneeSheet onSelect={(assignee_id) => update.run({ assignee_id })} onClose={closeSheet} />
+      )}
+      {openSheet === 'due_date' && (
+        <DueDateSheet
+          value={issues.find((issue) => issue.due_date)?.due_date}
+          onSelect={(due_date) => update.run({ due_date })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'status' && (
+        <ConfirmSheet
+          title={`Move ${formatCount(advances.length, 'issue')} to the next status?`}
+          message={describeAdvances(advances, issues.length)}
+          confirmLabel="Change status"
+          isDestructive={false}
+          onConfirm={() => applyChanges(advances.map(({ issue, status }) => buildIssueUpdate(issue, { status })))}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.accentSurface,
+  },
+  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
+  disabled: { opacity: 0.4 },
+}));

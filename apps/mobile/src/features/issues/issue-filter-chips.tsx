@@ -1,0 +1,109 @@
+import { STATUS_LABELS } from '@site-inspection/domain/labels';
+import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
+import Container from 'lucide-react-native/icons/container';
+import { type ReactNode, useState } from 'react';
+import { Chip } from '../../ui/chip';
+import { MultiOptionSheet, type Option } from '../../ui/option-sheet';
+import { useAccount } from '../auth/account-context';
+import { listPhaseOptions } from '../projects/phase-sheet';
+import { useProject } from '../projects/project-context';
+import { RISK_OPTIONS, useAssigneeOptions } from './issue-field-sheets';
+import { hasOnlyOpenStatuses, type IssueFilter } from './issue-filter';
+import { STATUS_ICONS } from './issue-tags';
+
+const STATUS_OPTIONS = ISSUE_STATUSES.map((value) => ({
+  value,
+  label: STATUS_LABELS[value],
+  icon: STATUS_ICONS[value],
+}));
+
+interface IssueFilterChipsProps {
+  /** ChipRow or ChipGroup. */
+  container: (props: { children: ReactNode }) => ReactNode;
+  filter: IssueFilter;
+  onChange: (filter: IssueFilter) => void;
+}
+
+export function IssueFilterChips({ container: Container, filter, onChange }: IssueFilterChipsProps): ReactNode {
+  const { user } = useAccount();
+  const phaseOptions = listPhaseOptions(useProject().phases);
+  const assigneeOptions = useAssigneeOptions();
+  const [openTitle, setOpenTitle] = useState<string | null>(null);
+  const isMineOnly = filter.assigneeIds.length === 1 && filter.assigneeIds[0] === user.id;
+  const changeFilter = (changes: Partial<IssueFilter>): void => onChange({ ...filter, ...changes });
+  const sheetProps = { title: openTitle ?? '', onClose: () => setOpenTitle(null) };
+  const menus = [
+    {
+      title: 'Status',
+      summary: hasOnlyOpenStatuses(filter) ? 'Still open' : summarizeValues(STATUS_OPTIONS, filter.statuses),
+    },
+    { title: 'Risk', summary: summarizeValues(RISK_OPTIONS, filter.risks) },
+    { title: 'Phase', summary: summarizeValues(phaseOptions, filter.phaseIds) },
+    { title: 'Assignee', summary: summarizeValues(assigneeOptions, filter.assigneeIds) },
+  ];
+  return (
+    <>
+      <Container>
+        {menus.map(({ title, summary }) => (
+          <Chip
+            key={title}
+            label={summary ?? title}
+            accessibilityLabel={summary ? `${title}: ${summary}` : title}
+            hasMenu
+            isSelected={summary !== null}
+            onPress={() => setOpenTitle(title)}
+          />
+        ))}
+        <Chip
+          label="Overdue"
+          isSelected={filter.isOverdueOnly}
+          onPress={() => changeFilter({ isOverdueOnly: !filter.isOverdueOnly })}
+        />
+        <Chip
+          label="Mine"
+          isSelected={isMineOnly}
+          onPress={() => changeFilter({ assigneeIds: isMineOnly ? [] : [user.id] })}
+        />
+      </Container>
+      {openTitle === 'Status' && (
+        <MultiOptionSheet
+          {...sheetProps}
+          options={STATUS_OPTIONS}
+          values={filter.statuses}
+          onChange={(statuses) => changeFilter({ statuses })}
+        />
+      )}
+      {openTitle === 'Risk' && (
+        <MultiOptionSheet
+          {...sheetProps}
+          options={RISK_OPTIONS}
+          values={filter.risks}
+          onChange={(risks) => changeFilter({ risks })}
+        />
+      )}
+      {openTitle === 'Phase' && (
+        <MultiOptionSheet
+          {...sheetProps}
+          options={phaseOptions}
+          values={filter.phaseIds}
+          onChange={(phaseIds) => changeFilter({ phaseIds })}
+        />
+      )}
+      {openTitle === 'Assignee' && (
+        <MultiOptionSheet
+          {...sheetProps}
+          options={assigneeOptions}
+          values={filter.assigneeIds}
+          onChange={(assigneeIds) => changeFilter({ assigneeIds })}
+        />
+      )}
+    </>
+  );
+}
+
+/** "High" or "High +1". Null if nothing is selected. */
+function summarizeValues<Value>(options: readonly Option<Value>[], values: readonly Value[]): string | null {
+  if (values.length === 0) return null;
+  const firstLabel = options.find(({ value }) => values.includes(value))?.label ?? 'Removed';
+  return values.length === 1 ? firstLabel : `${firstLabel} +${values.length - 1}`;
+}

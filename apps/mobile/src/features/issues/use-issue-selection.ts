@@ -1,0 +1,44 @@
+import type { Issue } from '@site-inspection/domain/records/issue';
+import { useCallback, useState } from 'react';
+import { useServices } from '../../services/context';
+import { toggleValue } from '../../ui/option-sheet';
+import { useBackButton } from '../../ui/use-back-button';
+import { usePermission } from '../workspaces/workspace-context';
+
+export interface IssueSelection {
+  /** Null unless the user is selecting. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Only those that are still listed, so that an action never changes an issue that a filter hides. */
+  selectedIssues: readonly Issue[];
+  isAllSelected: boolean;
+  toggleIssue: (issue: Issue) => void;
+  toggleAll: () => void;
+  startSelecting: () => void;
+  stopSelecting: () => void;
+}
+
+export function useIssueSelection(listedIssues: readonly Issue[]): IssueSelection {
+  const { playHaptic } = useServices();
+  const canEdit = usePermission('edit_content');
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const selectedIssues = listedIssues.filter(({ id }) => selectedIds?.has(id));
+  const isAllSelected = selectedIssues.length === listedIssues.length;
+  const stopSelecting = (): void => setSelectedIds(null);
+  useBackButton(selectedIds !== null, stopSelecting);
+  const toggleIssue = useCallback(
+    (issue: Issue) => {
+      playHaptic('selection');
+      setSelectedIds((ids) => new Set(toggleValue([...(ids ?? [])], issue.id)));
+    },
+    [playHaptic],
+  );
+  return {
+    selectedIds: canEdit ? selectedIds : null,
+    selectedIssues,
+    isAllSelected,
+    toggleIssue,
+    toggleAll: () => setSelectedIds(new Set(isAllSelected ? [] : listedIssues.map(({ id }) => id))),
+    startSelecting: () => setSelectedIds(new Set()),
+    stopSelecting,
+  };
+}
