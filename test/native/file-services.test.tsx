@@ -99,7 +99,7 @@ describe('sharing', () => {
     await share.saveFile(sharedFile, 'application/pdf');
     await share.saveFile(sharedFile, 'application/pdf');
 
-    expect(directory.list()).toHaveLength(2);
+    expect(new Set(directory.list().map(({ name }) => name))).toEqual(new Set(['Walk.pdf', 'Walk (2).pdf']));
   });
 
   test('dismissing the directory picker cancels the save', async () => {

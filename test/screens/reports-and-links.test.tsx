@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { linkListSchema, type ShareLink } from '@site-inspection/domain/api/links';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createLink, createUploadedReport, createVisitor } from '../support/link-factories';
+import { createLink, createUploadedReport, createVisitor, REPORT_PDF } from '../support/link-factories';
 import { createIssue, createPhase, createPhoto } from '../support/record-factories';
 import { pullRecords, pushMutations, type TestMutation } from '../support/sync-requests';
 import { getClient, launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
@@ -126,7 +126,7 @@ describe('reports', () => {
 
     await waitFor(() => expect(services.share.shareFiles).toHaveBeenCalled());
     const [sharedFile] = jest.mocked(services.share.shareFiles).mock.lastCall?.[0] ?? [];
-    expect(await services.files.computeSha256(String(sharedFile?.uri))).toBe(report.sha256);
+    expect(await services.files.readBase64(String(sharedFile?.uri))).toBe(REPORT_PDF.toString('base64'));
   });
 
   test('an Editor has neither "New report" nor the Links tab', async () => {

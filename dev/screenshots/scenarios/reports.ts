@@ -71,7 +71,7 @@ export default [
       await releaseRequests();
       await phone.waitForText('Last opened');
       await captureState('list');
-      await phone.pressControl(/^Port engineer/);
+      await phone.pressControl(/^Harbor/);
       await phone.waitForText('Daily opens');
       await captureState('active');
       await phone.pressControl('QR code');
