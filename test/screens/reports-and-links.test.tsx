@@ -50,7 +50,8 @@ describe('reports', () => {
     const { owner, projectPath } = await createTwoPhaseSite();
     await launchApp({ user: owner, url: `${projectPath}/new-report` });
 
-    await pressControl(/2 issues have no photo/);
+    await pressControl(/Review/);
+    await pressControl('2 issues have no photo');
 
     expect(await findControl('#2 Loose railing')).toBeOnTheScreen();
   });

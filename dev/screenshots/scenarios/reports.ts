@@ -18,8 +18,9 @@ export default [
       await phone.pressControl('New report');
       await phone.waitForText('Imagery is on this phone');
       await captureState('builder');
-      await phone.findControl(/Review$/).scrollIntoViewIfNeeded();
+      await phone.pressControl(/Review$/);
       await captureState('checklist');
+      await phone.pressControl('Close');
       const releasePrint = await phone.holdRequests('**/dev/print');
       const releaseUpload = await phone.holdRequests('**/media?*');
       await phone.pressControl('Generate PDF');

@@ -4,6 +4,7 @@ import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Phase } from '@site-inspection/domain/records/project';
 import { useMemo } from 'react';
+import { useHiddenPhotoIds } from '../photos/photo-deletion';
 import { useRecords } from '../workspaces/workspace-context';
 import { useProject } from './project-context';
 
@@ -20,7 +21,11 @@ export function useProjectContent(): ProjectContent | undefined {
   const markups = useRecords('markups', filter);
   const issuePhotos = useRecords('issue_photos', filter);
 
-  const photos = useMemo(() => storedPhotos && clearDeletedPhases(storedPhotos, phases), [storedPhotos, phases]);
+  const hiddenIds = useHiddenPhotoIds();
+  const photos = useMemo(
+    () => storedPhotos && clearDeletedPhases(storedPhotos, phases).filter(({ id }) => !hiddenIds.has(id)),
+    [storedPhotos, phases, hiddenIds],
+  );
   const issues = useMemo(() => storedIssues && clearDeletedPhases(storedIssues, phases), [storedIssues, phases]);
   const measurements = useMemo(
     () => storedMeasurements && issues && clearDeletedIssues(clearDeletedPhases(storedMeasurements, phases), issues),

@@ -10,6 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
@@ -88,9 +89,11 @@ function ReportForm({
   });
   const submission = useAction(() => submitReport(), { errorDisplay: 'inline', messages: FAILURE_MESSAGES });
 
+  // Above the keyboard, the banners would leave no room for the field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const footer = (
     <>
-      {model.overLimitPhotoCount > 0 && (
+      {!isKeyboardVisible && model.overLimitPhotoCount > 0 && (
         <Banner
           icon={TriangleAlert}
           tone="warning"
@@ -100,6 +103,7 @@ function ReportForm({
           onPress={() => setIsChoosingPhotos(true)}
         />
       )}
+      {!isKeyboardVisible && <ReportChecklist content={content} model={model} hasImagery={hasImagery} />}
       <ErrorText message={submission.errorMessage} />
       <Text variant="caption" color="textSecondary" align="center" isTabular>
         {formatCount(model.content.issues.length, 'issue')} · {formatCount(model.content.photos.length, 'photo')} ·
@@ -128,7 +132,6 @@ function ReportForm({
         multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
-      <ReportChecklist content={content} model={model} hasImagery={hasImagery} />
       {isChoosingPhotos && <PhotoSelectionSheet draft={draft} onClose={() => setIsChoosingPhotos(false)} />}
       {percent !== null && (
         <Sheet

@@ -2,11 +2,12 @@ import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Banner } from '../../ui/banner';
-import { Section } from '../../ui/card';
+import { RowGroup } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { OptionSheet } from '../../ui/option-sheet';
+import { Sheet } from '../../ui/sheet';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { TilePackSheet } from '../map/tile-pack-sheet';
 import { useProject } from '../projects/project-context';
@@ -16,6 +17,8 @@ import { listReportChecks, type ReportCheck } from './report-checks';
 
 /** Photos download in the background while the builder is open. */
 const PHOTO_CHECK_INTERVAL_MS = 3000;
+
+const IMAGERY_LINE = { kind: 'imagery', title: 'Map imagery isn’t on this phone' } as const;
 
 interface ReportChecklistProps {
   content: ProjectContent;
@@ -29,35 +32,15 @@ export function ReportChecklist({ content, model, hasImagery }: ReportChecklistP
   const { issues, photos } = model.content;
   const absentPhotos = useAbsentPhotos(photos);
   const checks = useMemo(() => listReportChecks(content, issues, absentPhotos), [content, issues, absentPhotos]);
+  const [isListOpen, setIsListOpen] = useState(false);
   const [openKind, setOpenKind] = useState<ReportCheck['kind'] | 'imagery' | null>(null);
   const openCheck = checks.find(({ kind }) => kind === openKind);
-  const isImageryMissing = model.filters.include_map && !hasImagery;
+  const lines = [...checks, ...(model.filters.include_map && !hasImagery ? [IMAGERY_LINE] : [])];
 
-  return (
+  const [firstLine] = lines;
+  if (!firstLine) return null;
+  const itemSheet = (
     <>
-      {(checks.length > 0 || isImageryMissing) && (
-        <Section title="Before you send it">
-          {checks.map(({ kind, title }) => (
-            <Banner
-              key={kind}
-              icon={ListChecks}
-              tone="warning"
-              title={title}
-              actionLabel="Review"
-              onPress={() => setOpenKind(kind)}
-            />
-          ))}
-          {isImageryMissing && (
-            <Banner
-              icon={MapIcon}
-              tone="warning"
-              title="Map imagery isn’t on this phone"
-              actionLabel="Review"
-              onPress={() => setOpenKind('imagery')}
-            />
-          )}
-        </Section>
-      )}
       {openKind === 'imagery' && <TilePackSheet onClose={() => setOpenKind(null)} />}
       {openCheck && (
         <OptionSheet
@@ -66,6 +49,35 @@ export function ReportChecklist({ content, model, hasImagery }: ReportChecklistP
           onSelect={(path) => router.push(`${projectPath}/${path}`)}
           onClose={() => setOpenKind(null)}
         />
+      )}
+    </>
+  );
+  const hasMore = lines.length > 1;
+  return (
+    <>
+      <Banner
+        icon={ListChecks}
+        tone="warning"
+        title={firstLine.title}
+        detail={hasMore ? `${lines.length - 1} more` : undefined}
+        actionLabel="Review"
+        onPress={() => (hasMore ? setIsListOpen(true) : setOpenKind(firstLine.kind))}
+      />
+      {isListOpen ? (
+        <Sheet
+          title="Before you send it"
+          message="You can generate the PDF without changing any of these."
+          onClose={() => setIsListOpen(false)}
+        >
+          <RowGroup>
+            {lines.map(({ kind, title }) => (
+              <ListRow key={kind} label={title} onPress={() => setOpenKind(kind)} />
+            ))}
+          </RowGroup>
+          {itemSheet}
+        </Sheet>
+      ) : (
+        itemSheet
       )}
     </>
   );

@@ -1,0 +1,75 @@
+import type { Issue } from '@site-inspection/domain/records/issue';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { RowGroup, Section, StatisticRow } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { ListRow } from '../../ui/list-row';
+import { Screen, ScrollContent } from '../../ui/screen';
+import { IssuePin } from '../issues/issue-pin';
+import { StatusTag } from '../issues/issue-tags';
+import { useProject } from '../projects/project-context';
+import { usePermission } from '../workspaces/workspace-context';
+import type { Walk } from './walk';
+
+const OUTCOMES = [
+  { verdict: 'fixed', label: 'Fixed', color: 'success' },
+  { verdict: 'not_fixed', label: 'Not fixed', color: 'danger' },
+  { verdict: null, label: 'Skipped', color: 'text' },
+] as const;
+
+interface SummaryScreenProps {
+  walk: Walk;
+  issues: readonly Issue[];
+  onBack: () => void;
+  /** Ends the walk and opens `path`. */
+  onFinish: (path: string) => void;
+}
+
+export function SummaryScreen({ walk, issues, onBack, onFinish }: SummaryScreenProps): ReactNode {
+  const { project, projectPath } = useProject();
+  const canManage = usePermission('manage_projects');
+  const verdictsByIssueId = new Map(walk.completedSteps.map(({ issueId, verdict }) => [issueId, verdict]));
+  const groups = OUTCOMES.map((outcome) => ({
+    ...outcome,
+    issues: issues
+      .filter(({ id }) => verdictsByIssueId.get(id) === outcome.verdict)
+      .sort((a, b) => a.number - b.number),
+  }));
+
+  const footer = (
+    <>
+      {canManage && (
+        <Button label="Make a report" variant="secondary" onPress={() => onFinish(`${projectPath}/new-report`)} />
+      )}
+      <Button label="Done" onPress={() => onFinish(`${projectPath}/issues`)} />
+    </>
+  );
+  return (
+    <Screen>
+      <Header title="Re-inspection complete" subtitle={project.name} onNavigate={onBack} />
+      <ScrollContent footer={footer}>
+        <StatisticRow
+          statistics={groups.map((group) => ({ label: group.label, color: group.color, value: group.issues.length }))}
+        />
+        {groups
+          .filter((group) => group.issues.length > 0)
+          .map((group) => (
+            <Section key={group.label} title={group.label}>
+              <RowGroup>
+                {group.issues.map((issue) => (
+                  <ListRow
+                    key={issue.id}
+                    leading={<IssuePin risk={issue.risk} number={issue.number} width={32} />}
+                    label={issue.title}
+                    trailing={<StatusTag status={issue.status} />}
+                    onPress={() => router.push(`${projectPath}/issue/${issue.id}`)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          ))}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ReinspectionScreen as default } from '../../../../../features/reinspection/reinspection-screen';
