@@ -1,27 +1,219 @@
-import { screen } from '@testing-library/react-native';
-import { createIssue, createProject } from '../support/record-factories';
-import { launchApp } from './support/app';
-import { fillField, findText, pressControl } from './support/interactions';
-import { addMember, createSite } from './support/server';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createIssue, createProject, createUploadedPhoto } from '../support/record-factories';
+import { pullRecords, pushDelete } from '../support/sync-requests';
+import { createOwner } from '../support/test-users';
+import { getClient, launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
+import { createProjectOnScreen, createWorkspaceOnScreen, signUpOnScreen, takePhotoOnScreen } from './support/flows';
+import { fillField, findControl, findText, pressControl } from './support/interactions';
+import { addMember, changeRole, createSite, server, type TestSite } from './support/server';
 
-test("a teammate's issue raises the open issue count", async () => {
-  const { owner, project } = await createSite();
-  await launchApp({ user: await addMember(owner, 'viewer') });
-  await findText('0 open issues');
+describe('projects', () => {
+  test('acceptance check 1: empty start', async () => {
+    await launchApp();
 
-  await createIssue(owner, project);
+    await signUpOnScreen();
+    await createWorkspaceOnScreen('North Yard');
+    await createProjectOnScreen('Dock Repair');
+    await pressControl('Back');
 
-  expect(await findText('1 open issue')).toBeVisible();
+    expect(await findControl('Dock Repair')).toHaveTextContent(/0 open issues/);
+    expect(screen.getAllByText(/open issue/)).toHaveLength(1);
+  });
+
+  test("a teammate's issue raises the open issue count", async () => {
+    const { owner, project } = await createSite();
+    await launchApp({ user: await addMember(owner, 'viewer') });
+    await findText('0 open issues');
+
+    await createIssue(owner, project);
+
+    expect(await findText('1 open issue')).toBeVisible();
+  });
+
+  test('search ignores case and accents', async () => {
+    const { owner } = await createSite();
+    await createProject(owner, { name: 'Café Roof' });
+    await launchApp({ user: owner });
+
+    await pressControl('Search');
+    await fillField('Name, address or client', 'CAFE');
+
+    expect(await findText('Café Roof')).toBeVisible();
+    expect(screen.queryByText('Dock Repair')).toBeNull();
+  });
+
+  test('a new project starts from an edited phase template', async () => {
+    const owner = await createOwner(server);
+    const app = await launchApp({ user: owner, url: '/new-project' });
+
+    await fillField('Project name', 'Pump House');
+    for (const name of [
+      'Facility maintenance',
+      'Move Repair up',
+      'Follow-up',
+      'Delete phase',
+      'Delete',
+      'Create project',
+    ])
+      await pressControl(name);
+    await findControl('Gallery');
+    await waitUntilSynced(app);
+
+    expect(await pullRecords(owner, 'phases')).toMatchObject([
+      { name: 'Repair', order: 0 },
+      { name: 'Inspection', order: 1 },
+    ]);
+  });
+
+  test('closing the form with a typed name asks first', async () => {
+    await launchApp({ user: await createOwner(server) });
+    await pressControl('New project');
+    await fillField('Project name', 'Pump House');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByDisplayValue('Pump House')).toBeVisible();
+  });
+
+  test('the app reopens on the last project', async () => {
+    const app = await launchApp({ user: (await createSite()).owner });
+    await pressControl('Dock Repair');
+    await findControl('Gallery');
+
+    await restartApp(app);
+
+    expect(await findControl('Gallery')).toBeSelected();
+  });
+
+  test('restoring a third project opens Plan', async () => {
+    const { owner } = await createSite();
+    await createProject(owner);
+    const { id } = await createProject(owner, { archived: true });
+    await launchApp({ user: owner, url: `/projects/${id}/settings` });
+
+    await pressControl('Restore project');
+
+    expect(await findText('The free plan includes 2 active projects.')).toBeVisible();
+  });
+
+  test('a Manager can archive a project but not delete it', async () => {
+    const { owner, projectPath } = await createSite();
+    await launchApp({ user: await addMember(owner, 'manager'), url: `${projectPath}/settings` });
+
+    await pressControl('Archive project');
+
+    await findText('This project is archived');
+    expect(screen.queryByText('Delete project')).toBeNull();
+  });
+
+  test('the Owner deletes a project by typing its name', async () => {
+    const { owner, projectPath } = await createSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/settings` });
+    await pressControl('Delete project');
+    expect(screen.getByRole('button', { name: 'Delete for everyone' })).toBeDisabled();
+
+    await fillField('Type its name to confirm', 'Dock Repair');
+    await pressControl('Delete for everyone');
+    await waitUntilSynced(app);
+
+    expect(await pullRecords(owner, 'projects')).toEqual([]);
+  });
+
+  test('a project that a teammate deletes while it is open says so', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await launchApp({ user: await addMember(owner, 'editor'), url: `${projectPath}/gallery` });
+    await findControl('Gallery');
+
+    await pushDelete(owner, 'projects', project.id);
+
+    expect(await findText('This project was deleted')).toBeVisible();
+  });
+
+  test('Export shares a ZIP file', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await createUploadedPhoto(owner, project);
+    const { services } = await launchApp({ user: owner, url: `${projectPath}/settings` });
+    const sharedFiles: string[] = [];
+    jest.mocked(services.share.shareFiles).mockImplementation(async (files) => {
+      for (const { uri, fileName } of files)
+        sharedFiles.push(`${fileName} ${Buffer.from(await services.files.readBytes(uri)).toString('latin1', 0, 2)}`);
+    });
+
+    await pressControl('Export project');
+    await pressControl(/^Export · about/);
+
+    await waitFor(() => expect(sharedFiles).toEqual(['Dock Repair.zip PK']));
+  });
 });
 
-test('search ignores case and accents', async () => {
-  const { owner } = await createSite();
-  await createProject(owner, { name: 'Café Roof' });
-  await launchApp({ user: owner });
+describe('sync status', () => {
+  /** An Editor takes a photo offline and is demoted before reconnecting. */
+  async function createRejectedPhoto(): Promise<TestSite & { app: TestApp; restoreRole: () => Promise<void> }> {
+    const site = await createSite();
+    const editor = await addMember(site.owner, 'editor');
+    const app = await launchApp({ user: editor, url: `${site.projectPath}/gallery` });
+    setOnline(app, false);
+    await takePhotoOnScreen();
+    await changeRole(site.owner, editor, 'viewer');
+    setOnline(app, true);
+    return { ...site, app, restoreRole: () => changeRole(site.owner, editor, 'editor') };
+  }
 
-  await pressControl('Search');
-  await fillField('Name, address or client', 'CAFE');
+  test('the banner opens the reason that an item waits', async () => {
+    const { owner, projectPath } = await createSite();
+    setOnline(await launchApp({ user: owner, url: `${projectPath}/gallery` }), false);
+    await takePhotoOnScreen();
 
-  expect(await findText('Café Roof')).toBeVisible();
-  expect(screen.queryByText('Dock Repair')).toBeNull();
+    await pressControl(/1 pending/);
+
+    expect(await findText('Waiting for a connection')).toBeVisible();
+  });
+
+  test('a permission error rolls the photo back and shows a toast', async () => {
+    await createRejectedPhoto();
+
+    await findText(/^Not sent\. Your role doesn’t allow this/);
+
+    expect(await findText('No photos yet')).toBeVisible();
+  });
+
+  test('"Try again" sends a rejected photo once the role allows it', async () => {
+    const { owner, restoreRole } = await createRejectedPhoto();
+    await pressControl(/1 not sent/);
+    await restoreRole();
+
+    await pressControl('Try again');
+
+    await findText('All changes saved');
+    expect(await pullRecords(owner, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
+  });
+
+  test("Share hands over a rejected photo's file", async () => {
+    const { app } = await createRejectedPhoto();
+
+    for (const name of [/1 not sent/, 'New photo', 'Share']) await pressControl(name);
+
+    await waitFor(() =>
+      expect(app.services.share.shareFiles).toHaveBeenCalledWith(
+        [{ uri: expect.any(String), fileName: 'New photo.jpg' }],
+        'image/jpeg',
+      ),
+    );
+  });
+
+  test('"Free up space" removes only originals that the server has', async () => {
+    const { owner, projectPath } = await createSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/gallery` });
+    await takePhotoOnScreen();
+    await waitUntilSynced(app);
+    await getClient(app).syncNow();
+    setOnline(app, false);
+    await takePhotoOnScreen();
+
+    for (const name of [/1 pending/, 'Free up space', 'Remove from this phone']) await pressControl(name);
+
+    await findText('No uploaded originals are on this phone');
+    expect([...getClient(app).store.getState().uploads.values()]).toMatchObject([{ upload_state: 'pending' }]);
+  });
 });

@@ -16,4 +16,58 @@ export default [
       await captureState('no-results');
     },
   },
+  {
+    name: 'project-settings',
+    role: 'owner',
+    async run(phone, captureState) {
+      await phone.openProject();
+      await phone.pressControl('More');
+      await phone.pressControl('Project settings');
+      await captureState('overview');
+      await phone.pressControl(/^Demolition/);
+      await captureState('phase');
+      await phone.pressControl('Close');
+      await phone.pressControl('Export project');
+      await captureState('export');
+      await phone.pressControl('Close');
+      await phone.pressControl('Delete project');
+      await captureState('delete');
+    },
+  },
+  {
+    name: 'sync-status',
+    role: 'editor',
+    async run(phone, captureState) {
+      await phone.openProject();
+      await phone.setDevice({ connection: 'none' });
+      await phone.pressControl('Open camera');
+      for (const name of ['Take photo', 'Take photo', 'Take photo', 'Done', /^3 pending/])
+        await phone.pressControl(name);
+      await captureState('offline');
+      for (const name of ['Back', 'Back', 'Account', 'Sign out']) await phone.pressControl(name);
+      await captureState('sign-out-with-unsent-work');
+      for (const name of ['Cancel', 'Sync status and storage']) await phone.pressControl(name);
+
+      const membership = phone.server.context.database('memberships').whereRaw("display_name LIKE 'Ana%'");
+      await membership.clone().update({ role: 'viewer' });
+      await phone.setDevice({ connection: 'wifi' });
+      await phone.pressControl('View');
+      await captureState('not-sent');
+      await phone.pressControl('New photo');
+      await captureState('not-sent-choices');
+      await phone.pressControl('Close');
+
+      await membership.clone().update({ role: 'editor' });
+      await phone.page.route('**/media?*', (route) => route.abort());
+      await phone.pressControl('Try again');
+      await phone.waitForText('Trying again in');
+      await captureState('waiting-to-retry');
+      const releaseRequests = await phone.holdRequests('**/media?*');
+      await phone.waitForText('Uploading');
+      await captureState('uploading');
+      await releaseRequests();
+      await phone.waitForText('are safe on the server');
+      await captureState('saved');
+    },
+  },
 ] satisfies Scenario[];

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Session } from '@site-inspection/domain/api/auth';
 import { RuntimeContext } from '@site-inspection/mobile/src/features/shell/runtime-context';
 import { ServicesContext } from '@site-inspection/mobile/src/services/context';
 import { Runtime } from '@site-inspection/mobile/src/sync/runtime';
@@ -43,17 +44,27 @@ afterEach(async () => {
 
 /** Renders the real router and screens on a new phone. It stops when the test ends. */
 export async function launchApp({ user, url = '/', device = {} }: LaunchOptions = {}): Promise<TestApp> {
+  const app = await startPhone(user?.session ?? null, device);
+  renderApp(app, url);
+  return app;
+}
+
+/** Starts a phone without screens, signed in as `user` or else as the user of `app`, and returns its client. */
+export async function startSecondPhone(app: TestApp, user?: TestUser): Promise<WorkspaceClient> {
+  return getClient(await startPhone(user?.session ?? app.runtime.sessions.store.getState().session, {}));
+}
+
+async function startPhone(session: Session | null, device: Partial<FakeDeviceState>): Promise<TestApp> {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'site-inspection-phone-'));
   const services = createTestServices(rootDirectory);
   services.device.setState(device);
   const app = { services, runtime: new Runtime(services) };
+  launchedApps.push({ app, rootDirectory });
   await app.runtime.startRuntime();
-  if (user) {
-    await app.runtime.startSession(user.session);
+  if (session) {
+    await app.runtime.startSession(session);
     await app.runtime.syncAll();
   }
-  renderApp(app, url);
-  launchedApps.push({ app, rootDirectory });
   return app;
 }
 

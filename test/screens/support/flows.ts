@@ -3,7 +3,7 @@ import supertest from 'supertest';
 import type { PdfContent } from '../../support/pdf-content';
 import { createUniqueEmail, TEST_PASSWORD } from '../../support/test-users';
 import type { TestApp } from './app';
-import { fillField, findControl, pressControl } from './interactions';
+import { fillField, findControl, findText, pressControl } from './interactions';
 import { server } from './server';
 
 export async function signInOnScreen(email: string, password = TEST_PASSWORD): Promise<void> {
@@ -44,4 +44,12 @@ export async function readPreviewedPdf({ services }: TestApp): Promise<PdfConten
     .send(Buffer.from(bytes))
     .expect(200);
   return response.body as PdfContent;
+}
+
+/** Starts and ends in the gallery. */
+export async function takePhotoOnScreen(): Promise<void> {
+  await pressControl(/^(Take the first photo|Open camera)$/);
+  await pressControl('Take photo');
+  await findText('Saved');
+  await pressControl('Done');
 }
