@@ -1,3 +1,4 @@
+import { AppError } from '@site-inspection/domain/errors';
 import {
   Accuracy,
   geocodeAsync,
@@ -6,6 +7,7 @@ import {
   watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 import type { LocationService } from '../services/location';
 import { convertPermission } from './device';
 
@@ -38,7 +40,12 @@ export const nativeLocationService: LocationService = {
   },
 
   async findAddress(address) {
-    const [match] = await geocodeAsync(address);
+    if (Platform.OS === 'android' && !(await requestForegroundPermissionsAsync()).granted) {
+      throw new AppError('permission_denied', 'geocodeAsync needs the location permission on Android');
+    }
+    const [match] = await geocodeAsync(address).catch((error: unknown) => {
+      throw new AppError('service_unavailable', 'geocodeAsync failed', { cause: error });
+    });
     return match ? { lat: match.latitude, lng: match.longitude } : null;
   },
 };

@@ -12,6 +12,6 @@ export interface LocationService extends DevicePermission {
   watchPosition: (listener: (fix: PositionFix) => void) => Promise<() => void>;
   /** Degrees clockwise from true north. */
   watchHeading: (listener: (heading: number) => void) => Promise<() => void>;
-  /** Returns null if nothing matches. Needs a connection. */
+  /** Returns null if nothing matches. Throws `service_unavailable`, or on Android `permission_denied`. */
   findAddress: (address: string) => Promise<Coordinates | null>;
 }

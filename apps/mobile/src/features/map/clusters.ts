@@ -27,7 +27,7 @@ interface Locatable {
 export function createClusterIndex<Item extends Locatable>(
   items: readonly Item[],
 ): (viewport: MapViewport, size: PixelSize) => Cluster<Item>[] {
-  const index = new Supercluster<{ item: Item }, object>({
+  const index = new Supercluster<{ item: Item; position: Coordinates }, object>({
     radius: CLUSTER_RADIUS_PX,
     extent: TILE_SIZE,
     maxZoom: MAX_MAP_ZOOM,
@@ -35,7 +35,11 @@ export function createClusterIndex<Item extends Locatable>(
   index.load(
     items.flatMap((item) => {
       if (item.lat === null || item.lng === null) return [];
-      return { type: 'Feature', properties: { item }, geometry: { type: 'Point', coordinates: [item.lng, item.lat] } };
+      return {
+        type: 'Feature',
+        properties: { item, position: { lat: item.lat, lng: item.lng } },
+        geometry: { type: 'Point', coordinates: [item.lng, item.lat] },
+      };
     }),
   );
 
@@ -44,9 +48,14 @@ export function createClusterIndex<Item extends Locatable>(
     return index
       .getClusters([west, south, east, north], Math.min(MAX_MAP_ZOOM, Math.round(viewport.zoom)))
       .map(({ geometry, properties }) => {
-        const [lng = 0, lat = 0] = geometry.coordinates;
         if ('item' in properties)
-          return { id: properties.item.id, position: { lat, lng }, items: [properties.item], expansionZoom: Infinity };
+          return {
+            id: properties.item.id,
+            position: properties.position,
+            items: [properties.item],
+            expansionZoom: Infinity,
+          };
+        const [lng = 0, lat = 0] = geometry.coordinates;
         const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item);
         const lowestId = members.map(({ id }) => id).reduce((a, b) => (a < b ? a : b));
         return {

@@ -1,0 +1,407 @@
+import type { Issue } from '@site-inspection/domain/records/issue';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import type { FakeDeviceState } from '../../dev/stand-ins/fake-device';
+import { createIssue, createRecord, SITE_CENTER } from '../support/record-factories';
+import { pullRecords } from '../support/sync-requests';
+import { getClient, launchApp, restartApp, setOnline, type TestApp } from './support/app';
+import { launchHeadlessApp } from './support/headless-app';
+import { fillField, findControl, findText, pressControl } from './support/interactions';
+import { getMapProps, getSitePosition, longPressMap, moveMap, tapMap } from './support/map-gestures';
+import { addMember, createSite, type TestSite } from './support/server';
+
+const SQUARE_OFFSETS_M: [number, number][] = [
+  [0, 0],
+  [50, 0],
+  [50, 50],
+  [0, 50],
+];
+
+async function saveNewIssue(title: string): Promise<void> {
+  await fillField('Title', title);
+  await pressControl('High');
+  await pressControl('Save issue');
+}
+
+async function waitForPack(): Promise<void> {
+  await pressControl('Offline map');
+  await findText('On this phone');
+}
+
+async function removePack(): Promise<void> {
+  await waitForPack();
+  await pressControl('Remove from this phone');
+  await pressControl('Remove map');
+  await findText('Not on this phone');
+}
+
+async function launchMeasure(): Promise<TestSite & { app: TestApp }> {
+  const site = await createSite();
+  const app = await launchApp({ user: site.owner, url: `${site.projectPath}/map` });
+  await pressControl('Measure');
+  return { ...site, app };
+}
+
+async function openSavedMeasurement(): Promise<TestSite & { app: TestApp }> {
+  const site = await createSite();
+  const issue = await createIssue(site.owner, site.project, { phase_id: site.phase.id });
+  await createRecord(site.owner, 'measurements', {
+    project_id: site.project.id,
+    issue_id: issue.id,
+    kind: 'distance',
+    label: 'Fence',
+    points: [
+      [33.756, -118.213],
+      [33.7565, -118.213],
+    ],
+  });
+  const app = await launchApp({ user: site.owner, url: `${site.projectPath}/measure` });
+  await pressControl('Saved measurements');
+  await pressControl('Fence: 55.60 m');
+  return { ...site, app };
+}
+
+describe('pins', () => {
+  test('acceptance check 5: pin an issue', async () => {
+    const { owner, projectPath } = await createSite();
+    const secondPhone = await launchHeadlessApp(owner);
+    await launchApp({ user: await addMember(owner, 'editor'), url: `${projectPath}/map` });
+    const position = getSitePosition(20, 10);
+
+    await longPressMap(position);
+    await saveNewIssue('Loose bollard');
+
+    const { database } = getClient(secondPhone);
+    await waitFor(
+      async () =>
+        expect(await database.fetchRecords('issues')).toMatchObject([
+          { title: 'Loose bollard', risk: 'high', ...position },
+        ]),
+      { timeout: 5000 },
+    );
+    const pin = await findControl('Pin 1, High risk: Loose bollard');
+    expect(within(pin).UNSAFE_queryAllByProps({ fill: '#DC2626' })).not.toEqual([]);
+  });
+
+  test("a teammate's pin appears on an open map", async () => {
+    const { owner, project, projectPath } = await createSite();
+    await launchApp({ user: await addMember(owner, 'viewer'), url: `${projectPath}/map` });
+    await findControl('Filter: Open issues, 0');
+
+    await createIssue(owner, project);
+
+    expect(await findControl('Pin 1, Medium risk: Cracked slab')).toBeVisible();
+  });
+
+  test('the Issue button pins at the crosshair', async () => {
+    const { owner, projectPath } = await createSite();
+    await launchApp({ user: owner, url: `${projectPath}/map` });
+
+    await pressControl('Issue');
+    await moveMap({ lat: 33.7564, lng: -118.2131 });
+    await pressControl('Place pin');
+    await saveNewIssue('Loose bollard');
+
+    await waitFor(async () =>
+      expect(await pullRecords(owner, 'issues')).toMatchObject([{ lat: 33.7564, lng: -118.2131 }]),
+    );
+  });
+
+  test('a viewer has no way to add to the map', async () => {
+    const { owner, projectPath } = await createSite();
+    await launchApp({ user: await addMember(owner, 'viewer'), url: `${projectPath}/map` });
+
+    await longPressMap(SITE_CENTER);
+
+    expect(screen.queryAllByText(/^(New issue|Issue|Measure)$/)).toEqual([]);
+  });
+
+  test('issues on one spot open as a list', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await createIssue(owner, project);
+    await createIssue(owner, project, { title: 'Leak', risk: 'critical' });
+    await launchApp({ user: owner, url: `${projectPath}/map` });
+
+    await pressControl('2 issues, up to Critical risk');
+    await pressControl('#2 Leak');
+
+    expect(await findControl('Pin 2, Critical risk: Leak')).toBeVisible();
+  });
+
+  test('"Show on map" selects the issue on the Map tab', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await createIssue(owner, project);
+    await launchApp({ user: owner, url: `${projectPath}/issues` });
+    await pressControl('#1 Cracked slab');
+
+    await pressControl(/^Map: /);
+
+    await findControl('Offline map');
+    expect(await findControl('#1 Cracked slab')).toBeVisible();
+  });
+});
+
+describe('measure', () => {
+  test('acceptance check 7: distance', async () => {
+    await launchMeasure();
+
+    await tapMap([0, 0], [60, 80]);
+
+    expect(await findText('100.00 m')).toBeVisible();
+    await pressControl('ft');
+    expect(await findText('328.08 ft')).toBeVisible();
+  });
+
+  test('acceptance check 8: area and attach', async () => {
+    const { owner, project } = await launchMeasure();
+    await createIssue(owner, project);
+
+    await pressControl('Area');
+    await tapMap(...SQUARE_OFFSETS_M);
+    await pressControl('Save measurement');
+    await fillField('Label', 'Slab');
+    await pressControl('Issue: None');
+    await pressControl('#1 Cracked slab');
+    await pressControl('Save');
+    await pressControl(/^Pin 1,/);
+    await pressControl('#1 Cracked slab');
+
+    await findText('History');
+    expect(await findControl('Slab: 2,500.00 m²')).toBeVisible();
+  });
+
+  test('crossing edges block saving', async () => {
+    await launchMeasure();
+    await pressControl('Area');
+
+    await tapMap([0, 0], [50, 50], [50, 0], [0, 50]);
+
+    expect(await findText('Shape edges cross')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Save measurement' })).toBeDisabled();
+  });
+
+  test('points on one line have no area', async () => {
+    await launchMeasure();
+    await pressControl('Area');
+
+    await tapMap([0, 0], [20, 0], [40, 0]);
+
+    expect(await findText('Shape has no area')).toBeVisible();
+  });
+
+  test('the total follows a point while it is dragged', async () => {
+    await launchMeasure();
+    await tapMap([0, 0], [100, 0]);
+
+    fireEvent(await findControl('Point 1'), 'drag', getSitePosition(25, 0));
+
+    expect(await findText('75.00 m')).toBeVisible();
+  });
+
+  test('a point moves to the crosshair without a drag', async () => {
+    await launchMeasure();
+    await tapMap([0, 0], [100, 0]);
+
+    await pressControl('Point 1');
+    await moveMap(getSitePosition(40, 0));
+    await pressControl('Move here');
+
+    expect(await findText('60.00 m')).toBeVisible();
+  });
+
+  test('closing with a drawing asks first', async () => {
+    await launchMeasure();
+    await tapMap([0, 0], [100, 0]);
+
+    await pressControl('Close');
+
+    expect(await findText('Discard your changes?')).toBeVisible();
+  });
+
+  test('the unit is remembered after a restart', async () => {
+    const { app, projectPath } = await launchMeasure();
+    await pressControl('ft');
+
+    await restartApp(app, `${projectPath}/measure`);
+
+    expect(await findText('0.00 ft')).toBeVisible();
+  });
+
+  test('a saved measurement can be renamed', async () => {
+    const { owner } = await openSavedMeasurement();
+
+    await pressControl('Rename');
+    await fillField('Label', 'North fence');
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await pullRecords(owner, 'measurements')).toMatchObject([{ label: 'North fence' }]),
+    );
+  });
+
+  test("a measurement that is detached offline keeps its issue's phase", async () => {
+    const { app } = await openSavedMeasurement();
+    setOnline(app, false);
+
+    await pressControl('Detach from issue');
+
+    expect(await findControl('Phase: Demolition')).toBeVisible();
+  });
+
+  test('a saved measurement can be deleted', async () => {
+    await openSavedMeasurement();
+
+    await pressControl('Delete measurement');
+    await pressControl('Delete');
+
+    expect(await findText('No measurements yet')).toBeVisible();
+  });
+});
+
+describe('offline after a restart', () => {
+  async function restartOffline(): Promise<TestApp> {
+    const { owner, projectPath } = await createSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/map` });
+    await waitForPack();
+    setOnline(app, false);
+    await restartApp(app, `${projectPath}/map`);
+    return app;
+  }
+
+  test('the map draws from the pack', async () => {
+    const app = await restartOffline();
+
+    await findText('Test imagery');
+
+    const { tiles, background } = getMapProps();
+    expect({ background, maxZoom: tiles?.maxZoom }).toEqual({ background: 'grid', maxZoom: 15 });
+    expect(await app.services.files.listFiles(String(tiles?.directoryUri))).toContain('15/5623/13116');
+  });
+
+  test('an issue can be pinned', async () => {
+    await restartOffline();
+
+    await longPressMap(SITE_CENTER);
+    await saveNewIssue('Loose bollard');
+
+    expect(await findControl('Pin 1, High risk: Loose bollard')).toBeVisible();
+  });
+
+  test('a measurement can be saved', async () => {
+    await restartOffline();
+
+    await pressControl('Measure');
+    await tapMap([0, 0], [100, 0]);
+    await pressControl('Save measurement');
+    await pressControl('Save');
+
+    expect(await findControl('Distance 1: 100.00 m')).toBeVisible();
+  });
+});
+
+describe('tile pack', () => {
+  test('a removed pack stays removed after a restart', async () => {
+    const { owner, projectPath } = await createSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/map` });
+    await removePack();
+
+    await restartApp(app, `${projectPath}/map`);
+    await pressControl('Offline map');
+    await app.runtime.syncAll();
+
+    expect(await findText('Not on this phone')).toBeVisible();
+  });
+
+  test.each([
+    { isOnline: true, background: 'satellite' },
+    { isOnline: false, background: 'grid' },
+  ])('with no pack and isOnline $isOnline, the background is $background', async ({ isOnline, background }) => {
+    const { owner, projectPath } = await createSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/map` });
+    await removePack();
+
+    setOnline(app, isOnline);
+
+    expect(getMapProps()).toMatchObject({ background, tiles: null });
+  });
+
+  test('a manager extends the pack to a pin outside it', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await createIssue(owner, project, getSitePosition(2500, 0));
+    const app = await launchApp({ user: await addMember(owner, 'manager'), url: `${projectPath}/map` });
+
+    await pressControl('A pin is outside the offline map');
+    await pressControl('Extend to 3 km');
+
+    await waitFor(async () =>
+      expect(await app.services.files.listFiles(String(getMapProps().tiles?.directoryUri))).toContain('15/5623/13114'),
+    );
+  });
+});
+
+describe('site center', () => {
+  async function launchSettings(device: Partial<FakeDeviceState> = {}): Promise<void> {
+    const { owner, projectPath } = await createSite();
+    await launchApp({
+      user: owner,
+      url: `${projectPath}/settings`,
+      device: { position: { lat: 51.5, lng: -0.12, accuracyM: 4 }, ...device },
+    });
+  }
+
+  test('is set from the current position', async () => {
+    await launchSettings({ locationPermission: 'undetermined' });
+
+    await pressControl('Use my position');
+
+    expect(await findText('51.50000, −0.12000')).toBeVisible();
+  });
+
+  test('offers the system settings when location is denied', async () => {
+    await launchSettings({ locationPermission: 'denied' });
+
+    await pressControl('Use my position');
+
+    expect(await findControl('Open settings')).toBeVisible();
+  });
+
+  test('is set from an address', async () => {
+    await launchSettings();
+
+    await pressControl('Find address');
+    await fillField('Address', 'Whitehall, London');
+    await pressControl('Search');
+    await pressControl('Set site center');
+
+    expect(await findText('51.50000, −0.12000')).toBeVisible();
+  });
+
+  test('says when no address matches', async () => {
+    await launchSettings();
+
+    await pressControl('Find address');
+    await fillField('Address', 'nowhere');
+    await pressControl('Search');
+
+    expect(await findText(/^No place matches that/)).toBeVisible();
+  });
+
+  test('is set on the map', async () => {
+    await launchSettings();
+
+    await pressControl('Pick on map');
+    await moveMap({ lat: 33.76, lng: -118.2 });
+    await pressControl('Set site center');
+
+    expect(await findText('33.76000, −118.20000')).toBeVisible();
+  });
+
+  test('is set from pasted coordinates', async () => {
+    await launchSettings();
+
+    await pressControl('Enter coordinates');
+    await fillField('Coordinates', '51,5072; -0,1276');
+    await pressControl('Set site center');
+
+    expect(await findText('51.50720, −0.12760')).toBeVisible();
+  });
+});
