@@ -1,7 +1,7 @@
 import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
 import type { Coordinates } from '@site-inspection/domain/fields';
 import { MAX_MAP_ZOOM } from '@site-inspection/domain/tile-math';
-import type { MapMarker, MapShape, MapViewProps } from '@site-inspection/mobile/src/services/map';
+import type { MapHandle, MapMarker, MapShape, MapViewProps } from '@site-inspection/mobile/src/services/map';
 import * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
@@ -29,6 +29,7 @@ export function PreviewMapView({
         maxZoom: MAX_MAP_ZOOM,
         zoomSnap: 0,
         tapHold: true,
+        doubleClickZoom: false,
         zoomControl: false,
         attributionControl: false,
         fadeAnimation: false,
@@ -44,13 +45,14 @@ export function PreviewMapView({
     },
     [center, zoom],
   );
-  useImperativeHandle(
+  useImperativeHandle<MapHandle | null, MapHandle | null>(
     ref,
-    () => ({
-      getCenter: () => (map ? convertPosition(map.getCenter()) : center),
-      showViewport: (viewport) => void map?.setView(viewport.center, viewport.zoom, { animate: false }),
-    }),
-    [map, center],
+    () =>
+      map && {
+        getCenter: () => convertPosition(map.getCenter()),
+        showViewport: (viewport) => void map.setView(viewport.center, viewport.zoom, { animate: false }),
+      },
+    [map],
   );
 
   const { onPress, onLongPress, onViewportChange } = listeners;

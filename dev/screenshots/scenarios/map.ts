@@ -38,7 +38,7 @@ export default [
       await captureState('new-issue');
       await phone.pressControl('Close');
       await phone.page.mouse.move(160, 300);
-      await phone.page.mouse.wheel(0, 1200);
+      await phone.page.mouse.wheel(0, 400);
       await phone.findControl(/issues, up to/).waitFor();
       await captureState('clusters');
     },

@@ -1,17 +1,19 @@
 import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
-import { TILE_SIZE } from '@site-inspection/domain/tile-math';
+import { MAX_MAP_ZOOM, TILE_SIZE } from '@site-inspection/domain/tile-math';
 import { File, Paths } from 'expo-file-system';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, memo, type ReactNode, useState } from 'react';
 import { Polygon, Polyline, UrlTile } from 'react-native-maps';
 import type { MapViewProps } from '../services/map';
 
 /** One 256 px tile in `gridBackground`, with a `gridLine` every 64 px. */
 const GRID_PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAQAAAAEAAQMAAABmvDolAAAABlBMVEWKkpykq7QZkkMWAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAQUlEQVRo3u3WoQ0AMAwDQY+ezVtQHJVGypmY3ACf81kqb90DAAAAALAO6AcAAAAAAPQDAAAAAAD6AQAAAACAYeACgL53n5tmk4AAAAAASUVORK5CYII=';
+/** On a dense screen, MapKit asks for tiles up to two levels above the map's zoom. */
+const TILE_OPTIONS = { tileSize: TILE_SIZE, maximumZ: MAX_MAP_ZOOM + 2 };
 const STROKE = { strokeColor: OVERLAY_COLORS.measurement, strokeWidth: 3, geodesic: true, zIndex: 3 };
 
 /** iOS stacks overlays in the order in which they mount, so all of them remount when a tile layer changes. */
-export function MapOverlays({
+export const MapOverlays = memo(function MapOverlays({
   background,
   tiles,
   shapes = [],
@@ -25,7 +27,7 @@ export function MapOverlays({
           tileCachePath={tiles.directoryUri.slice(0, -1)}
           offlineMode
           maximumNativeZ={tiles.maxZoom}
-          tileSize={TILE_SIZE}
+          {...TILE_OPTIONS}
           zIndex={2}
         />
       )}
@@ -36,12 +38,12 @@ export function MapOverlays({
       })}
     </Fragment>
   );
-}
+});
 
 /** A template with no placeholders repeats one tile. As the lowest layer, it is the one that replaces Apple's map. */
 function GridLayer(): ReactNode {
   const [uri] = useState(writeGridTile);
-  return <UrlTile urlTemplate={uri} shouldReplaceMapContent tileSize={TILE_SIZE} zIndex={1} />;
+  return <UrlTile urlTemplate={uri} shouldReplaceMapContent {...TILE_OPTIONS} zIndex={1} />;
 }
 
 /** On Android a bundled image is a drawable resource, which has no URL that a tile layer can open. */

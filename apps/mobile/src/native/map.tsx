@@ -63,20 +63,20 @@ function SizedMapView({
     [size, isMotionReduced],
   );
 
-  /** Apple Maps applies `initialRegion` when its own tiles start to load, which a replacing overlay can prevent. */
   function handleReady(): void {
     if (isReadyRef.current) return;
     isReadyRef.current = true;
-    mapRef.current?.animateToRegion(requestedRegionRef.current, 1);
+    if (requestedRegionRef.current !== initialRegion) mapRef.current?.animateToRegion(requestedRegionRef.current, 1);
   }
 
+  /** Until it is ready, iOS reports its default region. */
   function handleRegionChange(region: Region): void {
     if (isReadyRef.current) centerRef.current = convertFromLatLng(region);
   }
 
   function handleRegionChangeComplete(region: Region): void {
-    handleRegionChange(region);
-    if (isReadyRef.current) onViewportChange?.(convertFromRegion(region, size));
+    centerRef.current = convertFromLatLng(region);
+    onViewportChange?.(convertFromRegion(region, size));
   }
 
   const handleMarkerPress = useCallback((marker: MapMarker) => {

@@ -102,7 +102,7 @@ export function IssueEditSheet({
         />
       );
     case 'pin': {
-      const marker = buildIssueMarker(initialIssue);
+      const marker = buildIssueMarker(initialIssue, true);
       return (
         <ProjectPositionSheet
           title={`Move pin #${issue.number}`}

@@ -92,11 +92,11 @@ export const IssueRow = memo(function IssueRow({
             <StatusTag status={issue.status} />
           </View>
           {assigneeName && isSelected === undefined ? <Avatar name={assigneeName} size={26} /> : null}
+          {isSelected !== undefined && (
+            <Icon icon={isSelected ? SquareCheck : Square} size={26} color={isSelected ? 'accent' : 'fieldBorder'} />
+          )}
         </View>
       </View>
-      {isSelected !== undefined && (
-        <Icon icon={isSelected ? SquareCheck : Square} size={22} color={isSelected ? 'accent' : 'fieldBorder'} />
-      )}
     </Touchable>
   );
 });

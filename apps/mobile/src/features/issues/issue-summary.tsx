@@ -4,7 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../ui/button';
-import { Tag } from '../../ui/tag';
+import { Tag, TagGroup } from '../../ui/tag';
 import { Span, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { usePermission } from '../workspaces/workspace-context';
@@ -34,13 +34,13 @@ export function IssueSummary({
           <Span color="textSecondary">#{issue.number}</Span> {issue.title}
         </Text>
       </Container>
-      <View style={styles.tags}>
+      <TagGroup>
         <RiskTag risk={issue.risk} />
         <StatusTag status={issue.status} />
         {isOverdue(issue, today) && (
           <Tag label={describeDeadline(issue, today) ?? ''} icon={CalendarClock} tone="danger" />
         )}
-      </View>
+      </TagGroup>
       {issue.description !== '' && (
         <Container
           accessibilityHint={canEdit ? 'Edits the description' : undefined}
@@ -59,5 +59,4 @@ export function IssueSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: 8, marginBottom: -6 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

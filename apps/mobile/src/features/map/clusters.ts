@@ -5,7 +5,7 @@ import { MAX_MAP_ZOOM, TILE_SIZE } from '@site-inspection/domain/tile-math';
 import Supercluster from 'supercluster';
 
 /** At a whole zoom. Between zooms it is 0.7 to 1.4 times this. */
-const CLUSTER_RADIUS_PX = 38;
+const PIN_RADIUS_PX = 44;
 
 /** One item, or several that would overlap. */
 export interface Cluster<Item> {
@@ -26,9 +26,10 @@ interface Locatable {
 /** Indexes the items that have a position, and returns the function that lists the clusters near a viewport. */
 export function createClusterIndex<Item extends Locatable>(
   items: readonly Item[],
+  radiusPx = PIN_RADIUS_PX,
 ): (viewport: MapViewport, size: PixelSize) => Cluster<Item>[] {
   const index = new Supercluster<{ item: Item; position: Coordinates }, object>({
-    radius: CLUSTER_RADIUS_PX,
+    radius: radiusPx,
     extent: TILE_SIZE,
     maxZoom: MAX_MAP_ZOOM,
   });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-const CROSSHAIR_PATH = 'M36 4V26M36 46V68M4 36H26M46 36H68M36 14A22 22 0 1 1 36 58A22 22 0 1 1 36 14';
+const CROSSHAIR_PATH = 'M36 11V27M36 45V61M11 36H27M45 36H61M36 19A17 17 0 1 1 36 53A17 17 0 1 1 36 19';
 
 /** Marks the center of the map that shares its parent. */
 export function Crosshair(): ReactNode {

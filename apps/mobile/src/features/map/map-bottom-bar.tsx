@@ -1,4 +1,4 @@
-import { RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
+import { RADII } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, FLOATING_SHADOW } from '../../ui/theme';
@@ -24,7 +24,7 @@ export function MapBottomBar({ scale, buttons, children }: MapBottomBarProps): R
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { position: 'absolute', left: 12, right: 12, bottom: SCREEN_MARGIN, gap: 12, pointerEvents: 'box-none' },
+  bar: { position: 'absolute', left: 12, right: 12, bottom: 22, gap: 12, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -35,7 +35,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   scale: { flexGrow: 1, flexBasis: 92, paddingLeft: 4, pointerEvents: 'none' },
   /** The map vendor's logo is in the bottom left corner, and must stay visible. */
-  aboveLogo: { marginBottom: 16 },
+  aboveLogo: { marginBottom: 11 },
   buttons: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -3,7 +3,7 @@ import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Photo } from '@site-inspection/domain/records/photo';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Download from 'lucide-react-native/icons/download';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -27,7 +27,7 @@ import { useFocusRequest } from './focus-request';
 import { IssueCard } from './issue-card';
 import { MapBottomBar } from './map-bottom-bar';
 import { MapFilterButton, MapFilterSheet } from './map-filter-sheet';
-import { MapScale } from './map-scale';
+import { MapAttribution, MapScale } from './map-scale';
 import { MapSkeleton } from './map-skeleton';
 import { MapTargetSheet } from './map-target-sheet';
 import { MapHint, MapTopBar } from './map-top-bar';
@@ -41,7 +41,11 @@ import { type MapTarget, useMapMarkers } from './use-map-markers';
 import { useOwnPosition } from './use-own-position';
 
 export function MapScreen(): ReactNode {
-  const content = useProjectContent();
+  const liveContent = useProjectContent();
+  // Clustering thousands of photos is slow, so a map that another screen covers does not follow changes.
+  const [content, setContent] = useState(liveContent);
+  const isFocused = useIsFocused();
+  if (isFocused && content !== liveContent) setContent(liveContent);
   return <Screen isEdgeToEdge>{content ? <SiteMap content={content} /> : <MapSkeleton />}</Screen>;
 }
 
@@ -126,6 +130,7 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
         onPress={() => setTarget(null)}
         onLongPress={canEdit ? startIssue : undefined}
       />
+      <MapAttribution text={attribution} />
       {isPlacing && canEdit && <Crosshair />}
       <MapTopBar notice={notice} hasSyncBanner>
         <IconButton variant="surface" icon={ChevronLeft} label="Back" onPress={goBack} />
@@ -133,10 +138,7 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
         <IconButton variant="surface" icon={Download} label="Offline map" onPress={() => setOpenSheet('pack')} />
         {ownPosition.button}
       </MapTopBar>
-      <MapBottomBar
-        scale={<MapScale viewport={camera.viewport} attribution={attribution} />}
-        buttons={canEdit && buttons}
-      >
+      <MapBottomBar scale={<MapScale viewport={camera.viewport} />} buttons={canEdit && buttons}>
         {selectedIssue && !isPlacing && <IssueCard issue={selectedIssue} content={content} />}
       </MapBottomBar>
       {target && (

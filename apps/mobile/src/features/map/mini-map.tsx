@@ -6,7 +6,7 @@ import { useServices } from '../../services/context';
 import type { MapMarker, MapShape } from '../../services/map';
 import { OverlayTag } from '../../ui/tag';
 import { Touchable } from '../../ui/touchable';
-import { MapCaption } from './map-scale';
+import { MapAttribution } from './map-scale';
 import { SITE_ZOOM } from './use-map-camera';
 import { useMapLayers } from './use-map-layers';
 
@@ -64,16 +64,14 @@ export function MiniMap({
           ]}
         />
       </View>
-      <View style={styles.labels}>
-        <MapCaption text={attribution ?? ''} />
-        {label ? <OverlayTag label={label} /> : null}
-      </View>
+      <View style={styles.labels}>{label ? <OverlayTag label={label} /> : null}</View>
+      <MapAttribution text={attribution} />
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 132, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: OVERLAY_COLORS.gridBackground },
+  frame: { height: 140, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: OVERLAY_COLORS.gridBackground },
   map: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  labels: { flex: 1, alignItems: 'flex-end', justifyContent: 'space-between', padding: 8 },
+  labels: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end', padding: 8, paddingBottom: 20 },
 });

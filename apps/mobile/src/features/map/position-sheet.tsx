@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { Crosshair } from './crosshair';
-import { MapScale } from './map-scale';
+import { MapAttribution, MapScale } from './map-scale';
 import { useMapCamera } from './use-map-camera';
 import { type MapLayers, useMapLayers } from './use-map-layers';
 import { useOwnPosition } from './use-own-position';
@@ -73,9 +73,10 @@ export function PositionSheet({
       <View style={styles.map}>
         <MapView {...camera.mapProps} {...layers} markers={[...markers, ...draggableMarkers, ...ownPosition.markers]} />
         <Crosshair />
+        <MapAttribution text={attribution} />
         <View style={styles.button}>{ownPosition.button}</View>
         <View style={styles.scale}>
-          <MapScale viewport={camera.viewport} attribution={attribution} />
+          <MapScale viewport={camera.viewport} />
         </View>
       </View>
     </Sheet>
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
   hint: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
   map: { flex: 1, overflow: 'hidden', marginBottom: 4 },
   button: { position: 'absolute', top: 12, right: 12 },
-  scale: { position: 'absolute', top: 12, left: SCREEN_MARGIN, right: 72, pointerEvents: 'none' },
+  scale: { position: 'absolute', top: 12, left: SCREEN_MARGIN, pointerEvents: 'none' },
 });

@@ -57,7 +57,7 @@ export function SiteCenterField({ value, address, onChange }: SiteCenterFieldPro
         <ListRow
           icon={MapPin}
           label={value ? formatCoordinates(value) : 'Not set yet'}
-          description={isLocating ? 'Waiting for GPS…' : 'The map around this point is saved for offline use.'}
+          description={isLocating ? 'Waiting for GPS…' : 'The offline map is saved around this point.'}
         />
       </RowGroup>
       <ChipGroup>

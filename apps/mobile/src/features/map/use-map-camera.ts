@@ -1,6 +1,6 @@
 import type { Coordinates } from '@site-inspection/domain/fields';
 import type { MapViewport } from '@site-inspection/domain/map-viewport';
-import { useCallback, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { MapHandle, MapViewProps } from '../../services/map';
 
 /** About 200 m across a phone. */
@@ -20,10 +20,14 @@ export interface MapCamera {
 export function useMapCamera(getInitialViewport: () => MapViewport): MapCamera {
   const [handle, setHandle] = useState<MapHandle | null>(null);
   const [viewport, setViewport] = useState(getInitialViewport);
-  const showViewport = useCallback(
-    (nextViewport: MapViewport) => (handle ? handle.showViewport(nextViewport) : setViewport(nextViewport)),
-    [handle],
-  );
+  // A request is state, so that one made before the map has mounted is not lost.
+  const [requestedViewport, showViewport] = useState<MapViewport | null>(null);
+  const appliedViewportRef = useRef<MapViewport | null>(null);
+  useEffect(() => {
+    if (!handle || !requestedViewport || appliedViewportRef.current === requestedViewport) return;
+    appliedViewportRef.current = requestedViewport;
+    handle.showViewport(requestedViewport);
+  }, [handle, requestedViewport]);
   return {
     viewport,
     getCenter: () => handle?.getCenter() ?? viewport.center,

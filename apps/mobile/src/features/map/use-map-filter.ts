@@ -1,9 +1,9 @@
 import type { ProjectContent } from '@site-inspection/domain/project-content';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { filterIssues, type IssueFilter, OPEN_ISSUE_FILTER } from '../issues/issue-filter';
 import { useToday } from '../issues/use-today';
 import { useHiddenPhotoIds } from '../photos/photo-deletion';
+import { omitPinnedPhotos } from './pinned-photos';
 import type { MapContent } from './use-map-markers';
 
 export interface MapFilter {
@@ -22,19 +22,15 @@ export function useMapFilter(content: ProjectContent): {
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const today = useToday();
   const hiddenPhotoIds = useHiddenPhotoIds();
-  // Clustering thousands of photos is slow, so a map that another screen covers does not follow them.
-  const [projectPhotos, setProjectPhotos] = useState(content.photos);
-  const isFocused = useIsFocused();
-  if (isFocused && projectPhotos !== content.photos) setProjectPhotos(content.photos);
-
   const issues = useMemo(
     () => filterIssues(content.issues, filter.issues, today),
     [content.issues, filter.issues, today],
   );
-  const photos = useMemo(
-    () => (filter.hasPhotos ? projectPhotos.filter(({ id }) => !hiddenPhotoIds.has(id)) : []),
-    [projectPhotos, filter.hasPhotos, hiddenPhotoIds],
-  );
+  const photos = useMemo(() => {
+    if (!filter.hasPhotos) return [];
+    const visiblePhotos = content.photos.filter(({ id }) => !hiddenPhotoIds.has(id));
+    return omitPinnedPhotos({ photos: visiblePhotos, issues, issuePhotos: content.issuePhotos });
+  }, [content.photos, content.issuePhotos, issues, filter.hasPhotos, hiddenPhotoIds]);
   const measurements = useMemo(
     () => (filter.hasMeasurements ? content.measurements : []),
     [content.measurements, filter.hasMeasurements],

@@ -14,6 +14,8 @@ import { type MapCamera, PIN_ZOOM } from './use-map-camera';
 
 /** Not every background can be zoomed further, so a cluster that splits only above this opens as a list. */
 const MAX_EXPANSION_ZOOM = 20;
+/** Photos far outnumber pins, and must not crowd them out. */
+const PHOTO_CLUSTER_RADIUS_PX = 72;
 
 export interface MapContent {
   issues: readonly Issue[];
@@ -48,7 +50,7 @@ export function useMapMarkers(
     () => createClusterIndex(issues.filter(({ id }) => id !== selectedId)),
     [issues, selectedId],
   );
-  const listPhotoClusters = useMemo(() => createClusterIndex(photos), [photos]);
+  const listPhotoClusters = useMemo(() => createClusterIndex(photos, PHOTO_CLUSTER_RADIUS_PX), [photos]);
 
   return useMemo(() => {
     function expandCluster({ position, expansionZoom, items }: Cluster<Issue>): void {

@@ -47,7 +47,7 @@ export function useOwnPosition({ viewport, showViewport }: MapCamera): OwnPositi
             content: <PositionDot />,
             size: { width: 32, height: 32 },
             anchor: 'center',
-            zIndex: 0,
+            zIndex: 4,
           },
         ]
       : [],

@@ -1,4 +1,4 @@
-import { RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
+import { RADII } from '@site-inspection/design/tokens';
 import { latitudeSchema, longitudeSchema } from '@site-inspection/domain/fields';
 import { MIN_POINT_COUNTS } from '@site-inspection/domain/measurement-geometry';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
@@ -18,7 +18,7 @@ import { showToast } from '../../ui/toast';
 import { useUnsavedInputGuard } from '../../ui/unsaved-input-guard';
 import { Crosshair } from '../map/crosshair';
 import { buildIssueMarker } from '../map/issue-marker';
-import { MapScale } from '../map/map-scale';
+import { MapAttribution, MapScale } from '../map/map-scale';
 import { MapSkeleton } from '../map/map-skeleton';
 import { MapHint, MapTopBar } from '../map/map-top-bar';
 import { fitSiteViewport, getOpeningViewport } from '../map/site-viewport';
@@ -97,7 +97,8 @@ function MeasureTool({ content }: { content: ProjectContent }): ReactNode {
         />
         {editor.selection && <Crosshair />}
         <View style={styles.scale}>
-          <MapScale viewport={camera.viewport} attribution={attribution} />
+          <MapScale viewport={camera.viewport} />
+          <MapAttribution text={attribution} />
         </View>
       </View>
       <MapTopBar notice={hint ? <MapHint text={hint} /> : null}>
@@ -140,11 +141,5 @@ const styles = StyleSheet.create({
   // The map continues behind the panel's rounded corners.
   map: { flex: 1, marginBottom: -RADII.sheet },
   kinds: { flex: 1, maxWidth: 200 },
-  scale: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    bottom: RADII.sheet + 32,
-    pointerEvents: 'none',
-  },
+  scale: { position: 'absolute', left: 0, right: 0, bottom: RADII.sheet, padding: 12, pointerEvents: 'none' },
 });
