@@ -244,7 +244,7 @@ describe('list', () => {
     await pressControl('Search');
     await fillField('Number or text', '#4');
 
-    await findText('2 of 5 issues');
+    await findText('2 of 5');
     expect(await findControl('#5 Corrosion')).toBeVisible();
   });
 

@@ -3,8 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import type { FakeDeviceState } from '../../dev/stand-ins/fake-device';
 import { createIssue, createRecord, SITE_CENTER } from '../support/record-factories';
 import { pullRecords } from '../support/sync-requests';
-import { getClient, launchApp, restartApp, setOnline, type TestApp } from './support/app';
-import { launchHeadlessApp } from './support/headless-app';
+import { startSecondPhone, launchApp, restartApp, setOnline, type TestApp } from './support/app';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { getMapProps, getSitePosition, longPressMap, moveMap, tapMap } from './support/map-gestures';
 import { addMember, createSite, type TestSite } from './support/server';
@@ -63,14 +62,13 @@ async function openSavedMeasurement(): Promise<TestSite & { app: TestApp }> {
 describe('pins', () => {
   test('acceptance check 5: pin an issue', async () => {
     const { owner, projectPath } = await createSite();
-    const secondPhone = await launchHeadlessApp(owner);
-    await launchApp({ user: await addMember(owner, 'editor'), url: `${projectPath}/map` });
+    const app = await launchApp({ user: await addMember(owner, 'editor'), url: `${projectPath}/map` });
+    const { database } = await startSecondPhone(app, owner);
     const position = getSitePosition(20, 10);
 
     await longPressMap(position);
     await saveNewIssue('Loose bollard');
 
-    const { database } = getClient(secondPhone);
     await waitFor(
       async () =>
         expect(await database.fetchRecords('issues')).toMatchObject([

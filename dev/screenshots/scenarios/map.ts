@@ -34,7 +34,8 @@ export default [
       await phone.pressControl('Show on map');
       await phone.pressControl('Issue');
       await captureState('placing');
-      await phone.pressControl('Place pin');
+      await phone.pressControl('Cancel');
+      await phone.dragFinger([[280, 200]], () => phone.findControl('Save issue').waitFor());
       await captureState('new-issue');
       await phone.pressControl('Close');
       await phone.page.mouse.move(160, 300);
@@ -80,6 +81,12 @@ export default [
       await tapPoints(phone, [
         [0.28, 0.29],
         [0.72, 0.28],
+      ]);
+      const box = await phone.findControl('Point 1').boundingBox();
+      if (!box) throw new Error('the first point has no bounding box');
+      await phone.dragFinger([
+        [box.x + 22, box.y + 22],
+        [box.x - 8, box.y + 22],
       ]);
       await captureState('distance');
       await phone.pressControl('Area');

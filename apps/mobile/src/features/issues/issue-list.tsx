@@ -3,6 +3,7 @@ import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import { formatCount } from '@site-inspection/domain/format-text';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { useRefreshControl } from '../../ui/use-refresh-control';
-import { useWorkspace } from '../workspaces/workspace-context';
+import { useStartReinspection } from '../reinspection/use-start-reinspection';
+import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { IssueRow } from './issue-row';
 import { useCoverPhotos } from './use-cover-photos';
 import { useToday } from './use-today';
@@ -39,6 +41,9 @@ export function IssueList({
 }: IssueListProps): ReactNode {
   const { client } = useWorkspace();
   const coverPhotos = useCoverPhotos(content);
+  const canEdit = usePermission('edit_content');
+  const startReinspection = useStartReinspection();
+  const isFiltered = issues.length < content.issues.length;
   const today = useToday();
   const refreshControl = useRefreshControl(client.syncNow);
 
@@ -67,14 +72,22 @@ export function IssueList({
 
   return (
     <>
-      {issues.length < content.issues.length && (
-        <View style={styles.summary}>
-          <Text color="textSecondary" aria-live="polite" isTabular>
-            {issues.length} of {formatCount(content.issues.length, 'issue')}
-          </Text>
-          <TextButton label="Show all" onPress={onClearFilters} />
-        </View>
-      )}
+      <View style={styles.summary}>
+        <Text color="textSecondary" aria-live="polite" isTabular>
+          {isFiltered ? `${issues.length} of ${content.issues.length}` : formatCount(issues.length, 'issue')}
+        </Text>
+        {isFiltered && <TextButton label="Show all" onPress={onClearFilters} />}
+        {canEdit && !selectedIds && (
+          <Button
+            label="Re-inspect"
+            icon={ClipboardCheck}
+            variant="plain"
+            shape="small"
+            onPress={() => startReinspection(issues)}
+            style={styles.reinspectButton}
+          />
+        )}
+      </View>
       <FlashList
         data={issues}
         renderItem={renderRow}
@@ -92,10 +105,13 @@ export function IssueList({
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 36,
-    paddingHorizontal: SCREEN_MARGIN,
+    alignContent: 'center',
+    columnGap: 12,
+    minHeight: 40,
+    paddingLeft: SCREEN_MARGIN,
   },
-  content: { paddingTop: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  reinspectButton: { marginLeft: 'auto' },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });
