@@ -24,6 +24,10 @@ export function createPreviewApp(): ComponentType {
   logger.silence();
   // LokiJS logs this while it creates a database, and then succeeds.
   LogBox.ignoreLogs(['Deleting database failed']);
+  // After a tap on the markup canvas, the browser's emulated click would close the sheet that the tap opened.
+  document.addEventListener('touchend', (event) => {
+    if (event.cancelable && event.target instanceof HTMLCanvasElement) event.preventDefault();
+  });
   const createUuid = (): string => crypto.randomUUID();
   return createApp({
     clock: systemClock,
