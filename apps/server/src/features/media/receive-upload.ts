@@ -25,6 +25,8 @@ export async function receiveUpload(
 ): Promise<ReceivedFile> {
   const tooLargeError = new AppError('file_too_large', `file exceeds maxByteCount ${maxByteCount}`);
   if (Number(request.headers['content-length']) > maxByteCount + MULTIPART_OVERHEAD_BYTES) throw tooLargeError;
+  // multer would wait forever for a `close` event that has already been emitted.
+  if (request.destroyed) throw new AppError('cancelled', 'client disconnected');
 
   const receivedFiles: ReceivedFile[] = [];
   const storage: multer.StorageEngine = {
