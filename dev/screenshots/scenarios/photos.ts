@@ -43,7 +43,7 @@ export default [
     name: 'gallery-uploads',
     role: 'editor',
     async run(phone, captureState) {
-      await phone.openProject('Pump House');
+      await phone.openProject('Warehouse 4');
       for (const name of ['More', 'Select photos', 'Select all', 'Delete', /^Delete \d+ photos/])
         await phone.pressControl(name);
       await phone.findControl('Undo').waitFor({ state: 'hidden' });
@@ -67,7 +67,7 @@ export default [
       await phone.pressControl('Import from library');
       await (
         await fileChooser
-      ).setFiles(Array.from({ length: 400 }, () => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+      ).setFiles(Array.from({ length: 150 }, () => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
       await phone.waitForText(/^Importing \d\d/);
       await captureState('importing');
     },
@@ -194,7 +194,7 @@ export default [
       ]);
       await captureState('freehand');
       for (const name of ['Medium', 'Color', 'Yellow', 'Text']) await phone.pressControl(name);
-      await phone.dragFinger([[245, 205]]);
+      await phone.page.mouse.click(245, 205);
       await phone.fillField('Text on the photo', 'crack');
       await captureState('text-entry');
       for (const name of ['Done', 'Select']) await phone.pressControl(name);

@@ -40,6 +40,7 @@ function CameraContent(): ReactNode {
   const [linking, setLinking] = useState({ issueId: params.issueId ?? '', isOn: params.issueId !== undefined });
   const issue = useRecord('issues', linking.issueId);
   const [shotIds, setShotIds] = useState<readonly string[]>([]);
+  const [hasLastShotFailed, setHasLastShotFailed] = useState(false);
   const photos = usePhotoIndex()?.photos;
   const photosById = useMemo(() => indexById(photos ?? []), [photos]);
   const shots = shotIds.flatMap((id) => photosById.get(id) ?? []);
@@ -52,6 +53,7 @@ function CameraContent(): ReactNode {
       buildRelatedChanges: (photo_id) =>
         issue && linking.isOn ? [buildLinkChange({ project_id: issue.project_id, issue_id: issue.id, photo_id })] : [],
     });
+    setHasLastShotFailed(photoId === null);
     if (photoId) setShotIds((ids) => [...ids, photoId]);
   }
 
@@ -78,6 +80,7 @@ function CameraContent(): ReactNode {
       <View style={[styles.panel, { paddingBottom: Math.max(12, insets.bottom) }]}>
         <LastShotActions
           photo={lastPhoto}
+          hasFailed={hasLastShotFailed}
           isSaving={capture.pendingCount > 0}
           onIssueCreated={(issueId) => setLinking({ issueId, isOn: false })}
         />

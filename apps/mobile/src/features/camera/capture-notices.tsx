@@ -30,7 +30,7 @@ export function CaptureNotices({ capture }: { capture: Capture }): ReactNode {
         icon={CircleAlert}
         tone="danger"
         title={failedCount === 1 ? 'Photo not saved' : `${failedCount} photos not saved`}
-        detail={isStorageLow ? 'free up space and try again' : 'try again'}
+        detail={isStorageLow ? 'free up space' : 'try again'}
         actionLabel="OK"
         onPress={capture.dismissFailures}
       />

@@ -22,21 +22,24 @@ const MIN_WIDTH_FOR_ICONS = 380;
 interface LastShotActionsProps {
   photo?: Photo;
   isSaving: boolean;
+  /** A shot after `photo` failed. */
+  hasFailed: boolean;
   onIssueCreated: (issueId: string) => void;
 }
 
 /** Caption, Draw and Issue for the last shot. They are disabled while a newer shot is being saved. */
-export function LastShotActions({ photo, isSaving, onIssueCreated }: LastShotActionsProps): ReactNode {
+export function LastShotActions({ photo, isSaving, hasFailed, onIssueCreated }: LastShotActionsProps): ReactNode {
   const styles = useStyles();
   const { projectPath } = useProject();
   const [openSheet, setOpenSheet] = useState<'caption' | 'issue' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  if (!photo) {
+  if (!photo || hasFailed) {
+    const hint = hasFailed ? 'Take that photo again' : 'Each photo is saved as you take it';
     return (
       <View style={styles.row}>
         <Text color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.hint}>
-          {isSaving ? 'Saving…' : 'Each photo is saved as you take it'}
+          {isSaving ? 'Saving…' : hint}
         </Text>
       </View>
     );

@@ -103,6 +103,8 @@ export function GalleryScreen(): ReactNode {
     }
     return (
       <PhotoGrid
+        // Another filter starts at the top.
+        key={JSON.stringify(appliedFilter)}
         photos={photos}
         photoIndex={photoIndex}
         selectedIds={selectedIds}

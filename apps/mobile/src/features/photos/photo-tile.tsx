@@ -68,7 +68,7 @@ export const PhotoTile = memo(function PhotoTile({
       <View style={styles.bottomBadges}>
         {photo.lat === null && <OverlayTag label="No GPS" icon={MapPinOff} />}
         {uploadBadge?.tone === 'danger' && <Tag {...uploadBadge} label="Failed" />}
-        <View style={styles.icons}>
+        <View style={[styles.icons, photo.lat !== null && styles.trailing]}>
           {photo.imported && <OverlayTag label="Imported" icon={Import} isIconOnly />}
           {hasMarkup && <OverlayTag label="Marked up" icon={PenLine} isIconOnly />}
           {uploadBadge?.tone === 'accent' && <OverlayTag {...uploadBadge} isIconOnly />}
@@ -97,5 +97,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   checked: { backgroundColor: colors.accent },
   bottomBadges: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 3, padding: 6 },
-  icons: { flexDirection: 'row', gap: 3, marginLeft: 'auto' },
+  icons: { flexDirection: 'row', gap: 3 },
+  trailing: { marginLeft: 'auto' },
 }));

@@ -1,23 +1,26 @@
-import { MIN_TOUCH_SIZE } from '@site-inspection/design/tokens';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetAction } from '../../ui/action-sheet';
 import { Icon } from '../../ui/icon';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
-import { createStyleHook } from '../../ui/theme';
+import { createStyleHook, FLOATING_SHADOW } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface PhotoToolbarProps {
   /** A `false` entry is left out. */
   actions: readonly (SheetAction | false)[];
   isDisabled?: boolean;
-  bottomInset?: number;
+  /** A card over a tab's content, which cannot be mistaken for the tab bar below it. */
+  isFloating?: boolean;
 }
 
-export function PhotoToolbar({ actions, isDisabled = false, bottomInset = 0 }: PhotoToolbarProps): ReactNode {
+export function PhotoToolbar({ actions, isDisabled = false, isFloating = false }: PhotoToolbarProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+    <View style={[styles.bar, isFloating ? styles.floating : { paddingBottom: Math.max(0, insets.bottom - 8) }]}>
       {actions
         .filter((action) => action !== false)
         .map(({ label, icon, isDestructive, onPress }) => {
@@ -41,7 +44,16 @@ export function PhotoToolbar({ actions, isDisabled = false, bottomInset = 0 }: P
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  floating: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: 12,
+    left: SCREEN_MARGIN,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    boxShadow: FLOATING_SHADOW,
+  },
   action: { flex: 1, alignItems: 'center', gap: 3, minHeight: MIN_TOUCH_SIZE, paddingTop: 10, paddingBottom: 8 },
   disabled: { opacity: 0.45 },
 }));

@@ -8,7 +8,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -34,11 +33,10 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ photo, photos, photoIndex, onIndexChange, onDeleted }: PhotoViewerProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { phases, projectPath } = useProject();
   const [measuredSize, handleLayout] = useLayoutSize();
-  const { width, height } = measuredSize ?? window;
+  const { width, height } = measuredSize ?? windowSize;
   const [isExpanded, setIsExpanded] = useState(false);
   const [isMarkupShown, setIsMarkupShown] = useState(true);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
@@ -88,7 +86,6 @@ export function PhotoViewer({ photo, photos, photoIndex, onIndexChange, onDelete
       <PhotoActions
         photos={[photo]}
         editAction={{ label: 'Draw', icon: PenLine, onPress: openMarkup }}
-        bottomInset={Math.max(0, insets.bottom - 8)}
         onDeleted={onDeleted}
       />
     </Screen>

@@ -25,6 +25,7 @@ export function SelectionActions({ photos, onFinish }: { photos: readonly Photo[
   return (
     <>
       <PhotoActions
+        isFloating
         photos={photos}
         editAction={{ label: 'Move', icon: Layers, onPress: () => setIsMoving(true) }}
         onLinked={onFinish}

@@ -50,7 +50,7 @@ export function SharePhotosSheet({ photos, onClose }: { photos: readonly Photo[]
   const preparation = useAction(
     async () => {
       const sharedFiles: SharedFile[] = [];
-      for (const [index, photo] of photos.entries()) {
+      for (const [index, photo] of [...photos].sort((a, b) => a.taken_at - b.taken_at).entries()) {
         setPreparedCount(index);
         const uri = await prepareFile(photo);
         if (controller.signal.aborted) return;

@@ -1,0 +1,298 @@
+import { randomUUID } from 'node:crypto';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import sharp from 'sharp';
+import { createIssue, createPhase, createPhoto, createUploadedPhoto, linkPhoto } from '../support/record-factories';
+import { pullRecords, pushDelete } from '../support/sync-requests';
+import { createJpeg } from '../support/test-images';
+import { getClient, launchApp, type TestApp, waitUntilSynced } from './support/app';
+import { fillField, findControl, findText, pressControl } from './support/interactions';
+import { listHeadings, openGallery, pullOnlyPhoto, pullPhotos } from './support/photos';
+import { addMember, createSite, type TestSite } from './support/server';
+
+const SYDNEY_EXIF = {
+  IFD2: { DateTimeOriginal: '2024:07:16 14:03:53', OffsetTimeOriginal: '+10:00' },
+  IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '33/1 45/1 0/1', GPSLongitudeRef: 'E', GPSLongitude: '151/1 15/1 0/1' },
+};
+
+let site: TestSite;
+beforeEach(async () => {
+  site = await createSite();
+});
+
+/** "Fender" is in Survey on 3 March 2025, and "Quay wall" in Demolition two days later. */
+async function createTwoPhotos(): Promise<{ fender: Photo; quayWall: Photo }> {
+  const { owner, project, phase } = site;
+  const survey = await createPhase(owner, project, 'Survey', 1);
+  return {
+    fender: await createUploadedPhoto(owner, project, {
+      caption: 'Fender',
+      phase_id: survey.id,
+      taken_at: Date.parse('2025-03-03T10:00Z'),
+    }),
+    quayWall: await createUploadedPhoto(owner, project, {
+      caption: 'Quay wall',
+      phase_id: phase.id,
+      taken_at: Date.parse('2025-03-05T10:00Z'),
+    }),
+  };
+}
+
+async function selectAllPhotos(): Promise<void> {
+  fireEvent(await findControl(/^Photo, Fender/), 'longPress');
+  await pressControl('Select all');
+}
+
+async function deleteQuayWall(): Promise<void> {
+  await pressControl(/^Photo, Quay wall/);
+  await pressControl('Delete');
+  await pressControl('Delete photo');
+}
+
+async function importFiles({ services }: TestApp, files: Buffer[]): Promise<void> {
+  const uris = await Promise.all(
+    files.map(async (bytes) => {
+      const uri = services.files.cacheDirectory + randomUUID();
+      await services.files.writeBytes(uri, bytes);
+      return uri;
+    }),
+  );
+  jest.mocked(services.photoLibrary.pickPhotos).mockResolvedValueOnce(uris);
+  await pressControl('Import from library');
+}
+
+describe('grid', () => {
+  test('groups by phase and day, newest first', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+
+    await findControl(/^Photo, Fender/);
+
+    expect(listHeadings()).toEqual([
+      'Dock Repair',
+      'Demolition',
+      'Wednesday 5 March 2025',
+      'Survey',
+      'Monday 3 March 2025',
+    ]);
+  });
+
+  test('filters by phase', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+
+    await pressControl('Survey');
+
+    await waitFor(() => expect(screen.queryAllByLabelText(/^Photo, Quay wall/).length).toBe(0));
+    await findControl(/^Photo, Fender/);
+  });
+
+  test('filters by date', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+
+    for (const name of ['Any date', 'From: Any', 'Pick a date']) await pressControl(name);
+    await fillField('Date', '2025-03-04');
+    await pressControl('Done');
+
+    await findControl('From 4 Mar 2025');
+    await waitFor(() => expect(screen.queryAllByLabelText(/^Photo, Fender/).length).toBe(0));
+  });
+
+  test('a search also limits the neighbors in Photo detail', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+
+    await pressControl('Search');
+    await fillField('Caption or location', 'WALL quay');
+    await pressControl(/^Photo, Quay wall/);
+
+    expect(await findText('1 of 1')).toBeVisible();
+  });
+
+  test('moves a selection to a phase', async () => {
+    await createTwoPhotos();
+    const app = await openGallery(site);
+    await selectAllPhotos();
+
+    await pressControl('Move');
+    await pressControl('No phase');
+
+    expect(await pullPhotos(app, site)).toMatchObject([{ phase_id: null }, { phase_id: null }]);
+  });
+
+  test('links a selection to an issue', async () => {
+    await createTwoPhotos();
+    await createIssue(site.owner, site.project);
+    const app = await openGallery(site);
+    await selectAllPhotos();
+
+    await pressControl('Link issue');
+    await pressControl('#1 Cracked slab');
+
+    await findControl(/^Photo, Fender.*Issue 1/);
+    await waitUntilSynced(app);
+    expect(await pullRecords(site.owner, 'issue_photos')).toHaveLength(2);
+  });
+
+  test('shares the originals of a selection', async () => {
+    await createTwoPhotos();
+    const { services } = await openGallery(site);
+    await selectAllPhotos();
+
+    for (const name of ['Share', 'Original', 'Share']) await pressControl(name);
+
+    await waitFor(() => expect(services.share.shareFiles).toHaveBeenCalled());
+    expect(jest.mocked(services.share.shareFiles).mock.lastCall?.[0]).toMatchObject([
+      { fileName: 'Dock Repair 2025-03-03 10-00-00 (1).jpg' },
+      { fileName: 'Dock Repair 2025-03-05 10-00-00 (2).jpg' },
+    ]);
+  });
+
+  test('caches previews in the background', async () => {
+    const { fender } = await createTwoPhotos();
+
+    const app = await openGallery(site);
+
+    await waitFor(() => expect(getClient(app).media.peekPhotoUri(fender, 'preview')).not.toBeNull());
+  });
+});
+
+describe('import', () => {
+  test.each(['jpeg', 'png', 'webp'] as const)('keeps the time and position of a %s file', async (format) => {
+    const app = await openGallery(site);
+
+    await importFiles(app, [
+      await sharp(await createJpeg())
+        .withExif(SYDNEY_EXIF)
+        .toFormat(format)
+        .toBuffer(),
+    ]);
+
+    await findText('Imported 1 photo into Demolition');
+    expect(await pullOnlyPhoto(app, site)).toMatchObject({
+      taken_at: Date.parse('2024-07-16T04:03:53Z'),
+      utc_offset_minutes: 600,
+      lat: -33.75,
+      lng: 151.25,
+      imported: true,
+      media_url: expect.any(String),
+    });
+  });
+
+  test('reports an unreadable file and imports the others', async () => {
+    const app = await openGallery(site);
+
+    await importFiles(app, [Buffer.from('not an image'), await createJpeg()]);
+
+    await findText('Imported 1 photo into Demolition. 1 file couldn’t be read. Use JPEG, HEIC, PNG or WebP.');
+    expect(await pullPhotos(app, site)).toHaveLength(1);
+  });
+});
+
+describe('Photo detail', () => {
+  test('a swipe shows the next photo', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+    await pressControl(/^Photo, Quay wall/);
+    await findText('1 of 2');
+
+    act(() => fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: -600, velocityX: 0 }]));
+
+    await findText('2 of 2');
+    expect(await findText('Fender')).toBeVisible();
+  });
+
+  test('a viewer can only share', async () => {
+    const { fender } = await createTwoPhotos();
+    await launchApp({ user: await addMember(site.owner, 'viewer'), url: `${site.projectPath}/photo/${fender.id}` });
+
+    await findControl('Share');
+
+    expect(screen.queryByText(/^(Draw|Link issue|Delete)$/)).toBeNull();
+    expect(screen.getByLabelText('Phase: Survey')).toBeDisabled();
+  });
+
+  test('says when the author has not uploaded the file', async () => {
+    await createPhoto(site.owner, site.project);
+    await openGallery(site);
+
+    await pressControl(/^Photo, /);
+
+    expect(await findText('Not uploaded yet')).toBeVisible();
+  });
+
+  test('says when a teammate deletes the open photo', async () => {
+    const { fender } = await createTwoPhotos();
+    await openGallery(site);
+    await pressControl(/^Photo, Fender/);
+
+    await pushDelete(await addMember(site.owner, 'editor'), 'photos', fender.id);
+
+    expect(await findText('This photo was deleted')).toBeVisible();
+  });
+
+  test('unlinks an issue', async () => {
+    const { fender } = await createTwoPhotos();
+    await linkPhoto(site.owner, await createIssue(site.owner, site.project), fender);
+    const app = await openGallery(site);
+    await pressControl(/^Photo, Fender/);
+
+    await pressControl('Unlink issue 1');
+    await pressControl('Unlink');
+
+    await waitUntilSynced(app);
+    expect(await pullRecords(site.owner, 'issue_photos')).toEqual([]);
+  });
+
+  test('creates an issue from a photo with no GPS after asking for a pin', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+    await pressControl(/^Photo, Fender/);
+
+    for (const name of ['Link issue', 'New issue', 'Place pin here', 'Crack', 'Save issue']) await pressControl(name);
+
+    expect(await findControl('Unlink issue 1')).toBeVisible();
+  });
+});
+
+describe('delete', () => {
+  test('writes nothing while Undo is offered', async () => {
+    const { quayWall } = await createTwoPhotos();
+    const client = getClient(await openGallery(site));
+
+    await deleteQuayWall();
+
+    await findText('1 of 1');
+    expect(await client.runExclusive(() => client.database.findRecord('photos', quayWall.id))).not.toBeNull();
+    await pressControl('Undo');
+  });
+
+  test('Undo shows the photo again', async () => {
+    await createTwoPhotos();
+    await openGallery(site);
+    await deleteQuayWall();
+
+    await pressControl('Undo');
+    await pressControl('Back');
+
+    expect(await findControl(/^Photo, Quay wall/)).toBeOnTheScreen();
+  });
+
+  test('removes the photo, its links and its files when the Undo window ends', async () => {
+    const { quayWall } = await createTwoPhotos();
+    await linkPhoto(site.owner, await createIssue(site.owner, site.project), quayWall);
+    const app = await openGallery(site);
+
+    await deleteQuayWall();
+
+    await waitFor(async () => expect(await pullRecords(site.owner, 'photos')).toHaveLength(1), {
+      timeout: 30_000,
+      interval: 250,
+    });
+    expect(await pullRecords(site.owner, 'issue_photos')).toEqual([]);
+    expect(await getClient(app).media.isPhotoOnPhone(quayWall, 'thumbnail')).toBe(false);
+    await site.owner.http.get(String(quayWall.media_url)).expect(404);
+  });
+});

@@ -1,0 +1,45 @@
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { screen } from '@testing-library/react-native';
+import type { FakeDeviceState } from '../../../dev/stand-ins/fake-device';
+import { pullRecords } from '../../support/sync-requests';
+import { getClient, launchApp, type TestApp, waitUntilSynced } from './app';
+import { findControl, pressControl } from './interactions';
+import type { TestSite } from './server';
+
+export function openGallery(site: TestSite, device?: Partial<FakeDeviceState>): Promise<TestApp> {
+  return launchApp({ user: site.owner, url: `${site.projectPath}/gallery`, device });
+}
+
+export function openCamera(): Promise<void> {
+  return pressControl(/^(Open camera|Take the first photo)$/);
+}
+
+/** Presses the shutter of a newly opened camera `count` times, and waits until every shot is saved. */
+export async function takePhotos(count: number): Promise<void> {
+  for (let index = 0; index < count; index += 1) await pressControl('Take photo');
+  await findControl(`Last photo, ${count} taken`);
+}
+
+/** Waits for sync, then returns the server's photos, oldest first. */
+export async function pullPhotos(app: TestApp, site: TestSite): Promise<Photo[]> {
+  await waitUntilSynced(app);
+  return (await pullRecords(site.owner, 'photos')).sort((a, b) => a.taken_at - b.taken_at);
+}
+
+export async function pullOnlyPhoto(app: TestApp, site: TestSite): Promise<Photo> {
+  const [photo, ...otherPhotos] = await pullPhotos(app, site);
+  if (!photo || otherPhotos.length > 0) throw new Error('the server does not have exactly 1 photo');
+  return photo;
+}
+
+export async function downloadOriginal(site: TestSite, photo: Photo): Promise<Uint8Array> {
+  return new Uint8Array((await site.owner.http.get(String(photo.media_url)).expect(200)).body as Buffer);
+}
+
+export function listUploadStates(app: TestApp): string[] {
+  return Array.from(getClient(app).store.getState().uploads.values(), (upload) => upload.upload_state);
+}
+
+export function listHeadings(): unknown[] {
+  return screen.getAllByRole('heading').map((heading): unknown => heading.children[0]);
+}
