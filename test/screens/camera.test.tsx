@@ -161,7 +161,7 @@ test.each([
 test('says that the photo was not saved when a write fails', async () => {
   const app = await openGallery(site);
   await openCamera();
-  jest.spyOn(app.services.files, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  jest.spyOn(app.services.files, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
 
   await pressControl('Take photo');
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
 import { createIssue, createPhase, createPhoto, createUploadedPhoto, linkPhoto } from '../support/record-factories';
@@ -198,7 +199,9 @@ describe('Photo detail', () => {
     await pressControl(/^Photo, Quay wall/);
     await findText('1 of 2');
 
-    act(() => fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: -600, velocityX: 0 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('swipe'), [{ state: State.ACTIVE, translationX: -600, velocityX: 0 }]),
+    );
 
     await findText('2 of 2');
     expect(await findText('Fender')).toBeVisible();

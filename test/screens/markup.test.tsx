@@ -74,7 +74,7 @@ function dragFinger([x, y]: ScreenPoint, ...points: ScreenPoint[]): Promise<void
 }
 
 function tapCanvas([x, y]: ScreenPoint): Promise<void> {
-  return fireGesture('tap', [{ x, y }]);
+  return fireGesture('tap', [{ state: State.ACTIVE, x, y }]);
 }
 
 async function saveShapes(app: TestApp): Promise<Shape[] | undefined> {

@@ -2,12 +2,12 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { createStyleHook } from '../../ui/theme';
 import { usePreference } from '../auth/account-context';
+import { clampNumber } from '../photos/clamp-number';
 import { CaptureNotices } from './capture-notices';
 import { FLASH_PREFERENCE } from './flash-preference';
 import { OverlayChip } from './overlay-chip';
@@ -37,7 +37,7 @@ export function Viewfinder({ capture, controls, children }: ViewfinderProps): Re
   const zoomLabel = `${Number(zoomFactor.toFixed(1))}×`;
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => setZoomFactor((factor) => clamp(factor * scaleChange, 1, MAX_ZOOM_FACTOR)));
+    .onChange(({ scaleChange }) => setZoomFactor((factor) => clampNumber(factor * scaleChange, 1, MAX_ZOOM_FACTOR)));
 
   return (
     <View style={[styles.area, { height: width / ASPECT_RATIO }]}>

@@ -2,6 +2,7 @@ import { getStrokeWidth, layOutTextLabel } from '@site-inspection/design/markup-
 import { MAX_SHAPE_POINT_COUNT } from '@site-inspection/domain/limits';
 import type { PixelSize } from '@site-inspection/domain/media';
 import type { ImagePoint, Shape } from '@site-inspection/domain/records/markup';
+import { clampNumber } from '../photos/clamp-number';
 import type { Rectangle } from '../photos/fit-image';
 
 /** A third of a pixel of the largest original. */
@@ -100,8 +101,4 @@ function scalePoint([x, y]: ImagePoint, image: PixelSize): ImagePoint {
 
 function normalizeCoordinate(value: number): number {
   return Math.round(clampNumber(value, 0, 1) * COORDINATE_STEP_COUNT) / COORDINATE_STEP_COUNT;
-}
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }

@@ -1,8 +1,6 @@
-import { formatShortDate, getCaptureDate, getLocalDate } from '@site-inspection/domain/dates';
+import { addCalendarDays, formatShortDate, getCaptureDate } from '@site-inspection/domain/dates';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { createTextMatcher } from '@site-inspection/domain/text-search';
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
 
 export const NO_PHASE_ID = 'none';
 
@@ -28,13 +26,13 @@ export function filterPhotos(
 }
 
 export function listDatePresets(today: string): (DateRange & { label: string })[] {
-  const subtractDays = (dayCount: number): string => getLocalDate(subDays(parseISO(today), dayCount).getTime());
+  const yesterday = addCalendarDays(today, -1);
   return [
     { label: 'Any date' },
     { label: 'Today', startDate: today, endDate: today },
-    { label: 'Yesterday', startDate: subtractDays(1), endDate: subtractDays(1) },
-    { label: 'Last 7 days', startDate: subtractDays(6), endDate: today },
-    { label: 'Last 30 days', startDate: subtractDays(29), endDate: today },
+    { label: 'Yesterday', startDate: yesterday, endDate: yesterday },
+    { label: 'Last 7 days', startDate: addCalendarDays(today, -6), endDate: today },
+    { label: 'Last 30 days', startDate: addCalendarDays(today, -29), endDate: today },
   ];
 }
 

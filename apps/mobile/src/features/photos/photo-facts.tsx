@@ -17,6 +17,7 @@ import { Text } from '../../ui/text';
 import { DarkScheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAction } from '../../ui/use-action';
+import { showOnMap } from '../map/focus-request';
 import { MiniMap } from '../map/mini-map';
 import { LocationLabelSheet } from '../projects/location-label-sheet';
 import { getPhaseName, PhaseSheet } from '../projects/phase-sheet';
@@ -32,7 +33,7 @@ import { useUploadBadge } from './use-upload-badge';
 /** Everything below the picture on Photo detail. */
 export function PhotoFacts({ photo, issues }: { photo: Photo; issues?: readonly Issue[] }): ReactNode {
   const { client, getMemberName } = useWorkspace();
-  const { phases } = useProject();
+  const { phases, projectPath } = useProject();
   const canEdit = usePermission('edit_content');
   const uploadBadge = useUploadBadge(photo.id);
   const [openSheet, setOpenSheet] = useState<'caption' | 'phase' | 'location' | null>(null);
@@ -73,6 +74,7 @@ export function PhotoFacts({ photo, issues }: { photo: Photo; issues?: readonly 
       </RowGroup>
       {position && (
         <MiniMap
+          onPress={() => showOnMap(projectPath, photo.id)}
           position={position}
           marker={<PhotoMarker heading={photo.heading} />}
           markerLabel={`Photo facing ${photo.heading}`}

@@ -3,7 +3,8 @@ import type { Photo } from '@site-inspection/domain/records/photo';
 import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { clampNumber } from './clamp-number';
 import { fitImage } from './fit-image';
 import { PhotoPage } from './photo-page';
 import { type PagerOptions, usePagerGesture } from './use-pager-gesture';
@@ -26,7 +27,7 @@ export function PhotoPager({ photos, shapesByPhotoId, frame, ...options }: Photo
   const { gesture, zoom, pagePosition } = usePagerGesture({ frame, image }, { ...options, pageCount: photos.length });
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
-    onIndexChange(clamp(index + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, photos.length - 1));
+    onIndexChange(clampNumber(index + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, photos.length - 1));
   }
 
   function renderPage(pageIndex: number): ReactNode {

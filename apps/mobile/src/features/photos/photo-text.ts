@@ -1,10 +1,9 @@
+import { getCompassPoint } from '@site-inspection/domain/bearing';
 import { formatCaptureTime } from '@site-inspection/domain/dates';
 import type { Coordinates } from '@site-inspection/domain/fields';
 import { formatCoordinates } from '@site-inspection/domain/format-text';
 import type { CapturePosition, CaptureTime } from '../../exif/capture-metadata';
 import { formatUtcOffset } from '../../exif/exif-time';
-
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 export function getPhotoPosition({ lat, lng }: CapturePosition): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };
@@ -17,7 +16,7 @@ export function formatAccuracy(accuracyM: number): string {
 
 /** "42° NE" */
 export function formatHeading(heading: number): string {
-  return `${Math.round(heading) % 360}° ${COMPASS_POINTS[Math.round(heading / 45) % COMPASS_POINTS.length]}`;
+  return `${Math.round(heading) % 360}° ${getCompassPoint(heading)}`;
 }
 
 /** "33.75600, −118.21300 ±4 m", or "No GPS". */

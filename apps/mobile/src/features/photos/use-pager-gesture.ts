@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { clampNumber } from './clamp-number';
 import { usePinchZoom } from './use-pinch-zoom';
 import { moveZoom, NO_ZOOM, scaleZoom, type Zoom, type ZoomBounds } from './zoom-math';
 
@@ -56,10 +57,10 @@ export function usePagerGesture(
     .maxPointers(1)
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
     .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
-    .onUpdate((event) => pagePosition.set(clamp(index - event.translationX / width, -0.1, pageCount - 0.9)))
+    .onUpdate((event) => pagePosition.set(clampNumber(index - event.translationX / width, -0.1, pageCount - 0.9)))
     .onEnd((event, isCompleted) => {
       const distance = isCompleted ? event.translationX + event.velocityX * PROJECTION_SECONDS : 0;
-      const nextIndex = clamp(index - clamp(Math.round(distance / width), -1, 1), 0, pageCount - 1);
+      const nextIndex = clampNumber(index - clampNumber(Math.round(distance / width), -1, 1), 0, pageCount - 1);
       pagePosition.set(withTiming(nextIndex, ANIMATION));
       if (nextIndex !== index) scheduleOnRN(onIndexChange, nextIndex);
     });

@@ -5,7 +5,6 @@ import type { Shape } from '@site-inspection/domain/records/markup';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { useMemo } from 'react';
 import { useProjectContent } from '../projects/use-project-content';
-import { useHiddenPhotoIds } from './photo-deletion';
 
 export interface PhotoIndex {
   photos: readonly Photo[];
@@ -18,11 +17,10 @@ export interface PhotoIndex {
 /** Returns the open project's photos with their issues and markup, or undefined while they load. */
 export function usePhotoIndex(): PhotoIndex | undefined {
   const content = useProjectContent();
-  const hiddenIds = useHiddenPhotoIds();
   return useMemo(
     () =>
       content && {
-        photos: content.photos.filter((photo) => !hiddenIds.has(photo.id)),
+        photos: content.photos,
         issuesByPhotoId: new Map(
           [...groupLinksByPhoto(content)].map(([id, links]) => [
             id,
@@ -33,6 +31,6 @@ export function usePhotoIndex(): PhotoIndex | undefined {
           content.markups.filter(({ shapes }) => shapes.length > 0).map((markup) => [markup.photo_id, markup.shapes]),
         ),
       },
-    [content, hiddenIds],
+    [content],
   );
 }

@@ -1,4 +1,5 @@
 import type { PixelSize } from '@site-inspection/domain/media';
+import { clampNumber } from './clamp-number';
 import type { Point } from './fit-image';
 
 const MAX_SCALE = 6;
@@ -19,7 +20,7 @@ export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 function clampOffset(offset: number, imageLength: number, frameLength: number): number {
   'worklet';
   const limit = (imageLength - frameLength) / 2;
-  return limit > 0 ? Math.max(-limit, Math.min(limit, offset)) : 0;
+  return limit > 0 ? clampNumber(offset, -limit, limit) : 0;
 }
 
 /** Moves the image by `change`, but no edge further in than that of the frame. */
@@ -35,7 +36,7 @@ export function moveZoom({ scale, x, y }: Zoom, change: Point, { frame, image }:
 /** Multiplies the scale by `factor`, and keeps what is under `focus`, a point of the frame, in its position. */
 export function scaleZoom(zoom: Zoom, factor: number, focus: Point, bounds: ZoomBounds): Zoom {
   'worklet';
-  const scale = Math.max(1, Math.min(MAX_SCALE, zoom.scale * factor));
+  const scale = clampNumber(zoom.scale * factor, 1, MAX_SCALE);
   const shrinkage = 1 - scale / zoom.scale;
   const change = {
     x: (focus.x - bounds.frame.width / 2 - zoom.x) * shrinkage,
