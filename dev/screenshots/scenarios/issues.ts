@@ -81,6 +81,9 @@ export default [
       await captureState('detail');
       await scrollToHeading(phone, 'Photos');
       await captureState('comparison');
+      await phone.page.goto(new URL('deleted-issue', phone.page.url()).href);
+      await phone.waitForText('This issue was deleted');
+      await captureState('deleted');
     },
   },
   {

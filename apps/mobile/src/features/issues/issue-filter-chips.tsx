@@ -1,6 +1,5 @@
 import { STATUS_LABELS } from '@site-inspection/domain/labels';
 import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
-import Container from 'lucide-react-native/icons/container';
 import { type ReactNode, useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { MultiOptionSheet, type Option } from '../../ui/option-sheet';
@@ -41,29 +40,39 @@ export function IssueFilterChips({ container: Container, filter, onChange }: Iss
     { title: 'Phase', summary: summarizeValues(phaseOptions, filter.phaseIds) },
     { title: 'Assignee', summary: summarizeValues(assigneeOptions, filter.assigneeIds) },
   ];
+  const chips = [
+    ...menus.map(({ title, summary }) => ({
+      title,
+      label: summary ?? title,
+      accessibilityLabel: summary ? `${title}: ${summary}` : title,
+      hasMenu: true,
+      isSelected: summary !== null,
+      onPress: () => setOpenTitle(title),
+    })),
+    {
+      title: 'Overdue',
+      label: 'Overdue',
+      isSelected: filter.isOverdueOnly,
+      onPress: () => changeFilter({ isOverdueOnly: !filter.isOverdueOnly }),
+    },
+    {
+      title: 'Mine',
+      label: 'Mine',
+      isSelected: isMineOnly,
+      onPress: () => changeFilter({ assigneeIds: isMineOnly ? [] : [user.id] }),
+    },
+  ];
+  // A filter that Overview set must not be off screen. Later presses leave the order alone.
+  const [leadingTitles] = useState(() => new Set(chips.filter((chip) => chip.isSelected).map((chip) => chip.title)));
+  const sortedChips = [...chips].sort(
+    (a, b) => Number(leadingTitles.has(b.title)) - Number(leadingTitles.has(a.title)),
+  );
   return (
     <>
       <Container>
-        {menus.map(({ title, summary }) => (
-          <Chip
-            key={title}
-            label={summary ?? title}
-            accessibilityLabel={summary ? `${title}: ${summary}` : title}
-            hasMenu
-            isSelected={summary !== null}
-            onPress={() => setOpenTitle(title)}
-          />
+        {sortedChips.map(({ title, ...chip }) => (
+          <Chip key={title} {...chip} />
         ))}
-        <Chip
-          label="Overdue"
-          isSelected={filter.isOverdueOnly}
-          onPress={() => changeFilter({ isOverdueOnly: !filter.isOverdueOnly })}
-        />
-        <Chip
-          label="Mine"
-          isSelected={isMineOnly}
-          onPress={() => changeFilter({ assigneeIds: isMineOnly ? [] : [user.id] })}
-        />
       </Container>
       {openTitle === 'Status' && (
         <MultiOptionSheet

@@ -135,7 +135,7 @@ export function IssuesScreen(): ReactNode {
         {selection.selectedIds && (
           <IssueBulkActions issues={selection.selectedIssues} onDone={selection.stopSelecting} />
         )}
-        {canEdit && !selection.selectedIds && query === null && (
+        {canEdit && hasListedIssues && !selection.selectedIds && query === null && (
           <FloatingButton icon={Plus} label="New issue" onPress={() => setOpenSheet('new')} />
         )}
       </View>

@@ -7,9 +7,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '../../services/map';
-import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 import { IssuePin } from '../issues/issue-pin';
 import type { Cluster } from './clusters';
 
@@ -51,10 +49,9 @@ function IssueClusterBadge({ count, risk }: { count: number; risk: Risk }): Reac
 }
 
 function PhotoBadge({ count }: { count: number }): ReactNode {
-  const colors = useColors();
   return (
-    <View style={[styles.badge, styles.photoBadge, { backgroundColor: colors.surface }]}>
-      <Icon icon={Camera} size={14} />
+    <View style={[styles.badge, styles.photoBadge]}>
+      <Camera size={14} strokeWidth={2.25} color={COLORS.light.text} />
       {count > 1 && (
         <Text variant="tag" allowFontScaling={false} style={styles.photoCount}>
           {count}
@@ -75,6 +72,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.dark.surface,
   },
   issueCount: { color: OVERLAY_COLORS.text },
-  photoBadge: { height: 26, paddingHorizontal: 6 },
-  photoCount: { paddingRight: 2 },
+  photoBadge: { height: 26, paddingHorizontal: 6, backgroundColor: COLORS.light.surface },
+  photoCount: { paddingRight: 2, color: COLORS.light.text },
 });

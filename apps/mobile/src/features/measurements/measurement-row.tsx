@@ -4,8 +4,11 @@ import Pentagon from 'lucide-react-native/icons/pentagon';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { getMeasurementName } from './measurement-text';
 import { useUnits } from './use-units';
+
+const KIND_ICONS = { distance: Ruler, area: Pentagon };
 
 interface MeasurementRowProps {
   measurement: Measurement;
@@ -13,16 +16,17 @@ interface MeasurementRowProps {
   onPress: () => void;
 }
 
-export function MeasurementRow({ measurement, ...props }: MeasurementRowProps): ReactNode {
+export function MeasurementRow({ measurement, description, onPress }: MeasurementRowProps): ReactNode {
   const [units] = useUnits();
+  const isNarrow = useIsNarrow();
+  const value = formatMeasurement(measurement, units);
+  const details = isNarrow ? { description: [value, description].filter(Boolean).join(' · ') } : { value, description };
   return (
     <ListRow
-      {...props}
+      {...details}
       icon={KIND_ICONS[measurement.kind]}
       label={getMeasurementName(measurement)}
-      value={formatMeasurement(measurement, units)}
+      onPress={onPress}
     />
   );
 }
-
-const KIND_ICONS = { distance: Ruler, area: Pentagon };
