@@ -6,6 +6,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
 
+// React's development build captures a stack for every element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 type Bridge = Record<string, (...args: unknown[]) => void>;
 
 const SET_UP_METHODS = ['initialize', 'setUpWithSchema', 'setUpWithMigrations'];
