@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -7,9 +6,9 @@ import sharp from 'sharp';
 import { createIssue, createPhase, createPhoto, createUploadedPhoto, linkPhoto } from '../support/record-factories';
 import { pullRecords, pushDelete } from '../support/sync-requests';
 import { createJpeg } from '../support/test-images';
-import { getClient, launchApp, type TestApp, waitUntilSynced } from './support/app';
+import { getClient, launchApp, waitUntilSynced } from './support/app';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
-import { listHeadings, openGallery, pullOnlyPhoto, pullPhotos } from './support/photos';
+import { importFiles, listHeadings, openGallery, pullOnlyPhoto, pullPhotos } from './support/photos';
 import { addMember, createSite, type TestSite } from './support/server';
 
 const SYDNEY_EXIF = {
@@ -49,18 +48,6 @@ async function deleteQuayWall(): Promise<void> {
   await pressControl(/^Photo, Quay wall/);
   await pressControl('Delete');
   await pressControl('Delete photo');
-}
-
-async function importFiles({ services }: TestApp, files: Buffer[]): Promise<void> {
-  const uris = await Promise.all(
-    files.map(async (bytes) => {
-      const uri = services.files.cacheDirectory + randomUUID();
-      await services.files.writeBytes(uri, bytes);
-      return uri;
-    }),
-  );
-  jest.mocked(services.photoLibrary.pickPhotos).mockResolvedValueOnce(uris);
-  await pressControl('Import from library');
 }
 
 describe('grid', () => {

@@ -11,6 +11,18 @@ async function takePhoto(phone: PreviewPhone, shotCount: number): Promise<void> 
   await phone.findControl(`Last photo, ${shotCount} taken`).waitFor();
 }
 
+async function spreadFingers({ page }: PreviewPhone, x: number, y: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const getTouchPoints = (radius: number): { id: number; x: number; y: number }[] => [
+    { id: 0, x: x - radius, y },
+    { id: 1, x: x + radius, y },
+  ];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(20) });
+  for (let radius = 25; radius <= 100; radius += 5)
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(radius) });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 export default [
   {
     name: 'gallery',
@@ -203,6 +215,9 @@ export default [
         [255, 185],
       ]);
       await captureState('selected');
+      await phone.pressControl('Freehand');
+      await spreadFingers(phone, 210, 230);
+      await captureState('zoomed');
       await phone.pressControl('Cancel');
       await captureState('discard');
     },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { screen } from '@testing-library/react-native';
 import type { FakeDeviceState } from '../../../dev/stand-ins/fake-device';
@@ -18,6 +19,19 @@ export function openCamera(): Promise<void> {
 export async function takePhotos(count: number): Promise<void> {
   for (let index = 0; index < count; index += 1) await pressControl('Take photo');
   await findControl(`Last photo, ${count} taken`);
+}
+
+/** Imports `files` from the empty gallery. */
+export async function importFiles({ services }: TestApp, files: Buffer[]): Promise<void> {
+  const uris = await Promise.all(
+    files.map(async (bytes) => {
+      const uri = services.files.cacheDirectory + randomUUID();
+      await services.files.writeBytes(uri, bytes);
+      return uri;
+    }),
+  );
+  jest.mocked(services.photoLibrary.pickPhotos).mockResolvedValueOnce(uris);
+  await pressControl('Import from library');
 }
 
 /** Waits for sync, then returns the server's photos, oldest first. */

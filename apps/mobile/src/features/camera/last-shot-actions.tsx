@@ -112,7 +112,7 @@ function ActionButton({ label, icon, isPrimary = false, isDisabled, onPress }: A
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44, paddingHorizontal: SCREEN_MARGIN },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 44, paddingHorizontal: SCREEN_MARGIN },
   hint: { flex: 1 },
   status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { fontSize: 14 },
@@ -121,7 +121,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 44,
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.card,

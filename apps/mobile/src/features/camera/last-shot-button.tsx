@@ -1,25 +1,38 @@
 import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import type { Photo } from '@site-inspection/domain/records/photo';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { getFileUri } from '../../sync/media-paths';
 import { Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PhotoImage } from '../photos/photo-image';
 import { useProject } from '../projects/project-context';
+import { useWorkspace } from '../workspaces/workspace-context';
 
 /** The last shot's thumbnail, with the number of shots since the camera opened. */
 export function LastShotButton({ photo, shotCount }: { photo: Photo; shotCount: number }): ReactNode {
   const styles = useStyles();
   const { projectPath } = useProject();
+  const { client } = useWorkspace();
+  // The saved file can be shown at once. Its thumbnail exists only after compression.
+  const localPath = useStore(client.store, ({ uploads }) => uploads.get(photo.id)?.local_path);
   return (
     <Touchable
       aria-label={`Last photo, ${shotCount} taken`}
       onPress={() => router.navigate(`${projectPath}/photo/${photo.id}`)}
       style={styles.button}
     >
-      <PhotoImage photo={photo} style={styles.image} />
+      <View style={styles.frame}>
+        {localPath ? (
+          <Image source={getFileUri(client, localPath)} cachePolicy="none" style={styles.image} />
+        ) : (
+          <PhotoImage photo={photo} style={styles.image} />
+        )}
+      </View>
       <View style={styles.badge}>
         <Text variant="tag" weight={700} color="onAccent" isTabular allowFontScaling={false}>
           {shotCount}
@@ -31,7 +44,8 @@ export function LastShotButton({ photo, shotCount }: { photo: Photo; shotCount: 
 
 const useStyles = createStyleHook((colors) => ({
   button: { width: 58, height: 58 },
-  image: { flex: 1, borderWidth: 2, borderColor: OVERLAY_COLORS.text, borderRadius: RADII.field },
+  image: { flex: 1 },
+  frame: { flex: 1, overflow: 'hidden', borderWidth: 2, borderColor: OVERLAY_COLORS.text, borderRadius: RADII.field },
   badge: {
     position: 'absolute',
     top: -8,

@@ -39,44 +39,47 @@ export function Viewfinder({ capture, controls, children }: ViewfinderProps): Re
     .runOnJS(true)
     .onChange(({ scaleChange }) => setZoomFactor((factor) => clampNumber(factor * scaleChange, 1, MAX_ZOOM_FACTOR)));
 
-  return (
-    <View style={[styles.area, { height: width / ASPECT_RATIO }]}>
-      {hasFailed ? (
+  const areaStyle = [styles.area, { height: width / ASPECT_RATIO }];
+  if (hasFailed) {
+    return (
+      <View style={areaStyle}>
+        {capture.failedCount > 0 && <CaptureNotices capture={capture} />}
         <EmptyState
           icon={CameraOff}
           tone="warning"
           title="The camera didn’t start"
-          message="Close any other app that is using it."
+          message="Another app may be using it."
         >
           <Button label="Try again" onPress={() => setHasFailed(false)} />
         </EmptyState>
-      ) : (
-        <GestureDetector gesture={pinchGesture}>
-          <View style={styles.picture}>
-            {isActive && (
-              <camera.Viewfinder
-                ref={attachCamera}
-                flash={flash}
-                zoomFactor={zoomFactor}
-                onError={() => setHasFailed(true)}
-              />
-            )}
-            {children}
-          </View>
-        </GestureDetector>
-      )}
+      </View>
+    );
+  }
+  return (
+    <View style={areaStyle}>
+      <GestureDetector gesture={pinchGesture}>
+        <View style={styles.picture}>
+          {isActive && (
+            <camera.Viewfinder
+              ref={attachCamera}
+              flash={flash}
+              zoomFactor={zoomFactor}
+              onError={() => setHasFailed(true)}
+            />
+          )}
+          {children}
+        </View>
+      </GestureDetector>
       <View style={styles.overlay}>
         {controls}
         <CaptureNotices capture={capture} />
-        {!hasFailed && (
-          <View style={styles.zoom}>
-            <OverlayChip
-              label={zoomLabel}
-              accessibilityLabel={`Zoom: ${zoomLabel}`}
-              onPress={() => setZoomFactor(ZOOM_STEPS.find((step) => step > zoomFactor) ?? 1)}
-            />
-          </View>
-        )}
+        <View style={styles.zoom}>
+          <OverlayChip
+            label={zoomLabel}
+            accessibilityLabel={`Zoom: ${zoomLabel}`}
+            onPress={() => setZoomFactor(ZOOM_STEPS.find((step) => step > zoomFactor) ?? 1)}
+          />
+        </View>
       </View>
     </View>
   );

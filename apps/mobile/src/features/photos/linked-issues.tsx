@@ -36,6 +36,7 @@ export function LinkedIssues({ photo, issues }: { photo: Photo; issues: readonly
               <ListRow
                 leading={<IssuePin risk={issue.risk} number={issue.number} width={32} />}
                 label={issue.title}
+                trailing={canEdit ? null : undefined}
                 description={`${RISK_LABELS[issue.risk]} risk · ${STATUS_LABELS[issue.status]}`}
                 onPress={() => router.navigate(`${projectPath}/issue/${issue.id}`)}
               />

@@ -9,9 +9,9 @@ export function getPhotoPosition({ lat, lng }: CapturePosition): Coordinates | n
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-/** "±4 m" */
+/** "±4 m", with a no-break space. */
 export function formatAccuracy(accuracyM: number): string {
-  return `±${Math.max(1, Math.round(accuracyM))} m`;
+  return `±${Math.max(1, Math.round(accuracyM))}\u00A0m`;
 }
 
 /** "42° NE" */
