@@ -87,14 +87,7 @@ function checkAutolinking(platform: string): void {
 async function exportBundle(platform: string): Promise<string[]> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'site-inspection-export-'));
   try {
-    await runExpo(projectDirectory, [
-      'export',
-      '--platform',
-      platform,
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
+    await runExpo(APP_DIRECTORY, ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory]);
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     const bundleName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc'));
     assert.ok(bundleName, `the export has no Hermes bundle for ${platform}`);

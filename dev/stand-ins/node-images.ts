@@ -4,15 +4,12 @@ import type { FileService } from '@site-inspection/mobile/src/services/files';
 import type { ImageFile, ImageService, ResizeOptions } from '@site-inspection/mobile/src/services/images';
 import sharp, { type Sharp } from 'sharp';
 
-export interface ConversionOptions extends ResizeOptions {
+interface ConversionOptions extends ResizeOptions {
   keepsExif: boolean;
   format?: 'png';
 }
 
-export function convertImage(
-  input: string | Buffer,
-  { maxLongEdge, quality, keepsExif, format }: ConversionOptions,
-): Sharp {
+function convertImage(input: string | Buffer, { maxLongEdge, quality, keepsExif, format }: ConversionOptions): Sharp {
   const image = sharp(input, { failOn: 'error' })
     .autoOrient()
     .resize(maxLongEdge, maxLongEdge, { fit: 'inside', withoutEnlargement: true });

@@ -9,15 +9,12 @@ export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
   .toLowerCase()
   .regex(EMAIL_PATTERN, 'Enter an e-mail address, like name@example.com.');
 
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .min(1, 'Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const newPasswordSchema = passwordSchema.min(
-  MIN_PASSWORD_LENGTH,
-  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-);
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 
 export const displayNameSchema = createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.');
 

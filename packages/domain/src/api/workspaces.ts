@@ -4,7 +4,7 @@ import { workspaceSchema } from '../records/workspace';
 
 export const createWorkspaceRequestSchema = workspaceSchema.pick({ name: true });
 
-export const MAX_LOGO_DATA_URI_LENGTH = 1_000_000;
+const MAX_LOGO_DATA_URI_LENGTH = 1_000_000;
 
 export const updateWorkspaceRequestSchema = workspaceSchema
   .pick({ name: true, company_details: true })
