@@ -1,9 +1,13 @@
 import { createHmac } from 'node:crypto';
 import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
 
+/** Leaves one of Node's four pool threads free. Token checks, compression and file reads wait for that pool too. */
+const limitHashing = pLimit(3);
+
 export function hashPassword({ settings }: ServerContext, password: string): Promise<string> {
-  return bcrypt.hash(prehashPassword(password), settings.bcryptCost);
+  return limitHashing(() => bcrypt.hash(prehashPassword(password), settings.bcryptCost));
 }
 
 /** Takes as long for a null `passwordHash`, so the response time does not reveal whether an account exists. */
@@ -12,7 +16,7 @@ export async function verifyPassword(
   password: string,
   passwordHash: string | null,
 ): Promise<boolean> {
-  if (passwordHash !== null) return bcrypt.compare(prehashPassword(password), passwordHash);
+  if (passwordHash !== null) return limitHashing(() => bcrypt.compare(prehashPassword(password), passwordHash));
   await hashPassword(context, password);
   return false;
 }
