@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Fields } from '../field-merge';
 import { idSchema, instantSchema } from '../fields';
 import { MAX_MUTATIONS_PER_PUSH, MAX_ROWS_PER_PULL } from '../limits';
 import { issueStatusSchema } from '../records/issue';
@@ -38,7 +39,13 @@ export const pullQuerySchema = z.object({
   sync_epoch: z.string().max(64).optional(),
 });
 
-const pulledRecordsSchema = z.array(z.looseObject({ id: z.string() }));
+// Not `z.looseObject`, which would copy every field of every pulled record.
+const pulledRecordsSchema = z
+  .custom<Fields & { id: string }>(
+    (value) => typeof value === 'object' && value !== null && 'id' in value && typeof value.id === 'string',
+  )
+  .meta({ type: 'object', properties: { id: { type: 'string' } }, required: ['id'], additionalProperties: {} })
+  .array();
 
 const tableChangesSchema = z.object({
   created: pulledRecordsSchema,

@@ -25,7 +25,7 @@ async function deleteCascading(transaction: WorkspaceTransaction, table: RowTabl
   for (const id of ids) transaction.deleteRow(table, id);
   for (const reference of TABLE_REFERENCES) {
     if (reference.parentTable !== table || reference.onDelete !== 'cascade') continue;
-    const childRows = await transaction.listRows(reference.table, reference.column, ids);
+    const childRows = await transaction.listChildRows(reference.table, reference.column, ids);
     await deleteCascading(
       transaction,
       reference.table,
@@ -37,10 +37,10 @@ async function deleteCascading(transaction: WorkspaceTransaction, table: RowTabl
 async function clearPhaseReferences(edit: Edit, phase: Pick<Rows['phases'], 'id' | 'project_id'>): Promise<void> {
   const { transaction } = edit;
   for (const table of ['photos', 'measurements'] as const) {
-    for (const row of await transaction.listRows(table, 'phase_id', [phase.id]))
+    for (const row of await transaction.listChildRows(table, 'phase_id', [phase.id]))
       transaction.saveRow(table, { ...row, phase_id: null });
   }
-  for (const issue of await transaction.listRows('issues', 'phase_id', [phase.id]))
+  for (const issue of await transaction.listChildRows('issues', 'phase_id', [phase.id]))
     updateIssueFields(edit, issue, { phase_id: null });
   // The phase's content now has no phase. A link that hid the phase must not start to show it.
   await transaction
@@ -54,7 +54,7 @@ async function detachMeasurements(
   transaction: WorkspaceTransaction,
   issue: Pick<Rows['issues'], 'id' | 'phase_id'>,
 ): Promise<void> {
-  for (const measurement of await transaction.listRows('measurements', 'issue_id', [issue.id])) {
+  for (const measurement of await transaction.listChildRows('measurements', 'issue_id', [issue.id])) {
     transaction.saveRow('measurements', { ...measurement, issue_id: null, phase_id: issue.phase_id });
   }
 }

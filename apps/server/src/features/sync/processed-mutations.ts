@@ -15,7 +15,7 @@ export async function listProcessedMutationIds(
   const processedIds = await transaction
     .sql<ProcessedMutationRow>('processed_mutations')
     .where({ workspace_id: transaction.workspace.id })
-    .whereIn('mutation_id', mutationIds)
+    .whereRaw('mutation_id = ANY(?)', [mutationIds])
     .pluck('mutation_id');
   return new Set(processedIds);
 }

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { type Mutation, mutationSchema, type PushRequest } from '@site-inspection/domain/api/sync';
-import { groupByKey } from '@site-inspection/domain/collections';
 import { AppError, parseInput } from '@site-inspection/domain/errors';
 import { correctEditTime } from '@site-inspection/domain/field-merge';
 import { idSchema, normalizeText } from '@site-inspection/domain/fields';
 import { assertPermission } from '@site-inspection/domain/permissions';
 import { issueCreateSchema } from '@site-inspection/domain/records/issue';
-import { getWritePermission, TABLE_REFERENCES, writableTableSchema } from '@site-inspection/domain/tables';
+import { getWritePermission, writableTableSchema } from '@site-inspection/domain/tables';
 import type { ServerContext } from '../../context';
 import type { Member } from '../../http/authentication';
 import { assertCurrentEpoch } from './clients';
 import { createRecord } from './create-record';
 import { deleteRecord } from './delete-record';
 import { createIssueNumberAllocator, type NumberProposal } from './issue-numbers';
+import { preloadMutationRows } from './preload-rows';
 import { listProcessedMutationIds, saveProcessedMutations } from './processed-mutations';
 import { updateRecord } from './update-record';
 import { runMemberTransaction, type WorkspaceTransaction } from './workspace-transaction';
@@ -36,7 +36,8 @@ export function pushMutations(
   receivedAt: number,
   knownError?: AppError,
 ): Promise<number> {
-  const validMutations = push.mutations.flatMap((input) => mutationSchema.safeParse(input).data ?? []);
+  const parsedMutations = push.mutations.map((input) => mutationSchema.safeParse(input).data);
+  const validMutations = parsedMutations.filter((mutation) => mutation !== undefined);
 
   return runMemberTransaction(context, member, 'read', async (transaction, { userId, role }) => {
     assertCurrentEpoch(transaction.workspace, push.sync_epoch);
@@ -44,14 +45,14 @@ export function pushMutations(
       transaction,
       push.mutations.map(({ mutation_id }) => mutation_id),
     );
-    await preloadReferencedRows(transaction, validMutations);
+    await preloadMutationRows(transaction, validMutations);
     const activeMembers = await transaction.listRows('memberships', 'status', ['active']);
     const activeUserIds = new Set(activeMembers.map(({ user_id }) => user_id));
     const issueNumbers = createIssueNumberAllocator(transaction, listNumberProposals(validMutations));
     const pushContext = { transaction, userId, role, clientId: push.client_id, activeUserIds, issueNumbers };
 
     const versionsByMutationId = new Map<string, number>();
-    for (const input of push.mutations) {
+    for (const [index, input] of push.mutations.entries()) {
       if (processedIds.has(input.mutation_id) || versionsByMutationId.has(input.mutation_id)) continue;
       // An acknowledgement has the first version that its mutation uses. It thus reaches the phone in the
       // same page as its rejection, and never later than the rows that the mutation wrote.
@@ -59,7 +60,8 @@ export function pushMutations(
       versionsByMutationId.set(input.mutation_id, version);
       try {
         if (knownError) throw knownError;
-        const mutation = parseInput(mutationSchema, input);
+        // Parsing an invalid mutation again throws its error.
+        const mutation = parsedMutations[index] ?? parseInput(mutationSchema, input);
         assertPermission(role, getWritePermission(mutation.table, mutation.operation));
         const time = correctEditTime(mutation.edited_at, push.sent_at, receivedAt);
         await OPERATIONS[mutation.operation]({ ...pushContext, mutation, time });
@@ -74,24 +76,6 @@ export function pushMutations(
     await saveProcessedMutations(transaction, push.client_id, versionsByMutationId);
     return transaction.workspace.last_sync_version;
   });
-}
-
-async function preloadReferencedRows(transaction: WorkspaceTransaction, mutations: readonly Mutation[]): Promise<void> {
-  const targets = mutations.flatMap(({ table, record_id, fields }) => {
-    const parents = TABLE_REFERENCES.filter(
-      (reference) => reference.table === table && fields[reference.column],
-    ).flatMap((reference) => {
-      const id = idSchema.safeParse(fields[reference.column]).data;
-      return id ? [{ table: reference.parentTable, id }] : [];
-    });
-    return [{ table, id: record_id }, ...parents];
-  });
-  for (const [table, tableTargets] of groupByKey(targets, (target) => target.table)) {
-    await transaction.preloadRows(
-      table,
-      tableTargets.map((target) => target.id),
-    );
-  }
 }
 
 function listNumberProposals(mutations: readonly Mutation[]): NumberProposal[] {

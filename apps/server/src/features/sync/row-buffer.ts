@@ -1,3 +1,4 @@
+import type { Fields } from '@site-inspection/domain/field-merge';
 import type { Knex } from 'knex';
 import { selectRows } from '../../database/queries';
 import type { Rows, RowTable, TombstoneRow } from '../../database/rows';
@@ -11,6 +12,8 @@ export class RowBuffer<Table extends RowTable> {
   private readonly savedRowsById = new Map<string, Rows[Table]>();
   private readonly deleteVersionsById = new Map<string, number>();
   private readonly restoredIds = new Set<string>();
+  /** `${column} ${parentId}` of each parent whose children are all in `statesById`. */
+  private readonly loadedParentKeys = new Set<string>();
 
   constructor(
     private readonly sql: Knex.Transaction,
@@ -39,6 +42,31 @@ export class RowBuffer<Table extends RowTable> {
     return this.statesById.get(id) ?? { status: 'absent' };
   }
 
+  async listChildRows(column: string, parentIds: readonly string[]): Promise<Rows[Table][]> {
+    const unknownIds = parentIds.filter((id) => !this.loadedParentKeys.has(`${column} ${id}`));
+    const storedRows = unknownIds.length > 0 ? await this.selectStoredRows(column, unknownIds) : [];
+    for (const id of unknownIds) this.loadedParentKeys.add(`${column} ${id}`);
+    for (const row of storedRows) {
+      if (!this.statesById.has(row.id)) this.statesById.set(row.id, { status: 'live', row });
+    }
+    const parentIdSet = new Set<unknown>(parentIds);
+    const isChild = (row: Fields): boolean => parentIdSet.has(row[column]);
+    const childRows: Rows[Table][] = [];
+    for (const state of this.statesById.values()) {
+      if (state.status === 'live' && isChild(state.row)) childRows.push(state.row);
+    }
+    return childRows;
+  }
+
+  /** Ignores the buffered writes. */
+  async selectStoredRows(column: string, values: string[] | boolean[]): Promise<Rows[Table][]> {
+    const result = await this.sql.raw<{ rows: Rows[Table][] }>(
+      'SELECT * FROM ?? WHERE workspace_id = ? AND ?? = ANY(?)',
+      [this.table, this.workspaceId, column, values],
+    );
+    return result.rows;
+  }
+
   saveRow(row: Rows[Table]): void {
     if (this.statesById.get(row.id)?.status === 'deleted') this.restoredIds.add(row.id);
     this.statesById.set(row.id, { status: 'live', row });
@@ -64,7 +92,7 @@ export class RowBuffer<Table extends RowTable> {
   private selectTombstones(ids: string[]): Knex.QueryBuilder<TombstoneRow> {
     return this.sql<TombstoneRow>('tombstones')
       .where({ workspace_id: this.workspaceId, table_name: this.table })
-      .whereIn('record_id', ids);
+      .whereRaw('record_id = ANY(?)', [ids]);
   }
 
   private async writeDeletes(): Promise<void> {

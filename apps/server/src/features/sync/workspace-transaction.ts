@@ -53,11 +53,16 @@ export class WorkspaceTransaction {
     values: string[] | boolean[],
   ): Promise<Rows[Table][]> {
     await this.getBuffer(table).flushWrites();
-    const result = await this.sql.raw<{ rows: Rows[Table][] }>(
-      'SELECT * FROM ?? WHERE workspace_id = ? AND ?? = ANY(?)',
-      [table, this.workspace.id, column, values],
-    );
-    return result.rows;
+    return this.getBuffer(table).selectStoredRows(column, values);
+  }
+
+  /** Like `listRows` for a reference `column`, but it queries each of `parentIds` only once per transaction. */
+  listChildRows<Table extends RowTable>(
+    table: Table,
+    column: string,
+    parentIds: readonly string[],
+  ): Promise<Rows[Table][]> {
+    return this.getBuffer(table).listChildRows(column, parentIds);
   }
 
   /** Inserts or replaces `row`. Its `sync_version` is replaced with the next version. */
