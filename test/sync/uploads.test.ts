@@ -60,6 +60,18 @@ test('retries a failed upload by itself', async () => {
   expect(uploadFile).toHaveBeenCalledTimes(2);
 });
 
+test('a permanent upload failure is reported as a rejection', async () => {
+  const { project, editor } = await createProjectWithMembers(server);
+  const phone = await startPhone(server, editor);
+  const body = JSON.stringify({ error: { code: 'file_too_large', message: 'byteCount exceeds MAX_PHOTO_BYTES' } });
+  vi.spyOn(phone.services.transfers, 'uploadFile').mockResolvedValue({ status: 413, body });
+
+  await takePhoto(phone, project);
+
+  const rejection = await waitUntil(() => phone.runtime.account.getState().client?.store.getState().lastRejection);
+  expect(rejection).toEqual({ codes: ['file_too_large'] });
+});
+
 test('a 401 on upload refreshes the session and retries', async () => {
   const { project, editor } = await createProjectWithMembers(server);
   const phone = await startPhone(server, editor);

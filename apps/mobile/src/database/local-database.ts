@@ -55,6 +55,13 @@ export class LocalDatabase {
     return record ?? null;
   }
 
+  /** Returns those of `ids` that exist, with one query. */
+  async findRecords<Table extends LocalTable>(table: Table, ids: string[]): Promise<LocalRecord<Table>[]> {
+    if (ids.length === 0) return [];
+    const rows = await this.buildIdQuery(table, ids).unsafeFetchRaw();
+    return rows.map((row: Fields) => decodeRecord(table, row));
+  }
+
   /** Calls `listener` after each committed batch that changes `table`. Returns the unsubscribe function. */
   subscribeToTable<Table extends LocalTable>(
     table: Table,
@@ -76,12 +83,7 @@ export class LocalDatabase {
       const targets: { write: RecordWrite; model: Model | undefined }[] = [];
       for (const [table, tableWrites] of groupLastWrites(writes)) {
         const ids = tableWrites.map((write) => write.id);
-        const modelsById = indexById(
-          await this.database
-            .get(table)
-            .query(Q.where('id', Q.oneOf(ids)))
-            .fetch(),
-        );
+        const modelsById = indexById(await this.buildIdQuery(table, ids).fetch());
         for (const write of tableWrites) targets.push({ write, model: modelsById.get(write.id) });
       }
       await this.database.batch(targets.flatMap(({ write, model }) => this.prepareWrite(write, model) ?? []));
@@ -113,6 +115,10 @@ export class LocalDatabase {
 
   private buildQuery(table: LocalTable, filter: RecordFilter): Query<Model> {
     return this.database.get(table).query(Object.entries(filter).map(([column, value]) => Q.where(column, value)));
+  }
+
+  private buildIdQuery(table: LocalTable, ids: string[]): Query<Model> {
+    return this.database.get(table).query(Q.where('id', Q.oneOf(ids)));
   }
 
   private prepareWrite({ table, record }: RecordWrite, model: Model | undefined): Model | null {

@@ -32,24 +32,25 @@ export const SCHEMA = appSchema({
   ),
 });
 
+/** WatermelonDB itself drops unknown fields and fills in missing ones. */
 export function encodeRecord(table: LocalTable, record: Fields): Fields {
-  return convertColumns(table, record, (value) => JSON.stringify(value));
+  let row = record;
+  for (const { schema, isJson } of COLUMNS_BY_TABLE.get(table) ?? []) {
+    if (isJson) row = { ...row, [schema.name]: JSON.stringify(record[schema.name]) };
+  }
+  return row;
 }
 
 /** Rows were validated before they were stored, so the result is not parsed again. */
 export function decodeRecord<Table extends LocalTable>(table: Table, row: Fields): LocalRecord<Table> {
-  return convertColumns(table, row, (value) => JSON.parse(String(value))) as LocalRecord<Table>;
-}
-
-function convertColumns(table: LocalTable, source: Fields, convertJson: (value: unknown) => unknown): Fields {
-  const result: Fields = { id: source.id };
+  const record: Fields = { id: row.id };
   for (const { schema, isJson } of COLUMNS_BY_TABLE.get(table) ?? []) {
-    const value = source[schema.name];
-    if (isJson) result[schema.name] = convertJson(value);
+    const value = row[schema.name];
+    if (isJson) record[schema.name] = JSON.parse(String(value));
     // SQLite returns a boolean as 0 or 1.
-    else result[schema.name] = schema.type === 'boolean' ? Boolean(value) : (value ?? null);
+    else record[schema.name] = schema.type === 'boolean' ? Boolean(value) : (value ?? null);
   }
-  return result;
+  return record as LocalRecord<Table>;
 }
 
 function deriveColumns(table: LocalTable): Column[] {

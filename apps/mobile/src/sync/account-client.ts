@@ -30,7 +30,7 @@ export interface AccountState {
   workspaces: readonly OpenWorkspace[] | null;
   /** Why the last fetch of the list failed. */
   listErrorCode: ErrorCode | null;
-  /** Replaced after each sync cycle that rolled back work. */
+  /** Replaced after each sync cycle that rolled back work, and after each upload that failed permanently. */
   lastRejection: { codes: ErrorCode[] } | null;
 }
 

@@ -16,13 +16,17 @@ interface ChangeSocketListeners {
   onConnect: () => void;
   /** A sync also refreshes an expired access token and detects a removal. */
   runSync: () => Promise<void>;
+  syncToVersion: (syncVersion: number) => Promise<void>;
 }
 
 /**
  * Keeps a socket open until the client stops or the session expires. Returns a function that reconnects at
  * once if it is closed.
  */
-export function openChangeSocket(context: SyncContext, { onConnect, runSync }: ChangeSocketListeners): () => void {
+export function openChangeSocket(
+  context: SyncContext,
+  { onConnect, runSync, syncToVersion }: ChangeSocketListeners,
+): () => void {
   let closeSocket: (() => void) | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -35,7 +39,7 @@ export function openChangeSocket(context: SyncContext, { onConnect, runSync }: C
       onVersion(syncVersion) {
         failureCount = 0;
         if (!isSubscribed) onConnect();
-        else if (syncVersion > context.store.getState().cursor.last_pulled_at) void runSync();
+        else void syncToVersion(syncVersion);
         isSubscribed = true;
       },
       onClose(closeCode) {

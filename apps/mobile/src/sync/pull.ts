@@ -11,21 +11,34 @@ import { prepareRemovals } from './removed-records';
 import { restartUpload } from './upload-steps';
 import type { SyncContext } from './workspace-state';
 
+/** WatermelonDB rebuilds every index of the database for a batch of 1,000 rows or more. */
+const ROWS_PER_PAGE = 900;
+
 export const STORED_SYNCED_TABLES = SYNCED_TABLES.filter((table) => table !== 'rejections');
 
 /** Receives the error code of each mutation or file that was rolled back. */
 export type RejectionListener = (codes: ErrorCode[]) => void;
 
-/** Pulls and applies pages until none is left. */
+/** Pulls and stores pages until none is left. The next page downloads while the current one is stored. */
 export async function pullChanges(context: SyncContext, onRejected: RejectionListener): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    const { cursor } = context.store.getState();
-    const page = await fetchPage(context, cursor.last_pulled_at, cursor.sync_epoch);
-    if (page.timestamp !== cursor.last_pulled_at)
-      onRejected(await context.runExclusive(() => applyPage(context, page)));
-    context.store.setState({ pullProgress: page.timestamp / page.latest_version });
-    hasMore = page.has_more;
+  const { cursor } = context.store.getState();
+  let page = await fetchPage(context, cursor.last_pulled_at, cursor.sync_epoch);
+  while (page.has_more) {
+    const nextPage = fetchPage(context, page.timestamp, page.sync_epoch);
+    const storedPage = storePage(context, page, onRejected);
+    // A failed download must not end the cycle while a page is still being stored.
+    await Promise.allSettled([storedPage, nextPage]);
+    [, page] = await Promise.all([storedPage, nextPage]);
   }
+  await storePage(context, page, onRejected);
+}
+
+async function storePage(context: SyncContext, page: PullResponse, onRejected: RejectionListener): Promise<void> {
+  // Storing blocks the JavaScript thread, so pending input and the next page's request go first.
+  if (page.has_more) await new Promise((resolve) => setTimeout(resolve, 0));
+  if (page.timestamp !== context.store.getState().cursor.last_pulled_at)
+    onRejected(await context.runExclusive(() => applyPage(context, page)));
+  context.store.setState({ pullProgress: page.timestamp / page.latest_version });
 }
 
 export function fetchPage(context: SyncContext, since: number, syncEpoch: string | null): Promise<PullResponse> {
@@ -33,7 +46,7 @@ export function fetchPage(context: SyncContext, since: number, syncEpoch: string
   return context.api.sendRequest({
     method: 'get',
     path: '/sync',
-    query: { workspace_id: context.workspaceId, client_id, since, sync_epoch: syncEpoch },
+    query: { workspace_id: context.workspaceId, client_id, since, limit: ROWS_PER_PAGE, sync_epoch: syncEpoch },
     responseSchema: pullResponseSchema,
     isLarge: true,
     signal: context.signal,

@@ -1,7 +1,8 @@
+import type { MediaTable } from '@site-inspection/domain/api/media';
 import type { ErrorCode } from '@site-inspection/domain/errors';
 import { parseWriteFields } from '@site-inspection/domain/record-writes';
 import type { RecordWrite } from '../database/local-database';
-import type { FailedMutation } from '../database/tables';
+import type { FailedMutation, LocalRecord, LocalTable } from '../database/tables';
 import { getCacheDirectoryUri, getFileUri, getProjectDirectoryUri } from './media-paths';
 import { buildFailedMutation } from './outbox-entries';
 import type { SyncContext } from './workspace-state';
@@ -31,13 +32,10 @@ export async function prepareRemovals(
   const writes: RecordWrite[] = [];
   const rescuedEntries: FailedMutation[] = [];
   const fileUris: string[] = [];
-  const directoryUris: string[] = [];
+  const directoryUris = listDeletedIds(recordWrites, 'projects').map((id) => getProjectDirectoryUri(context, id));
 
-  for (const { table, id } of recordWrites.filter((write) => write.record === null)) {
-    if (table === 'projects') directoryUris.push(getProjectDirectoryUri(context, id));
-    if (table !== 'photos' && table !== 'reports') continue;
-    const record = await context.database.findRecord(table, id);
-    if (!record) continue;
+  for (const { table, record } of await findDeletedMedia(context, recordWrites)) {
+    const { id } = record;
     directoryUris.push(getCacheDirectoryUri(context, record));
     const upload = uploads.get(id);
     if (!upload || failedCreateIds.has(id)) continue;
@@ -57,4 +55,20 @@ export async function prepareRemovals(
     for (const uri of directoryUris) await context.services.files.deleteDirectory(uri);
   }
   return { writes, rescuedEntries, deleteFiles };
+}
+
+async function findDeletedMedia(
+  { database }: SyncContext,
+  recordWrites: readonly RecordWrite[],
+): Promise<{ table: MediaTable; record: LocalRecord<MediaTable> }[]> {
+  const photos = await database.findRecords('photos', listDeletedIds(recordWrites, 'photos'));
+  const reports = await database.findRecords('reports', listDeletedIds(recordWrites, 'reports'));
+  return [
+    ...photos.map((record) => ({ table: 'photos' as const, record })),
+    ...reports.map((record) => ({ table: 'reports' as const, record })),
+  ];
+}
+
+function listDeletedIds(recordWrites: readonly RecordWrite[], table: LocalTable): string[] {
+  return recordWrites.filter((write) => write.table === table && write.record === null).map((write) => write.id);
 }

@@ -7,6 +7,8 @@ import type { SyncContext } from './workspace-state';
 export interface SyncLoop {
   /** Resolves after a cycle that started after this call. Never rejects: the outcome is `syncErrorCode`. */
   runSync: () => Promise<void>;
+  /** Runs a cycle unless the current one pulls `syncVersion`, as it does after this phone's own push. */
+  syncToVersion: (syncVersion: number) => Promise<void>;
   waitUntilIdle: () => Promise<void>;
 }
 
@@ -22,6 +24,11 @@ export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCo
   function runSync(): Promise<void> {
     failureCount = 0;
     return queueCycle();
+  }
+
+  async function syncToVersion(syncVersion: number): Promise<void> {
+    await lastCycle;
+    if (syncVersion > context.store.getState().cursor.last_pulled_at) await runSync();
   }
 
   function queueCycle(): Promise<void> {
@@ -48,5 +55,5 @@ export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCo
     if (rejectionCodes.length > 0) onRejected(rejectionCodes);
   }
 
-  return { runSync, waitUntilIdle: () => lastCycle };
+  return { runSync, syncToVersion, waitUntilIdle: () => lastCycle };
 }

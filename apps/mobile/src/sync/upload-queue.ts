@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Upload } from '../database/tables';
+import type { RejectionListener } from './pull';
 import { computeRetryDelayMs } from './retry-delay';
 import { hasFailedPermanently, prepareOriginal, sendOriginal, updateUpload } from './upload-steps';
 import { classifyFailure, type SyncContext } from './workspace-state';
@@ -25,6 +26,7 @@ export class UploadQueue {
   constructor(
     private readonly context: SyncContext,
     private readonly isTransferAllowed: () => boolean,
+    private readonly onRejected: RejectionListener,
   ) {
     // One batch updates the state table by table, so the queue reads it only after the whole batch.
     context.store.subscribe((state, previous) => {
@@ -117,7 +119,9 @@ export class UploadQueue {
     this.retryTimers.set(id, timer);
     const retryTime = this.context.services.clock.getTime() + delayMs;
     this.activity.setState(({ retryTimesById }) => ({ retryTimesById: { ...retryTimesById, [id]: retryTime } }));
-    await updateUpload(this.context, id, { upload_state: 'failed', error_code: classifyFailure(this.context, error) });
+    const failure = { upload_state: 'failed', error_code: classifyFailure(this.context, error) } as const;
+    const isUpdated = await updateUpload(this.context, id, failure);
+    if (isUpdated && hasFailedPermanently(failure)) this.onRejected([failure.error_code]);
   }
 
   private setProgress(id: string, fraction: number | undefined): void {

@@ -22,7 +22,7 @@ const PERMANENT_ERROR_CODES: readonly (ErrorCode | null)[] = [
   'record_deleted',
 ];
 
-export function hasFailedPermanently(upload: Upload): boolean {
+export function hasFailedPermanently(upload: Pick<Upload, 'upload_state' | 'error_code'>): boolean {
   return upload.upload_state === 'failed' && PERMANENT_ERROR_CODES.includes(upload.error_code);
 }
 

@@ -32,7 +32,7 @@ interface WorkspaceClientOptions {
   api: ApiClient;
   workspaceId: string;
   isTransferAllowed: () => boolean;
-  /** Called once per sync cycle that rolled back work, with the code of each rejection. */
+  /** Called once per sync cycle that rolled back work, and per upload that failed permanently, with the codes. */
   onRejected: (codes: ErrorCode[]) => void;
 }
 
@@ -47,9 +47,9 @@ export async function openWorkspaceClient({
   const context = await openSyncContext(services, api, workspaceId, controller.signal);
   await recoverInterruptedSaves(context);
 
-  const uploadQueue = new UploadQueue(context, isTransferAllowed);
-  const { runSync, waitUntilIdle } = createSyncLoop(context, onRejected);
-  const reconnectSocket = openChangeSocket(context, { onConnect: () => void syncNow(), runSync });
+  const uploadQueue = new UploadQueue(context, isTransferAllowed, onRejected);
+  const { runSync, syncToVersion, waitUntilIdle } = createSyncLoop(context, onRejected);
+  const reconnectSocket = openChangeSocket(context, { onConnect: () => void syncNow(), runSync, syncToVersion });
 
   function syncNow(): Promise<void> {
     reconnectSocket();

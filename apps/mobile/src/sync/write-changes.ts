@@ -1,4 +1,5 @@
 import type { Mutation } from '@site-inspection/domain/api/sync';
+import { groupByKey, indexById } from '@site-inspection/domain/collections';
 import { AppError } from '@site-inspection/domain/errors';
 import type { Fields } from '@site-inspection/domain/field-merge';
 import { parseWriteFields } from '@site-inspection/domain/record-writes';
@@ -25,6 +26,7 @@ export function writeChanges(
   return context.runExclusive(async () => {
     const batch = new ChangeBatch(context);
     for (const write of extraWrites) batch.addWrite(write);
+    await batch.preloadRecords(changes);
     for (const change of changes) await batch.addChange(change);
     await batch.commitWrites();
   });
@@ -33,7 +35,7 @@ export function writeChanges(
 /** Collects the writes of one batch. Use it only inside `runExclusive`. */
 export class ChangeBatch {
   private readonly writes: RecordWrite[] = [];
-  private readonly changedRecords = new Map<string, Fields | null>();
+  private readonly knownRecords = new Map<string, Fields | null>();
   private readonly fileDeletions: (() => Promise<void>)[] = [];
   private lastSequence: number;
 
@@ -46,10 +48,19 @@ export class ChangeBatch {
     );
   }
 
+  /** Reads the records of `changes` with one query per table. Call it before the first `addChange`. */
+  async preloadRecords(changes: readonly StoredChange[]): Promise<void> {
+    for (const [table, tableChanges] of groupByKey(changes, (change) => change.table)) {
+      const ids = tableChanges.map((change) => change.id);
+      const storedRecords = indexById(await this.context.database.findRecords(table, ids));
+      for (const id of ids) this.knownRecords.set(id, storedRecords.get(id) ?? null);
+    }
+  }
+
   /** Returns the record as it is after the changes added so far. */
   async findRecord(table: WritableTable, id: string): Promise<Fields | null> {
-    const changedRecord = this.changedRecords.get(id);
-    return changedRecord === undefined ? this.context.database.findRecord(table, id) : changedRecord;
+    const knownRecord = this.knownRecords.get(id);
+    return knownRecord === undefined ? this.context.database.findRecord(table, id) : knownRecord;
   }
 
   addWrite(write: RecordWrite): void {
@@ -69,7 +80,7 @@ export class ChangeBatch {
     this.lastSequence += 1;
     const entry = buildOutboxEntry(mutation, subject, this.lastSequence);
     this.writes.push({ table, id, record }, { table: 'outbox', id: entry.id, record: entry });
-    this.changedRecords.set(id, record);
+    this.knownRecords.set(id, record);
     if (operation === 'delete') this.addFileDeletions(entry);
   }
 
