@@ -11,8 +11,8 @@ import type { LinkSnapshot } from '../features/links/link-snapshot';
 import { filterIssues, filterPhotos, issueQuerySchema, photoQuerySchema } from './list-query';
 import type { Visit } from './visit';
 
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_COUNT = 6;
+/** A step is about 0.1 m. */
+const STEPS_PER_DEGREE = 1e6;
 
 /** A map shows one list with its filters. A detail page adds the `id` of its issue or photo. */
 export const mapQuerySchema = z
@@ -46,7 +46,7 @@ export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): 
 
   function normalizePosition([lat, lng]: GeoPoint): GeoPoint {
     const continuousLng = project.center_lng + wrapLongitude(lng - project.center_lng);
-    return [Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)), Number(continuousLng.toFixed(COORDINATE_DECIMAL_COUNT))];
+    return [roundDegrees(lat), roundDegrees(continuousLng)];
   }
 
   return {
@@ -70,6 +70,10 @@ export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): 
       points: measurement.points.map(normalizePosition),
     })),
   };
+}
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 }
 
 function selectMapContent(snapshot: LinkSnapshot, query: MapQuery): MapContent {

@@ -7,15 +7,11 @@ import type { Knex } from 'knex';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../context';
 import { getRow } from '../../database/queries';
-import type { Rows } from '../../database/rows';
+import type { Rows, WorkspaceRow } from '../../database/rows';
+import { CACHE_LIMITS, estimateRecordCount, getProjectContent } from './content-cache';
 import { type ContentIndex, indexContent } from './content-index';
 import type { ActiveLink } from './link-access';
 import type { LinkRow } from './link-rows';
-import { loadProjectContent } from './project-rows';
-
-/** A record takes about 1 kB of memory, and so do POINTS_PER_RECORD points of a shape or a measurement. */
-const MAX_CACHED_RECORD_COUNT = 100_000;
-const POINTS_PER_RECORD = 15;
 
 /** Everything that one link shows at one workspace version. Pages and file requests read nothing else. */
 export interface LinkSnapshot extends ContentIndex {
@@ -26,11 +22,8 @@ export interface LinkSnapshot extends ContentIndex {
 }
 
 const snapshotCache = new LRUCache<string, LinkSnapshot, { database: Knex; linkId: string }>({
-  max: 200,
-  maxSize: MAX_CACHED_RECORD_COUNT,
-  sizeCalculation: estimateRecordCount,
-  ttl: 30 * MINUTE_MS,
-  ttlAutopurge: true,
+  ...CACHE_LIMITS,
+  sizeCalculation: (snapshot) => estimateRecordCount(snapshot, [...snapshot.shapesByPhotoId.values()].flat()),
   // A request still needs its snapshot if the entry is evicted while it loads.
   ignoreFetchAbort: true,
   fetchMethod: (_key, _staleSnapshot, { context: { database, linkId } }) =>
@@ -49,24 +42,16 @@ export function getLinkSnapshot({ database }: ServerContext, link: ActiveLink): 
 /** Reads the link's scope in the same transaction as the content, because deleting a phase changes both. */
 async function loadSnapshot(transaction: Knex.Transaction, linkId: string): Promise<LinkSnapshot> {
   const link = await transaction<LinkRow>('share_links').where({ id: linkId }).first();
-  const workspace =
-    link &&
-    (await transaction<Workspace>('workspaces').where({ id: link.workspace_id }).first('name', 'logo_data_uri'));
+  const workspace = link && (await transaction<WorkspaceRow>('workspaces').where({ id: link.workspace_id }).first());
   if (!link || !workspace) throw new AppError('link_unavailable', `link ${linkId} was deleted`);
 
-  const content = await loadProjectContent(transaction, link.project_id);
+  const content = await getProjectContent(transaction, workspace, link.project_id);
   const report = link.report_id === null ? null : await getRow(transaction, 'reports', link.report_id);
   const isReportAllowed = report !== null && findReportConflicts(content, link, report.manifest).length === 0;
   return {
     ...indexContent(selectLinkContent(content, link)),
-    workspace,
+    workspace: { name: workspace.name, logo_data_uri: workspace.logo_data_uri },
     project: await getRow(transaction, 'projects', link.project_id),
     report: isReportAllowed ? report : null,
   };
-}
-
-function estimateRecordCount({ issues, photos, measurements, shapesByPhotoId }: LinkSnapshot): number {
-  const geometries = [...measurements, ...[...shapesByPhotoId.values()].flat()];
-  const pointCount = geometries.reduce((sum, { points }) => sum + points.length, 0);
-  return 1 + issues.length + photos.length + geometries.length + Math.ceil(pointCount / POINTS_PER_RECORD);
 }

@@ -1,3 +1,11 @@
+/* Only the Latin subset: one letter or symbol of another would load up to 104 kB. Those use the system font. */
+@font-face {
+  font-family: 'Inter Variable';
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2') format('woff2');
+}
+
 *,
 *::before,
 *::after {

@@ -1,4 +1,3 @@
-@import '@fontsource-variable/inter/wght.css';
 @import 'leaflet/dist/leaflet.css';
 @import 'photoswipe/style.css';
 @import './base.css';
