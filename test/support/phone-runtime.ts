@@ -17,7 +17,10 @@ export interface TestPhone {
 }
 
 /** Resolves after the first pull. */
-export async function openPhone(server: { url: string }, member: TestMember): Promise<TestPhone> {
+export async function openPhone(
+  server: { url: string },
+  member: Pick<TestMember, 'session' | 'workspaceId'>,
+): Promise<TestPhone> {
   const rootDirectory = await createPhoneDirectory();
   const services = createNodeCoreServices(rootDirectory, server.url, axios.create());
   const runtime = new Runtime(services);
