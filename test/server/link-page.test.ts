@@ -173,6 +173,17 @@ describe('live content', () => {
     expect((await visitor.get(`/photos/${photo.id}/preview`)).status).toBe(404);
   });
 
+  test('a deleted photo stops at once', async () => {
+    const { owner, project } = await createOwnedProject(server);
+    const photo = await createUploadedPhoto(owner, project);
+    const visitor = createVisitor(await createLink(owner, project));
+    await visitor.get(`/photos/${photo.id}/preview`).expect(200);
+
+    await pushDelete(owner, 'photos', photo.id);
+
+    expect((await visitor.get(`/photos/${photo.id}/preview`)).status).toBe(404);
+  });
+
   test('deleting a hidden phase does not reveal its content under "No phase"', async () => {
     const { owner, project } = await createOwnedProject(server);
     const hiddenPhase = await createPhase(owner, project);

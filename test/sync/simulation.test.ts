@@ -3,12 +3,12 @@ import { runSimulation, startDeployment, stopDeployment } from './simulation/run
 
 const SEEDS = [1, 2, 3, 4, 5, 6];
 
-/** Only a pull's read-only transaction sees the rows, so a push treats every mutation as new. */
+/** Only a transaction that has locked and written nothing sees the rows, so a push treats every mutation as new. */
 const DISABLE_DEDUPLICATION_SQL = `
   ALTER TABLE processed_mutations DROP CONSTRAINT processed_mutations_pkey;
   ALTER TABLE processed_mutations RENAME TO stored_mutations;
   CREATE VIEW processed_mutations AS
-    SELECT * FROM stored_mutations WHERE current_setting('transaction_read_only') = 'on';`;
+    SELECT * FROM stored_mutations WHERE pg_current_xact_id_if_assigned() IS NULL;`;
 
 const deployment = await startDeployment();
 afterAll(() => stopDeployment(deployment));
