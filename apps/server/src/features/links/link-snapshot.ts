@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@site-inspection/domain/clock';
 import { AppError } from '@site-inspection/domain/errors';
 import { findReportConflicts, selectLinkContent } from '@site-inspection/domain/link-content';
 import type { Project } from '@site-inspection/domain/records/project';
