@@ -30,7 +30,7 @@ export function IssueSelectionHeader({ selection }: { selection: IssueSelection 
       onNavigate={selection.stopSelecting}
     >
       <Button
-        label={selection.isAllSelected ? 'Select none' : 'Select all'}
+        label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
         variant="plain"
         shape="small"
         onPress={selection.toggleAll}

@@ -1,12 +1,13 @@
 import { addCalendarDays } from '@site-inspection/domain/dates';
-import { RISK_LABELS } from '@site-inspection/domain/labels';
-import { RISKS } from '@site-inspection/domain/records/issue';
+import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
+import { ISSUE_STATUSES, RISKS } from '@site-inspection/domain/records/issue';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { DateSheet } from '../../ui/date-sheet';
 import { type Option, OptionSheet } from '../../ui/option-sheet';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { IssuePin } from './issue-pin';
+import { STATUS_ICONS } from './issue-tags';
 import { UNASSIGNED_LABEL } from './issue-text';
 import { useToday } from './use-today';
 
@@ -22,6 +23,12 @@ const DUE_DATE_SHORTCUTS = [
   { label: 'In a week', dayCount: 7 },
   { label: 'In two weeks', dayCount: 14 },
 ];
+
+export const STATUS_OPTIONS = ISSUE_STATUSES.map((value) => ({
+  value,
+  label: STATUS_LABELS[value],
+  icon: STATUS_ICONS[value],
+}));
 
 export const RISK_OPTIONS = [...RISKS]
   .reverse()

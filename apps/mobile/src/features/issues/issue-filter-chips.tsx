@@ -1,20 +1,11 @@
-import { STATUS_LABELS } from '@site-inspection/domain/labels';
-import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
 import { type ReactNode, useState } from 'react';
 import { Chip } from '../../ui/chip';
 import { MultiOptionSheet, type Option } from '../../ui/option-sheet';
 import { useAccount } from '../auth/account-context';
 import { listPhaseOptions } from '../projects/phase-sheet';
 import { useProject } from '../projects/project-context';
-import { RISK_OPTIONS, useAssigneeOptions } from './issue-field-sheets';
+import { RISK_OPTIONS, STATUS_OPTIONS, useAssigneeOptions } from './issue-field-sheets';
 import { hasOnlyOpenStatuses, type IssueFilter } from './issue-filter';
-import { STATUS_ICONS } from './issue-tags';
-
-const STATUS_OPTIONS = ISSUE_STATUSES.map((value) => ({
-  value,
-  label: STATUS_LABELS[value],
-  icon: STATUS_ICONS[value],
-}));
 
 interface IssueFilterChipsProps {
   /** ChipRow or ChipGroup. */

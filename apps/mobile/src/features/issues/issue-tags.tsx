@@ -12,7 +12,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Tag } from '../../ui/tag';
 
-export const RISK_ICONS = { low: ArrowDown, medium: Equal, high: TriangleAlert, critical: CircleAlert };
+const RISK_ICONS = { low: ArrowDown, medium: Equal, high: TriangleAlert, critical: CircleAlert };
 export const STATUS_ICONS = { open: Circle, in_progress: Contrast, resolved: CircleCheck, closed: Lock };
 
 export function RiskTag({ risk }: { risk: Risk }): ReactNode {

@@ -10,6 +10,7 @@ import { ListRow, SwitchRow } from '../../ui/list-row';
 import { MultiOptionSheet } from '../../ui/option-sheet';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { IssuePin } from '../issues/issue-pin';
+import { formatIssueName } from '../issues/issue-text';
 import { PhaseFilterChips } from '../projects/phase-filter-chips';
 
 const ISSUE_MODES = [
@@ -81,7 +82,7 @@ export function LinkContentRows({ content, scope, onChange, children }: LinkCont
           title="Issues on this link"
           options={issues.map((issue) => ({
             value: issue.id,
-            label: `#${issue.number} ${issue.title}`,
+            label: formatIssueName(issue),
             description: issue.location_label ?? undefined,
             leading: <IssuePin risk={issue.risk} width={22} />,
           }))}

@@ -1,5 +1,6 @@
 import { RADII } from '@site-inspection/design/tokens';
 import { latitudeSchema, longitudeSchema } from '@site-inspection/domain/fields';
+import { MEASUREMENT_KIND_LABELS } from '@site-inspection/domain/labels';
 import { MIN_POINT_COUNTS } from '@site-inspection/domain/measurement-geometry';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { MeasurementKind } from '@site-inspection/domain/records/measurement';
@@ -30,11 +31,10 @@ import { useProjectContent } from '../projects/use-project-content';
 import { PermissionGate } from '../workspaces/permission-gate';
 import { MeasurePanel } from './measure-panel';
 import { MeasurementListSheet } from './measurement-list-sheet';
-import { KIND_LABELS } from './measurement-text';
 import { SaveMeasurementSheet } from './save-measurement-sheet';
 import { type DrawingEditor, useDrawing } from './use-drawing';
 
-const KIND_OPTIONS = (['distance', 'area'] as const).map((value) => ({ value, label: KIND_LABELS[value] }));
+const KIND_OPTIONS = (['distance', 'area'] as const).map((value) => ({ value, label: MEASUREMENT_KIND_LABELS[value] }));
 
 /** The Map tab passes its viewport, so that measuring starts where the user was looking. */
 const viewportParamsSchema = z

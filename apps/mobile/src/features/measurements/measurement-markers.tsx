@@ -1,12 +1,12 @@
 import { COLORS, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import type { Coordinates, GeoPoint } from '@site-inspection/domain/fields';
+import { getMeasurementName } from '@site-inspection/domain/labels';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatMeasurement, type UnitPreference } from '@site-inspection/domain/units';
 import { StyleSheet, View } from 'react-native';
 import type { MapMarker } from '../../services/map';
 import { Text } from '../../ui/text';
 import { convertToCoordinates, getLabelPosition } from './measurement-layout';
-import { getMeasurementName } from './measurement-text';
 
 const CHARACTER_WIDTH = 8;
 

@@ -1,3 +1,4 @@
+import { getMeasurementName } from '@site-inspection/domain/labels';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatMeasurement } from '@site-inspection/domain/units';
 import Pentagon from 'lucide-react-native/icons/pentagon';
@@ -5,7 +6,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row';
 import { useIsNarrow } from '../../ui/use-is-narrow';
-import { getMeasurementName } from './measurement-text';
 import { useUnits } from './use-units';
 
 const KIND_ICONS = { distance: Ruler, area: Pentagon };

@@ -1,5 +1,6 @@
 import { formatDate, getLocalDate } from '@site-inspection/domain/dates';
 import { computePathLengthM } from '@site-inspection/domain/geodesy';
+import { getMeasurementName, MEASUREMENT_KIND_LABELS } from '@site-inspection/domain/labels';
 import { type Measurement, measurementSchema } from '@site-inspection/domain/records/measurement';
 import type { UpdateFields } from '@site-inspection/domain/tables';
 import { formatMeasurement } from '@site-inspection/domain/units';
@@ -19,7 +20,7 @@ import { useAction } from '../../ui/use-action';
 import { useProjectContent } from '../projects/use-project-content';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { MeasurementLinkRows } from './measurement-link-rows';
-import { formatLength, getMeasurementName, KIND_LABELS } from './measurement-text';
+import { formatLength } from './measurement-text';
 import { useUnits } from './use-units';
 
 interface MeasurementSheetProps {
@@ -62,7 +63,11 @@ export function MeasurementSheet({ measurementId, onShowOnMap, onClose }: Measur
   return (
     <Sheet title={name} message={origin} onClose={onClose}>
       <RowGroup>
-        <ListRow icon={Ruler} label={KIND_LABELS[measurement.kind]} value={formatMeasurement(measurement, units)} />
+        <ListRow
+          icon={Ruler}
+          label={MEASUREMENT_KIND_LABELS[measurement.kind]}
+          value={formatMeasurement(measurement, units)}
+        />
         {measurement.kind === 'area' && (
           <ListRow
             icon={SquareDashed}

@@ -1,4 +1,5 @@
 import type { GeoPoint } from '@site-inspection/domain/fields';
+import { MEASUREMENT_KIND_LABELS } from '@site-inspection/domain/labels';
 import { MAX_TITLE_LENGTH } from '@site-inspection/domain/limits';
 import { computeMeasurementValue, removeRepeatedPoints } from '@site-inspection/domain/measurement-geometry';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
@@ -14,7 +15,6 @@ import { useProject } from '../projects/project-context';
 import { useFieldDefaults } from '../projects/use-field-defaults';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { type MeasurementLink, MeasurementLinkRows } from './measurement-link-rows';
-import { KIND_LABELS } from './measurement-text';
 import { useUnits } from './use-units';
 
 interface SaveMeasurementSheetProps {
@@ -41,7 +41,7 @@ export function SaveMeasurementSheet({
   const [defaults] = useFieldDefaults();
   const [label, setLabel] = useState('');
   const [link, setLink] = useState<MeasurementLink>({ issue_id: initialIssueId, phase_id: defaults.phase_id });
-  const defaultLabel = `${KIND_LABELS[kind]} ${content.measurements.filter((other) => other.kind === kind).length + 1}`;
+  const defaultLabel = `${MEASUREMENT_KIND_LABELS[kind]} ${content.measurements.filter((other) => other.kind === kind).length + 1}`;
   const saving = useAction(
     async () => {
       const fields = {

@@ -4,6 +4,7 @@ import { groupLinksByIssue, type ProjectContent } from '@site-inspection/domain/
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { isOpenStatus } from '@site-inspection/domain/status-transitions';
+import { formatIssueName } from '../issues/issue-text';
 
 export interface ReportCheck {
   kind: 'no-photo' | 'no-assignee' | 'unconfirmed-number' | 'absent-photo';
@@ -27,7 +28,7 @@ export function listReportChecks(
   ): ReportCheck {
     const items = issues
       .filter(isFailing)
-      .map((issue) => ({ path: `issue/${issue.id}`, label: `#${issue.number} ${issue.title}` }));
+      .map((issue) => ({ path: `issue/${issue.id}`, label: formatIssueName(issue) }));
     return { kind, items, title: formatCount(items.length, singular, plural) };
   }
   const checks: ReportCheck[] = [

@@ -1,6 +1,4 @@
 import { formatDate, getLocalDate } from '@site-inspection/domain/dates';
-import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
-import { ISSUE_STATUSES, RISKS } from '@site-inspection/domain/records/issue';
 import type { Report } from '@site-inspection/domain/records/report';
 import Contrast from 'lucide-react-native/icons/contrast';
 import GitCompare from 'lucide-react-native/icons/git-compare';
@@ -13,16 +11,9 @@ import type { IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { MultiOptionSheet, type Option, OptionSheet } from '../../ui/option-sheet';
 import { ErrorText } from '../../ui/text-field';
-import { RISK_ICONS, STATUS_ICONS } from '../issues/issue-tags';
+import { RISK_OPTIONS, STATUS_OPTIONS } from '../issues/issue-field-sheets';
 import { useWorkspace } from '../workspaces/workspace-context';
 import type { ReportDraft } from './use-report-draft';
-
-const STATUS_OPTIONS = ISSUE_STATUSES.map((status) => ({
-  value: status,
-  label: STATUS_LABELS[status],
-  icon: STATUS_ICONS[status],
-}));
-const RISK_OPTIONS = RISKS.map((risk) => ({ value: risk, label: RISK_LABELS[risk], icon: RISK_ICONS[risk] }));
 
 export function ReportFilterRows({ draft, reports }: { draft: ReportDraft; reports: readonly Report[] }): ReactNode {
   const { members } = useWorkspace();

@@ -6,6 +6,7 @@ import { formatCoordinates } from '@site-inspection/domain/format-text';
 import { isOverdue } from '@site-inspection/domain/issue-urgency';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { JSX } from 'preact';
+import { UNASSIGNED_LABEL } from '../../../issues/issue-text';
 import type { ReportContext } from '../report-context';
 import { type Fact, FactRow } from './text-blocks';
 
@@ -13,7 +14,10 @@ export function IssueHeader({ context, issue }: { context: ReportContext; issue:
   const facts = [
     { label: 'Phase', value: context.getPhaseName(issue.phase_id) },
     { label: 'Location', value: issue.location_label ?? formatCoordinates(issue) },
-    { label: 'Assignee', value: issue.assignee_id === null ? 'Unassigned' : context.getMemberName(issue.assignee_id) },
+    {
+      label: 'Assignee',
+      value: issue.assignee_id === null ? UNASSIGNED_LABEL : context.getMemberName(issue.assignee_id),
+    },
     describeDueDate(issue, context.model.today),
   ];
   return (

@@ -1,4 +1,5 @@
 /** @jsxImportSource preact */
+import { getMeasurementName } from '@site-inspection/domain/labels';
 import { pairComparisonPhotos } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import { formatMeasurement } from '@site-inspection/domain/units';
@@ -9,7 +10,7 @@ import type { ReportContext } from '../report-context';
 import { MAP_CROP_SIZE_PX } from '../report-maps';
 import { IssueHeader } from './issue-header';
 import { MapFigure } from './map-figure';
-import { getMeasurementLabel, layOutMeasurementTable } from './measurements-section';
+import { layOutMeasurementTable } from './measurements-section';
 import { layOutPhotoRow, layOutPhotos } from './photos';
 import { layOutHeading, layOutProse } from './text-blocks';
 
@@ -88,7 +89,7 @@ function layOutAside(context: ReportContext, issue: Issue): ReportBlock | null {
       {map && <MapFigure map={map} issues={[issue]} measurements={measurements} />}
       {listedMeasurements.map((measurement) => (
         <div key={measurement.id}>
-          <p className="note">{getMeasurementLabel(measurement)}</p>
+          <p className="note">{getMeasurementName(measurement)}</p>
           <p className="measurement-value">{formatMeasurement(measurement, context.details.units)}</p>
         </div>
       ))}

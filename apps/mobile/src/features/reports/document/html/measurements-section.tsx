@@ -1,12 +1,12 @@
 /** @jsxImportSource preact */
 import { indexById } from '@site-inspection/domain/collections';
-import type { Measurement, MeasurementKind } from '@site-inspection/domain/records/measurement';
+import { getMeasurementName } from '@site-inspection/domain/labels';
+import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatMeasurement } from '@site-inspection/domain/units';
+import { formatIssueName } from '../../../issues/issue-text';
 import type { ReportBlock } from '../report-blocks';
 import type { ReportContext } from '../report-context';
 import { layOutHeading, layOutTable, type TableColumn } from './text-blocks';
-
-const KIND_LABELS: Record<MeasurementKind, string> = { distance: 'Distance', area: 'Area' };
 
 export function layOutMeasurements(context: ReportContext): ReportBlock[] {
   const { measurements } = context.model.content;
@@ -28,9 +28,9 @@ export function layOutMeasurementTable(context: ReportContext, measurements: rea
     },
     {
       title: 'Measurement',
-      renderCell: ({ measurement }) => <span className="strong">{getMeasurementLabel(measurement)}</span>,
+      renderCell: ({ measurement }) => <span className="strong">{getMeasurementName(measurement)}</span>,
     },
-    { title: 'Issue', widthPx: 200, renderCell: ({ issue }) => issue && `#${issue.number} ${issue.title}` },
+    { title: 'Issue', widthPx: 200, renderCell: ({ issue }) => issue && formatIssueName(issue) },
     {
       title: 'Phase',
       widthPx: 100,
@@ -51,8 +51,4 @@ export function layOutMeasurementTable(context: ReportContext, measurements: rea
 /** "M3": the label that connects a shape on the overview map with its table row. */
 export function formatMeasurementReference({ model }: ReportContext, measurement: Measurement): string {
   return `M${model.content.measurements.indexOf(measurement) + 1}`;
-}
-
-export function getMeasurementLabel({ label, kind }: Measurement): string {
-  return label === '' ? KIND_LABELS[kind] : label;
 }
