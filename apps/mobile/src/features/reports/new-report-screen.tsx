@@ -35,7 +35,10 @@ import { useReportGeneration } from './use-report-generation';
 import { useReports } from './use-reports';
 
 const textSchema = reportCreateSchema.pick({ title: true, summary: true });
-const FAILURE_MESSAGES = { internal_error: 'The PDF couldn’t be made. Try again, or choose fewer photos.' };
+const FAILURE_MESSAGES = {
+  internal_error: 'The PDF couldn’t be made. Try again, or choose fewer photos.',
+  file_too_large: 'The PDF would be too large to send. Make one report for each phase, or leave out the map.',
+};
 
 /** With the `linkScope` parameter, it makes a report that matches a new link, and returns to that link's form. */
 export function NewReportScreen(): ReactNode {

@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '@site-inspection/domain/clock';
+import { AppError } from '@site-inspection/domain/errors';
+import { MAX_REPORT_BYTES } from '@site-inspection/domain/limits';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import pLimit from 'p-limit';
 import type { FileService } from '../../../services/files';
@@ -48,6 +50,8 @@ export interface GeneratedReport {
 /** Writes the PDF to `outputUri`. Rejects with the code `cancelled` as soon as `signal` aborts, and writes nothing. */
 export async function generateReportPdf(options: GenerateReportOptions): Promise<GeneratedReport> {
   const { bytes, ...result } = await waitForTask(buildPdf(options), options.signal);
+  if (bytes.length > MAX_REPORT_BYTES)
+    throw new AppError('file_too_large', `byteCount ${bytes.length} exceeds MAX_REPORT_BYTES ${MAX_REPORT_BYTES}`);
   await options.files.writeBytes(options.outputUri, bytes);
   options.onProgress(1);
   return { ...result, byteCount: bytes.length };
