@@ -44,6 +44,11 @@ interface RouteInput<Params, Query, Body> extends Omit<RouteCall, 'readBody'> {
   body: Body;
 }
 
+/** A route names its workspace, or loads the member itself if it checks more in the same query. */
+type MemberLookup<Input> =
+  | { getWorkspaceId: (input: Input) => Promise<string> | string }
+  | { loadMember: (input: Input, userId: string) => Promise<Member> };
+
 /** A route that works without a session. */
 export function definePublicRoute<Params, Query, Body, Result = void>(
   route: RouteDeclaration<Params, Query, Body, Result> & {
@@ -71,15 +76,15 @@ export function defineUserRoute<Params, Query, Body, Result = void>(
   };
 }
 
-/** A route for members who have `permission` in the workspace that `getWorkspaceId` returns. */
+/** A route for members who have `permission` in the request's workspace. */
 export function defineMemberRoute<Params, Query, Body, Result = void>(
-  route: RouteDeclaration<Params, Query, Body, Result> & {
-    permission: Permission;
-    getWorkspaceId: (input: RouteInput<Params, Query, Body>) => Promise<string> | string;
-    handleRequest: (
-      input: RouteInput<Params, Query, Body> & { member: Member },
-    ) => Promise<NoInfer<Result>> | NoInfer<Result>;
-  },
+  route: RouteDeclaration<Params, Query, Body, Result> &
+    MemberLookup<RouteInput<Params, Query, Body>> & {
+      permission: Permission;
+      handleRequest: (
+        input: RouteInput<Params, Query, Body> & { member: Member },
+      ) => Promise<NoInfer<Result>> | NoInfer<Result>;
+    },
 ): Route {
   return {
     ...route,
@@ -87,7 +92,10 @@ export function defineMemberRoute<Params, Query, Body, Result = void>(
     async runHandler(call) {
       const actor = await authenticateRequest(call.context, call.request);
       const input = await parseCall(route, call);
-      const member = await getMember(call.context.database, await route.getWorkspaceId(input), actor.userId);
+      const member =
+        'loadMember' in route
+          ? await route.loadMember(input, actor.userId)
+          : await getMember(call.context.database, await route.getWorkspaceId(input), actor.userId);
       assertPermission(member.role, route.permission);
       return route.handleRequest({ ...input, member });
     },

@@ -1,11 +1,29 @@
 import type { PushRequest } from '@site-inspection/domain/api/sync';
 import { AppError } from '@site-inspection/domain/errors';
 import type { Knex } from 'knex';
-import type { WorkspaceRow } from '../../database/rows';
+import type { Rows, WorkspaceRow } from '../../database/rows';
+import { getMember, type Member } from '../../http/authentication';
 
 interface SyncClientRow {
   id: string;
   user_id: string;
+}
+
+type ClientRequest = Pick<PushRequest, 'workspace_id' | 'client_id' | 'sync_epoch'>;
+
+/** Checks that `userId` is a member and owns `client_id`. For a known client of a member that is one query. */
+export async function authorizeClient(database: Knex, request: ClientRequest, userId: string): Promise<Member> {
+  const { workspace_id: workspaceId, client_id: clientId } = request;
+  const membership = await database<Rows['memberships']>('memberships')
+    .where({ workspace_id: workspaceId, user_id: userId, status: 'active' })
+    .whereExists(database<SyncClientRow>('sync_clients').where({ id: clientId, user_id: userId }))
+    .first('role');
+  if (membership) return { workspaceId, userId, role: membership.role };
+
+  await assertClientNotLost(database, request);
+  const member = await getMember(database, workspaceId, userId);
+  await claimClientId(database, clientId, userId);
+  return member;
 }
 
 /** Binds `clientId` to `userId` on first use. Throws `client_id_taken` if it belongs to another user. */
@@ -35,9 +53,9 @@ export function assertCurrentEpoch(
  * A client that has an epoch but no row first synced after the backup, so the restore may have removed its
  * membership or its workspace. It must get `stale_epoch` before `not_a_member`, which erases its records.
  */
-export async function assertClientNotLost(
+async function assertClientNotLost(
   database: Knex,
-  { workspace_id, client_id, sync_epoch }: Pick<PushRequest, 'workspace_id' | 'client_id' | 'sync_epoch'>,
+  { workspace_id, client_id, sync_epoch }: ClientRequest,
 ): Promise<void> {
   if (!sync_epoch || (await database<SyncClientRow>('sync_clients').where({ id: client_id }).first('id'))) return;
   const workspace = await database<WorkspaceRow>('workspaces').where({ id: workspace_id }).first('sync_epoch');

@@ -6,7 +6,7 @@ import {
 } from '@site-inspection/domain/api/sync';
 import { MAX_PUSH_BYTES } from '@site-inspection/domain/limits';
 import { defineMemberRoute } from '../../http/route';
-import { assertClientNotLost, claimClientId } from './clients';
+import { authorizeClient } from './clients';
 import { pullChanges } from './pull';
 import { pushIsolatingFailures } from './push-isolation';
 
@@ -19,12 +19,8 @@ export const SYNC_ROUTES = [
     body: pushRequestSchema,
     maxBodyBytes: MAX_PUSH_BYTES,
     response: pushResponseSchema,
-    async getWorkspaceId({ context, body }) {
-      await assertClientNotLost(context.database, body);
-      return body.workspace_id;
-    },
+    loadMember: ({ context, body }, userId) => authorizeClient(context.database, body, userId),
     async handleRequest({ context, member, body, receivedAt }) {
-      await claimClientId(context.database, body.client_id, member.userId);
       return { sync_version: await pushIsolatingFailures(context, member, body, receivedAt) };
     },
   }),
@@ -35,13 +31,7 @@ export const SYNC_ROUTES = [
     permission: 'read',
     query: pullQuerySchema,
     response: pullResponseSchema,
-    async getWorkspaceId({ context, query }) {
-      await assertClientNotLost(context.database, query);
-      return query.workspace_id;
-    },
-    async handleRequest({ context, member, query }) {
-      await claimClientId(context.database, query.client_id, member.userId);
-      return pullChanges(context.database, query);
-    },
+    loadMember: ({ context, query }, userId) => authorizeClient(context.database, query, userId),
+    handleRequest: ({ context, query }) => pullChanges(context.database, query),
   }),
 ];
