@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
+import { useHasLasted } from '../../ui/use-has-lasted';
 import { usePreference } from './account-context';
 import { ACCOUNT_PROMPTS_PREFERENCE } from './account-prompts-preference';
 import { NameSheet } from './name-sheet';
 import { PasswordSheet } from './password-sheet';
 
+/** iOS never presents a Modal that mounts before the previous one, here the code's sheet, is dismissed. */
+const PROMPT_DELAY_MS = 500;
+
 /** After a sign-in by e-mail, asks a new user for their name, or asks for a new password. */
 export function AccountPrompts(): ReactNode {
   const [prompts, setPrompts] = usePreference(ACCOUNT_PROMPTS_PREFERENCE);
-  if (prompts.needsPassword)
+  const isPasswordDue = useHasLasted(prompts.needsPassword, PROMPT_DELAY_MS);
+  const isNameDue = useHasLasted(prompts.needsName && !prompts.needsPassword, PROMPT_DELAY_MS);
+
+  if (isPasswordDue)
     return (
       <PasswordSheet needsCurrentPassword={false} onClose={() => setPrompts({ ...prompts, needsPassword: false })} />
     );
-  if (prompts.needsName) return <NameSheet onClose={() => setPrompts({ ...prompts, needsName: false })} />;
+  if (isNameDue) return <NameSheet onClose={() => setPrompts({ ...prompts, needsName: false })} />;
   return null;
 }

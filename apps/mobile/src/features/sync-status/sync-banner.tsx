@@ -4,10 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogIn from 'lucide-react-native/icons/log-in';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner';
+import { useHasLasted } from '../../ui/use-has-lasted';
 import { useIsOnline, useRuntime } from '../shell/runtime-context';
 import { useUnsentCounts } from './use-unsent-work';
 
@@ -58,17 +59,4 @@ export function SessionExpiredBanner(): ReactNode {
 
 export function openSyncStatus(): void {
   router.navigate('/sync-status');
-}
-
-function useHasLasted(condition: boolean, durationMs: number): boolean {
-  const [hasLasted, setHasLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setHasLasted(true), durationMs);
-    return () => {
-      clearTimeout(timer);
-      setHasLasted(false);
-    };
-  }, [condition, durationMs]);
-  return hasLasted;
 }
