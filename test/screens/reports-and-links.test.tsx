@@ -83,6 +83,18 @@ describe('reports', () => {
     expect(await findControl(/2 photos over the limit of 300/)).toBeVisible();
   });
 
+  test('tapping another cover photo replaces the selected one', async () => {
+    const { owner, project, projectPath } = await createSite();
+    await createPhoto(owner, project, { caption: 'Fender', taken_at: Date.parse('2025-03-03T10:00Z') });
+    await createPhoto(owner, project, { caption: 'Quay wall', taken_at: Date.parse('2025-03-05T10:00Z') });
+    await launchApp({ user: owner, url: `${projectPath}/new-report` });
+    await pressControl('Cover photo');
+
+    await pressControl(/^Photo, Fender/);
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Photo, Fender/);
+  });
+
   test('a failed print keeps the form', async () => {
     const { owner, projectPath } = await createSite();
     const { services } = await launchApp({ user: owner, url: `${projectPath}/new-report` });

@@ -9,13 +9,14 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { ErrorText } from '../../ui/text-field';
 import { PhotoGrid } from './photo-grid';
-import { toggleSelection } from './photo-selection';
+import { replaceSelection, toggleSelection } from './photo-selection';
 import { usePhotoIndex } from './use-photo-index';
 
 interface PhotoPickerSheetProps {
   title: string;
   photos: readonly Photo[];
   initialIds: readonly string[];
+  /** With 1, a tap replaces the selection. */
   maxCount?: number;
   /** Called after `onClose`, with the selected ids in the order of `photos`. */
   onDone: (ids: string[]) => void;
@@ -31,7 +32,11 @@ export function PhotoPickerSheet({
   onClose,
 }: PhotoPickerSheetProps): ReactNode {
   const photoIndex = usePhotoIndex();
-  const [selectedIds, togglePhotos] = useReducer(toggleSelection, initialIds, (ids) => new Set(ids));
+  const [selectedIds, togglePhotos] = useReducer(
+    maxCount === 1 ? replaceSelection : toggleSelection,
+    initialIds,
+    (ids) => new Set(ids),
+  );
   const selectedPhotos = photos.filter(({ id }) => selectedIds.has(id));
   const excessCount = selectedPhotos.length - maxCount;
   const hasChanged = selectedIds.size !== initialIds.length || initialIds.some((id) => !selectedIds.has(id));

@@ -14,3 +14,8 @@ export function toggleSelection(selectedIds: ReadonlySet<string>, photos: readon
   }
   return nextIds;
 }
+
+/** Like `toggleSelection`, but at most the first of `photos` is selected afterwards. */
+export function replaceSelection(selectedIds: ReadonlySet<string>, [photo]: readonly Photo[]): Set<string> {
+  return new Set(photo && !selectedIds.has(photo.id) ? [photo.id] : []);
+}
