@@ -163,7 +163,7 @@ describe('detail', () => {
     await pressControl('Linked photo 2');
     await pressControl('Use as “After”');
 
-    expect(await screen.findByRole('slider', { name: 'Before and after comparison' })).toBeVisible();
+    expect(await screen.findByRole('adjustable', { name: 'Before and after comparison' })).toBeVisible();
   });
 
   test('deleting an issue keeps its photos and measurements', async () => {

@@ -22,7 +22,10 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-type ListRowProps = RowContentProps & Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'>;
+interface ListRowProps extends RowContentProps, Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> {
+  /** What screen readers say for `trailing`, which a pressable row hides from them. */
+  trailingLabel?: string;
+}
 
 /** Without `onPress` it only displays. */
 export function ListRow({
@@ -30,6 +33,7 @@ export function ListRow({
   role = 'button',
   'aria-checked': isChecked,
   disabled,
+  trailingLabel,
   ...content
 }: ListRowProps): ReactNode {
   const styles = useStyles();
@@ -45,6 +49,7 @@ export function ListRow({
       role={role}
       aria-checked={isChecked}
       aria-label={content.value ? `${content.label}: ${content.value}` : content.label}
+      accessibilityValue={{ text: trailingLabel }}
       accessibilityHint={content.description}
       disabled={disabled}
       onPress={onPress}

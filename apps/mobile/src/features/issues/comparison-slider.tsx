@@ -43,7 +43,8 @@ export function ComparisonSlider({ before, after }: ComparisonPair): ReactNode {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Before and after comparison"
         aria-valuetext={`${Math.round(announcedFraction * 100)}% before`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

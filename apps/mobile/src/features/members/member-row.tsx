@@ -35,6 +35,7 @@ export function MemberRow({ member }: { member: MemberList['members'][number] })
         label={isSelf ? `${name} (you)` : name}
         description={member.email}
         trailing={<Tag label={ROLE_LABELS[member.role]} tone={member.role === 'owner' ? 'accent' : 'neutral'} />}
+        trailingLabel={ROLE_LABELS[member.role]}
         onPress={canManage ? () => setOpenSheet('menu') : undefined}
       />
       {openSheet === 'menu' && (

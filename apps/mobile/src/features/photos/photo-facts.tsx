@@ -77,7 +77,7 @@ export function PhotoFacts({ photo, issues }: { photo: Photo; issues?: readonly 
           onPress={() => showOnMap(projectPath, photo.id)}
           position={position}
           marker={<PhotoMarker heading={photo.heading} />}
-          markerLabel={`Photo facing ${photo.heading}`}
+          markerLabel={photo.heading === null ? 'Photo' : `Photo facing ${formatHeading(photo.heading)}`}
         />
       )}
       <RowGroup>

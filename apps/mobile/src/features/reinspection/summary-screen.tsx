@@ -1,3 +1,4 @@
+import { STATUS_LABELS } from '@site-inspection/domain/labels';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -63,6 +64,7 @@ export function SummaryScreen({ walk, issues, onBack, onFinish }: SummaryScreenP
                     leading={<IssuePin risk={issue.risk} number={issue.number} width={32} />}
                     label={issue.title}
                     trailing={<StatusTag status={issue.status} />}
+                    trailingLabel={STATUS_LABELS[issue.status]}
                     onPress={() => router.push(`${projectPath}/issue/${issue.id}`)}
                   />
                 ))}
