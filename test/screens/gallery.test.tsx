@@ -1,12 +1,13 @@
-import type { Photo } from '@site-inspection/domain/records/photo';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
-import { createIssue, createPhase, createPhoto, createUploadedPhoto, linkPhoto } from '../support/record-factories';
+import { createIssue, createPhoto, linkPhoto } from '../support/record-factories';
 import { pullRecords, pushDelete } from '../support/sync-requests';
 import { createJpeg } from '../support/test-images';
 import { getClient, launchApp, waitUntilSynced } from './support/app';
+import { createTwoPhotos, deleteQuayWall, selectAllPhotos } from './support/gallery';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { importFiles, listHeadings, openGallery, pullOnlyPhoto, pullPhotos } from './support/photos';
 import { addMember, createSite, type TestSite } from './support/server';
@@ -21,38 +22,9 @@ beforeEach(async () => {
   site = await createSite();
 });
 
-/** "Fender" is in Survey on 3 March 2025, and "Quay wall" in Demolition two days later. */
-async function createTwoPhotos(): Promise<{ fender: Photo; quayWall: Photo }> {
-  const { owner, project, phase } = site;
-  const survey = await createPhase(owner, project, 'Survey', 1);
-  return {
-    fender: await createUploadedPhoto(owner, project, {
-      caption: 'Fender',
-      phase_id: survey.id,
-      taken_at: Date.parse('2025-03-03T10:00Z'),
-    }),
-    quayWall: await createUploadedPhoto(owner, project, {
-      caption: 'Quay wall',
-      phase_id: phase.id,
-      taken_at: Date.parse('2025-03-05T10:00Z'),
-    }),
-  };
-}
-
-async function selectAllPhotos(): Promise<void> {
-  fireEvent(await findControl(/^Photo, Fender/), 'longPress');
-  await pressControl('Select all');
-}
-
-async function deleteQuayWall(): Promise<void> {
-  await pressControl(/^Photo, Quay wall/);
-  await pressControl('Delete');
-  await pressControl('Delete photo');
-}
-
 describe('grid', () => {
   test('groups by phase and day, newest first', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
 
     await findControl(/^Photo, Fender/);
@@ -67,7 +39,7 @@ describe('grid', () => {
   });
 
   test('filters by phase', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
 
     await pressControl('Survey');
@@ -77,10 +49,10 @@ describe('grid', () => {
   });
 
   test('filters by date', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
 
-    for (const name of ['Any date', 'From: Any', 'Pick a date']) await pressControl(name);
+    for (const name of ['Any date', 'From: Any date', 'Pick a date']) await pressControl(name);
     await fillField('Date', '2025-03-04');
     await pressControl('Done');
 
@@ -89,7 +61,7 @@ describe('grid', () => {
   });
 
   test('a search also limits the neighbors in Photo detail', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
 
     await pressControl('Search');
@@ -100,7 +72,7 @@ describe('grid', () => {
   });
 
   test('moves a selection to a phase', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     const app = await openGallery(site);
     await selectAllPhotos();
 
@@ -111,7 +83,7 @@ describe('grid', () => {
   });
 
   test('links a selection to an issue', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await createIssue(site.owner, site.project);
     const app = await openGallery(site);
     await selectAllPhotos();
@@ -125,7 +97,7 @@ describe('grid', () => {
   });
 
   test('shares the originals of a selection', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     const { services } = await openGallery(site);
     await selectAllPhotos();
 
@@ -139,7 +111,7 @@ describe('grid', () => {
   });
 
   test('caches previews in the background', async () => {
-    const { fender } = await createTwoPhotos();
+    const { fender } = await createTwoPhotos(site);
 
     const app = await openGallery(site);
 
@@ -181,7 +153,7 @@ describe('import', () => {
 
 describe('Photo detail', () => {
   test('a swipe shows the next photo', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
     await pressControl(/^Photo, Quay wall/);
     await findText('1 of 2');
@@ -194,8 +166,18 @@ describe('Photo detail', () => {
     expect(await findText('Fender')).toBeVisible();
   });
 
+  test('no scroll view takes the first tap on Save to close the keyboard', async () => {
+    await createPhoto(site.owner, site.project);
+    await openGallery(site);
+
+    for (const name of [/^Photo, /, 'Add a caption']) await pressControl(name);
+
+    const scrollViews = screen.UNSAFE_getAllByType(ScrollView).filter((view) => within(view).queryByText('Save'));
+    expect(scrollViews.map((view) => String(view.props.keyboardShouldPersistTaps))).toEqual(['handled']);
+  });
+
   test('a viewer can only share', async () => {
-    const { fender } = await createTwoPhotos();
+    const { fender } = await createTwoPhotos(site);
     await launchApp({ user: await addMember(site.owner, 'viewer'), url: `${site.projectPath}/photo/${fender.id}` });
 
     await findControl('Share');
@@ -214,7 +196,7 @@ describe('Photo detail', () => {
   });
 
   test('says when a teammate deletes the open photo', async () => {
-    const { fender } = await createTwoPhotos();
+    const { fender } = await createTwoPhotos(site);
     await openGallery(site);
     await pressControl(/^Photo, Fender/);
 
@@ -224,7 +206,7 @@ describe('Photo detail', () => {
   });
 
   test('unlinks an issue', async () => {
-    const { fender } = await createTwoPhotos();
+    const { fender } = await createTwoPhotos(site);
     await linkPhoto(site.owner, await createIssue(site.owner, site.project), fender);
     const app = await openGallery(site);
     await pressControl(/^Photo, Fender/);
@@ -237,7 +219,7 @@ describe('Photo detail', () => {
   });
 
   test('creates an issue from a photo with no GPS after asking for a pin', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
     await pressControl(/^Photo, Fender/);
 
@@ -249,7 +231,7 @@ describe('Photo detail', () => {
 
 describe('delete', () => {
   test('writes nothing while Undo is offered', async () => {
-    const { quayWall } = await createTwoPhotos();
+    const { quayWall } = await createTwoPhotos(site);
     const client = getClient(await openGallery(site));
 
     await deleteQuayWall();
@@ -260,7 +242,7 @@ describe('delete', () => {
   });
 
   test('Undo shows the photo again', async () => {
-    await createTwoPhotos();
+    await createTwoPhotos(site);
     await openGallery(site);
     await deleteQuayWall();
 
@@ -271,7 +253,7 @@ describe('delete', () => {
   });
 
   test('removes the photo, its links and its files when the Undo window ends', async () => {
-    const { quayWall } = await createTwoPhotos();
+    const { quayWall } = await createTwoPhotos(site);
     await linkPhoto(site.owner, await createIssue(site.owner, site.project), quayWall);
     const app = await openGallery(site);
 

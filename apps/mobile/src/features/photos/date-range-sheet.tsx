@@ -1,14 +1,10 @@
-import { formatDate } from '@site-inspection/domain/dates';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { Chip, ChipGroup } from '../../ui/chip';
-import { DateSheet } from '../../ui/date-sheet';
-import { ListRow } from '../../ui/list-row';
+import { DateRow } from '../../ui/date-sheet';
 import { Sheet } from '../../ui/sheet';
 import { type DateRange, listDatePresets, sortDateRange } from './gallery-filter';
-
-const END_LABELS = { startDate: 'From', endDate: 'To' };
 
 interface DateRangeSheetProps {
   range: DateRange;
@@ -18,22 +14,13 @@ interface DateRangeSheetProps {
 }
 
 export function DateRangeSheet({ range, today, onChange, onClose }: DateRangeSheetProps): ReactNode {
-  const [editedEnd, setEditedEnd] = useState<keyof DateRange | null>(null);
-
   function selectPreset(preset: DateRange): void {
     onChange(preset);
     onClose();
   }
 
-  function renderEnd(end: keyof DateRange): ReactNode {
-    const date = range[end];
-    return (
-      <ListRow
-        label={END_LABELS[end]}
-        value={date ? formatDate(date, 'medium') : 'Any'}
-        onPress={() => setEditedEnd(end)}
-      />
-    );
+  function changeRange(changes: DateRange): void {
+    onChange(sortDateRange({ ...range, ...changes }));
   }
 
   return (
@@ -49,17 +36,19 @@ export function DateRangeSheet({ range, today, onChange, onClose }: DateRangeShe
         ))}
       </ChipGroup>
       <RowGroup>
-        {renderEnd('startDate')}
-        {renderEnd('endDate')}
-      </RowGroup>
-      {editedEnd && (
-        <DateSheet
-          title={END_LABELS[editedEnd]}
-          value={range[editedEnd] ?? null}
-          onSelect={(date) => onChange(sortDateRange({ ...range, [editedEnd]: date ?? undefined }))}
-          onClose={() => setEditedEnd(null)}
+        <DateRow
+          label="From"
+          emptyLabel="Any date"
+          value={range.startDate ?? null}
+          onSelect={(date) => changeRange({ startDate: date ?? undefined })}
         />
-      )}
+        <DateRow
+          label="To"
+          emptyLabel="Any date"
+          value={range.endDate ?? null}
+          onSelect={(date) => changeRange({ endDate: date ?? undefined })}
+        />
+      </RowGroup>
     </Sheet>
   );
 }

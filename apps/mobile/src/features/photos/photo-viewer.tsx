@@ -70,7 +70,13 @@ export function PhotoViewer({ photo, photos, photoIndex, onIndexChange, onDelete
           onPress={toggleExpansion}
         />
       </Header>
-      <ScrollView scrollEnabled={!isZoomed} alwaysBounceVertical={false} onLayout={handleLayout}>
+      <ScrollView
+        // By default it would take the first tap in a descendant's sheet, and only close the keyboard.
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={!isZoomed}
+        alwaysBounceVertical={false}
+        onLayout={handleLayout}
+      >
         <PhotoPager
           photos={photos}
           shapesByPhotoId={isMarkupShown ? photoIndex.shapesByPhotoId : undefined}
