@@ -8,6 +8,7 @@ import { HEADER_HEIGHT } from './header';
 import { Icon } from './icon';
 import { COMPACT_FONT_SCALE } from './text';
 import { createStyleHook, useColors, useScheme } from './theme';
+import { useBackButton } from './use-back-button';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -42,6 +43,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 /** Replaces a screen's header while the user searches. */
 export function SearchBar({ onCancel, ...fieldProps }: SearchFieldProps & { onCancel: () => void }): ReactNode {
   const styles = useStyles();
+  useBackButton(true, onCancel);
   return (
     <View style={styles.bar}>
       <View style={styles.field}>

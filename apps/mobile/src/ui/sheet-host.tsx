@@ -22,7 +22,10 @@ export function runAfterSheetCloses(runAction: () => void): void {
   setTimeout(runAction, DISMISS_DELAY_MS);
 }
 
-/** Presents a Modal. A host inside another host shares that Modal, because iOS cannot reliably stack two. */
+/**
+ * Presents a Modal. A host inside another host shares that Modal, because iOS cannot reliably stack two. Its
+ * `children` then render one commit late, so a text field among them must hold its own state.
+ */
 export function SheetHost(layer: Layer): ReactNode {
   const parentStore = use(LayerStoreContext);
   return parentStore ? <NestedLayer store={parentStore} {...layer} /> : <RootLayer {...layer} />;

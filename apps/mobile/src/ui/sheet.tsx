@@ -1,7 +1,7 @@
 import { OVERLAY_COLORS, RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { SheetHost } from './sheet-host';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { createStyleHook } from './theme';
 
@@ -108,14 +109,10 @@ function SheetPanel({ title, message, onClose, footer, hasList = false, children
         {hasList ? (
           <View style={styles.flexible}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <SheetScrollView>
             {message ? <Text color="textSecondary">{message}</Text> : null}
             {children}
-          </ScrollView>
+          </SheetScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
@@ -151,6 +148,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.border,
   },
   title: { flex: 1, paddingVertical: 11, fontSize: 20, lineHeight: 26 },
-  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 }));

@@ -2,9 +2,9 @@ import { CONTROL_HEIGHT, RADII } from '@site-inspection/design/tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT_FAMILIES } from './fonts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -105,6 +105,11 @@ export function FormField<Values extends FieldValues, Output>({
 
 export function ErrorText({ message }: { message?: string | null }): ReactNode {
   const styles = useStyles();
+  // Only Android implements `aria-live`.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>

@@ -54,11 +54,11 @@ export function TextSheet<Value>({
       hasUnsavedInput={text.trim() !== initialValue}
       footer={<Button label={submitLabel} isBusy={submission.isRunning} onPress={submitText} />}
     >
-      <TextField
+      <StatefulField
         autoFocus
         {...(!fieldProps.multiline && { returnKeyType: 'done', onSubmitEditing: submitText })}
         {...fieldProps}
-        value={text}
+        defaultValue={initialValue}
         onChangeText={setText}
         error={validationMessage ?? submission.errorMessage}
       />
@@ -76,4 +76,18 @@ export function TextSheet<Value>({
       )}
     </Sheet>
   );
+}
+
+/**
+ * A nested sheet receives its content one commit late. With a `value` that late, TextInput reverts each keystroke
+ * and applies it again, which moves the caret and ends autocorrection. So the value is state inside the content.
+ */
+function StatefulField({ defaultValue, onChangeText, ...props }: TextFieldProps): ReactNode {
+  const [text, setText] = useState(defaultValue);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
+  return <TextField {...props} value={text} onChangeText={changeText} />;
 }
