@@ -36,7 +36,9 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: {},
   geocodeAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 const CENTER = { lat: 60, lng: 10 };
@@ -203,4 +205,15 @@ describe('findAddress', () => {
 
     await expect(nativeLocationService.findAddress('Oslo')).rejects.toMatchObject({ code: 'service_unavailable' });
   });
+});
+
+test.each([
+  [true, false],
+  [false, true],
+])('with location services enabled %s, mayShowUserSettingsDialog is %s', async (isEnabled, expectedValue) => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);
+
+  await nativeLocationService.watchPosition(jest.fn());
+
+  expect(jest.mocked(Location.watchPositionAsync).mock.lastCall?.[0].mayShowUserSettingsDialog).toBe(expectedValue);
 });

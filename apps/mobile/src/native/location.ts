@@ -3,6 +3,7 @@ import {
   Accuracy,
   geocodeAsync,
   getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchHeadingAsync,
   watchPositionAsync,
@@ -19,7 +20,9 @@ export const nativeLocationService: LocationService = {
   requestPermission: async () => convertPermission(await requestForegroundPermissionsAsync()),
 
   async watchPosition(listener) {
-    const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
+    // By default Android also asks when only network location is off, and a refusal then disables GPS as well.
+    const options = { ...WATCH_OPTIONS, mayShowUserSettingsDialog: !(await hasServicesEnabledAsync()) };
+    const subscription = await watchPositionAsync(options, ({ coords, timestamp }) => {
       // iOS marks an invalid position with a negative accuracy.
       if ((coords.accuracy ?? 0) >= 0)
         listener({
