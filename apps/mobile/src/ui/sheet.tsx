@@ -27,6 +27,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** The content is a list that scrolls by itself. The sheet is then full height. */
   hasList?: boolean;
+  /** For a running task that closing cancels: a tap that only keeps the screen awake must not do that. */
+  ignoresOutsideTap?: boolean;
   children?: ReactNode;
 }
 
@@ -67,7 +69,15 @@ export function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => void; on
   );
 }
 
-function SheetPanel({ title, message, onClose, footer, hasList = false, children }: SheetProps): ReactNode {
+function SheetPanel({
+  title,
+  message,
+  onClose,
+  footer,
+  hasList = false,
+  ignoresOutsideTap = false,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -91,7 +101,7 @@ function SheetPanel({ title, message, onClose, footer, hasList = false, children
       style={[styles.container, { paddingTop: insets.top + 12 }]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.flexible} />
+        <Pressable aria-hidden tabIndex={-1} disabled={ignoresOutsideTap} onPress={onClose} style={styles.flexible} />
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}

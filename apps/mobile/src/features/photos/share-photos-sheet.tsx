@@ -84,6 +84,7 @@ export function SharePhotosSheet({ photos, onClose }: { photos: readonly Photo[]
   return (
     <Sheet
       title={photos.length === 1 ? 'Share photo' : `Share ${formatCount(photos.length, 'photo')}`}
+      ignoresOutsideTap={preparation.isRunning}
       onClose={cancelSharing}
       footer={footer}
     >

@@ -50,6 +50,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title="Export project"
       message="One ZIP file with the original photos, markup, reports, issues, history and measurements, and checksums that show if anything is changed later."
+      ignoresOutsideTap={download.isRunning}
       onClose={onClose}
       footer={
         <Button

@@ -140,6 +140,7 @@ function ReportForm({
         <Sheet
           title="Generating the PDF"
           message={`Keep the app open · ${percent}%`}
+          ignoresOutsideTap
           onClose={cancelGeneration}
           footer={<Button label="Cancel" variant="secondary" onPress={cancelGeneration} />}
         >
