@@ -11,8 +11,8 @@ import { Screen } from '../../ui/screen';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { buildLinkChange } from '../issues/photo-links';
-import { usePhotoIndex } from '../photos/use-photo-index';
 import { useFieldDefaults } from '../projects/use-field-defaults';
+import { useProjectContent } from '../projects/use-project-content';
 import { useRecord } from '../workspaces/workspace-context';
 import { CameraGate } from './camera-gate';
 import { CameraHeader } from './camera-header';
@@ -41,7 +41,7 @@ function CameraContent(): ReactNode {
   const issue = useRecord('issues', linking.issueId);
   const [shotIds, setShotIds] = useState<readonly string[]>([]);
   const [hasLastShotFailed, setHasLastShotFailed] = useState(false);
-  const photos = usePhotoIndex()?.photos;
+  const photos = useProjectContent()?.photos;
   const photosById = useMemo(() => indexById(photos ?? []), [photos]);
   const shots = shotIds.flatMap((id) => photosById.get(id) ?? []);
   const lastPhoto = shots.at(-1);
