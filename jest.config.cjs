@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that publish only ES modules, Flow or JSX. A name also matches its prefixed packages. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -26,6 +28,8 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/test/screens', '<rootDir>/test/native'],
     testEnvironment: '<rootDir>/test/screens/support/environment.cjs',
+    // A global lookup in Jest's sandbox is slow, and React makes several for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Reflect', 'Set', 'String', 'Symbol'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
@@ -42,6 +46,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/screens/support/start-server.cjs',
   globalTeardown: '<rootDir>/test/screens/support/stop-server.cjs',
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
 };

@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Session } from '@site-inspection/domain/api/auth';
@@ -8,13 +9,14 @@ import { Runtime } from '@site-inspection/mobile/src/sync/runtime';
 import { listPendingItems } from '@site-inspection/mobile/src/sync/work-items';
 import type { WorkspaceClient } from '@site-inspection/mobile/src/sync/workspace-client';
 import { act, configure, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import type { FakeDeviceState } from '../../../dev/stand-ins/fake-device';
 import type { TestUser } from '../../support/test-users';
 import { createTestServices, type TestServices } from './test-services';
 
 const ROUTES_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile/src/routes');
+const MODULE_LOAD_TIMEOUT_MS = 600_000;
 /** Sync changes state at any time, as on a phone, so updates outside `act` are expected. */
 const ACT_WARNING_PATTERN = /not wrapped in act|not configured to support act/;
 
@@ -35,10 +37,17 @@ const logError = console.error;
 console.error = (...args: unknown[]) => ACT_WARNING_PATTERN.test(String(args[0])) || logError(...args);
 configure({ asyncUtilTimeout: Number(process.env.SCREEN_TIMEOUT_MS ?? 30_000) });
 
+// Loading every screen first keeps Babel's work on a cold cache out of the first test's timeout.
+beforeAll(() => {
+  const routes = getMockContext(ROUTES_DIRECTORY);
+  for (const routePath of routes.keys()) routes(routePath);
+}, MODULE_LOAD_TIMEOUT_MS);
+
 afterEach(async () => {
   for (const { app, rootDirectory } of launchedApps.splice(0)) {
     await app.runtime.stopRuntime();
-    rmSync(rootDirectory, { recursive: true, force: true, maxRetries: 5 });
+    // A download that had already finished may still be writing its file.
+    await rm(rootDirectory, { recursive: true, force: true, maxRetries: 10 });
   }
 });
 
