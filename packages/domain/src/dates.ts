@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { HOUR_MS, MINUTE_MS } from './clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './clock';
 import type { Photo } from './records/photo';
 
 type CaptureTime = Pick<Photo, 'taken_at' | 'utc_offset_minutes'>;
@@ -38,6 +38,19 @@ export function getLocalDate(instant: number): string {
 /** Returns the calendar date where the photo was taken, in any reader's time zone. */
 export function getCaptureDate(photo: CaptureTime): string {
   return formatWallClock(photo).slice(0, 10);
+}
+
+/** Returns `getCaptureDate` as days since 1970-01-01. It allocates nothing, so it suits loops over every photo. */
+export function getCaptureEpochDay(photo: CaptureTime): number {
+  return Math.floor(getWallClockTime(photo) / DAY_MS);
+}
+
+export function convertToEpochDay(calendarDate: string): number {
+  return Date.parse(calendarDate) / DAY_MS;
+}
+
+export function convertFromEpochDay(epochDay: number): string {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** "9 Jan 2027, 09:14": the local time where the photo was taken. */
@@ -86,5 +99,9 @@ export function isSameYear(firstDate: string, secondDate: string): boolean {
 }
 
 function formatWallClock(photo: CaptureTime): string {
-  return new Date(photo.taken_at + photo.utc_offset_minutes * MINUTE_MS).toISOString();
+  return new Date(getWallClockTime(photo)).toISOString();
+}
+
+function getWallClockTime(photo: CaptureTime): number {
+  return photo.taken_at + photo.utc_offset_minutes * MINUTE_MS;
 }

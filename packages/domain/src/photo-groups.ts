@@ -1,5 +1,5 @@
 import { groupByKey, indexById } from './collections';
-import { getCaptureDate } from './dates';
+import { convertFromEpochDay, getCaptureEpochDay } from './dates';
 import type { Photo } from './records/photo';
 import type { Phase } from './records/project';
 
@@ -18,8 +18,8 @@ export function groupPhotos(photos: readonly Photo[], phases: readonly Phase[]):
   return [...photosByPhase].map(([phase, phasePhotos]) => ({
     phase,
     photoCount: phasePhotos.length,
-    days: [...groupByKey(phasePhotos, getCaptureDate)]
-      .map(([date, dayPhotos]) => ({ date, photos: dayPhotos }))
+    days: [...groupByKey(phasePhotos, getCaptureEpochDay)]
+      .map(([epochDay, dayPhotos]) => ({ date: convertFromEpochDay(epochDay), photos: dayPhotos }))
       .sort((a, b) => (a.date < b.date ? 1 : -1)),
   }));
 }

@@ -25,24 +25,30 @@ export interface LinkedPhoto {
 type LinkContent = Pick<ProjectContent, 'issues' | 'photos' | 'issuePhotos'>;
 
 /** Joins each link with its issue and photo, oldest photo first. Skips a link whose issue or photo is absent. */
-function listLinkedPhotos(content: LinkContent): LinkedPhoto[] {
+function groupLinks(content: LinkContent, column: 'issue_id' | 'photo_id'): Map<string, LinkedPhoto[]> {
   const issuesById = indexById(content.issues);
   const photosById = indexById(content.photos);
-  return content.issuePhotos
-    .flatMap((link) => {
-      const issue = issuesById.get(link.issue_id);
-      const photo = photosById.get(link.photo_id);
-      return issue && photo ? [{ link, issue, photo }] : [];
-    })
-    .sort((a, b) => a.photo.taken_at - b.photo.taken_at || a.issue.number - b.issue.number);
+  const linkedPhotos: LinkedPhoto[] = [];
+  for (const link of content.issuePhotos) {
+    const issue = issuesById.get(link.issue_id);
+    const photo = photosById.get(link.photo_id);
+    if (issue && photo) linkedPhotos.push({ link, issue, photo });
+  }
+  const groups = groupByKey(linkedPhotos, ({ link }) => link[column]);
+  for (const group of groups.values()) group.sort(compareLinkedPhotos);
+  return groups;
+}
+
+function compareLinkedPhotos(a: LinkedPhoto, b: LinkedPhoto): number {
+  return a.photo.taken_at - b.photo.taken_at || a.issue.number - b.issue.number;
 }
 
 export function groupLinksByIssue(content: LinkContent): Map<string, LinkedPhoto[]> {
-  return groupByKey(listLinkedPhotos(content), ({ issue }) => issue.id);
+  return groupLinks(content, 'issue_id');
 }
 
 export function groupLinksByPhoto(content: LinkContent): Map<string, LinkedPhoto[]> {
-  return groupByKey(listLinkedPhotos(content), ({ photo }) => photo.id);
+  return groupLinks(content, 'photo_id');
 }
 
 export function sortPhases(phases: readonly Phase[]): Phase[] {

@@ -1,7 +1,11 @@
 /** Letters whose accent is not a separable combining mark, and case variants with no one-to-one mapping. */
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
 
+const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
+
 function foldText(text: string): string {
+  // On Android, each `normalize` call goes through Java.
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,4 +1,4 @@
-import { addCalendarDays, formatShortDate, getCaptureDate } from '@site-inspection/domain/dates';
+import { addCalendarDays, convertToEpochDay, formatShortDate, getCaptureEpochDay } from '@site-inspection/domain/dates';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import { createTextMatcher } from '@site-inspection/domain/text-search';
 
@@ -16,12 +16,14 @@ export function filterPhotos(
   { phaseId, startDate, endDate, query = '' }: GalleryFilter,
 ): Photo[] {
   const isMatch = createTextMatcher(query);
+  const startDay = startDate ? convertToEpochDay(startDate) : null;
+  const endDay = endDate ? convertToEpochDay(endDate) : null;
   return photos.filter(
     (photo) =>
       (!phaseId || (photo.phase_id ?? NO_PHASE_ID) === phaseId) &&
-      (!startDate || getCaptureDate(photo) >= startDate) &&
-      (!endDate || getCaptureDate(photo) <= endDate) &&
-      isMatch(`${photo.caption} ${photo.location_label ?? ''}`),
+      (startDay === null || getCaptureEpochDay(photo) >= startDay) &&
+      (endDay === null || getCaptureEpochDay(photo) <= endDay) &&
+      (!query || isMatch(`${photo.caption} ${photo.location_label ?? ''}`)),
   );
 }
 
