@@ -12,6 +12,7 @@ const SLIDE_UP_ROUTE_NAMES = [
 ];
 
 export function getStackOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  if (!SLIDE_UP_ROUTE_NAMES.includes(route.name)) return { headerShown: false };
+  // From iOS 26 the back swipe starts anywhere by default, and competes with maps, the photo pager and the slider.
+  if (!SLIDE_UP_ROUTE_NAMES.includes(route.name)) return { headerShown: false, fullScreenGestureEnabled: false };
   return { headerShown: false, animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false };
 }
