@@ -7,6 +7,8 @@ export interface LiveQuery<Item> {
   subscribe: (onChange: () => void) => () => void;
   /** Undefined until the first read completes. Throws if that read failed. The order is unspecified. */
   getSnapshot: () => readonly Item[] | undefined;
+  /** Like `getSnapshot`, but undefined after a failed read. */
+  peekRecords: () => readonly Item[] | undefined;
 }
 
 const queriesByDatabase = new WeakMap<LocalDatabase, Map<string, LiveQuery<unknown>>>();
@@ -55,6 +57,7 @@ function createLiveQuery<Table extends LocalTable>(
       if (result.error) throw new Error(`reading table ${table} failed`, { cause: result.error });
       return result.records;
     },
+    peekRecords: () => result.records,
   };
 }
 
@@ -64,14 +67,14 @@ function watchRecords<Table extends LocalTable>(
   filter: RecordFilter,
   onResult: (result: { records?: LocalRecord<Table>[]; error?: unknown }) => void,
 ): () => void {
-  const conditions = Object.entries(filter);
+  const columns = Object.keys(filter);
   const recordsById = new Map<string, LocalRecord<Table>>();
   // Batches that commit during the first read are applied after it.
   let earlyEvents: RecordEvent<Table>[] | null = [];
   let isActive = true;
 
   function isMatch(record: Fields): boolean {
-    return conditions.every(([column, value]) => record[column] === value);
+    return columns.every((column) => record[column] === filter[column]);
   }
 
   function applyEvents(events: readonly RecordEvent<Table>[]): boolean {
@@ -89,9 +92,13 @@ function watchRecords<Table extends LocalTable>(
     else if (applyEvents(events)) onResult({ records: [...recordsById.values()] });
   });
 
-  database.fetchRecords(table, filter).then(
+  // While another query holds the whole table, this one shares its records instead of reading them again.
+  const tableRecords = getLiveQuery(database, table).peekRecords();
+  const firstRead = tableRecords ? Promise.resolve(tableRecords.filter(isMatch)) : database.fetchRecords(table, filter);
+  firstRead.then(
     (records) => {
-      applyEvents([...records.map((record) => ({ id: record.id, record })), ...(earlyEvents ?? [])]);
+      for (const record of records) recordsById.set(record.id, record);
+      applyEvents(earlyEvents ?? []);
       earlyEvents = null;
       if (isActive) onResult({ records: [...recordsById.values()] });
     },

@@ -3,7 +3,7 @@ import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Photo } from '@site-inspection/domain/records/photo';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Download from 'lucide-react-native/icons/download';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -41,11 +41,7 @@ import { type MapTarget, useMapMarkers } from './use-map-markers';
 import { useOwnPosition } from './use-own-position';
 
 export function MapScreen(): ReactNode {
-  const liveContent = useProjectContent();
-  // Clustering thousands of photos is slow, so a map that another screen covers does not follow changes.
-  const [content, setContent] = useState(liveContent);
-  const isFocused = useIsFocused();
-  if (isFocused && content !== liveContent) setContent(liveContent);
+  const content = useProjectContent();
   return <Screen isEdgeToEdge>{content ? <SiteMap content={content} /> : <MapSkeleton />}</Screen>;
 }
 

@@ -5,7 +5,7 @@ import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Phase } from '@site-inspection/domain/records/project';
 import { useMemo } from 'react';
 import { useHiddenPhotoIds } from '../photos/photo-deletion';
-import { useRecords } from '../workspaces/workspace-context';
+import { useFocusedRecords } from '../workspaces/workspace-context';
 import { useProject } from './project-context';
 
 /**
@@ -15,11 +15,11 @@ import { useProject } from './project-context';
 export function useProjectContent(): ProjectContent | undefined {
   const { project, phases } = useProject();
   const filter = { project_id: project.id };
-  const storedPhotos = useRecords('photos', filter);
-  const storedIssues = useRecords('issues', filter);
-  const storedMeasurements = useRecords('measurements', filter);
-  const markups = useRecords('markups', filter);
-  const issuePhotos = useRecords('issue_photos', filter);
+  const storedPhotos = useFocusedRecords('photos', filter);
+  const storedIssues = useFocusedRecords('issues', filter);
+  const storedMeasurements = useFocusedRecords('measurements', filter);
+  const markups = useFocusedRecords('markups', filter);
+  const issuePhotos = useFocusedRecords('issue_photos', filter);
 
   const hiddenIds = useHiddenPhotoIds();
   const photos = useMemo(

@@ -3,7 +3,7 @@ import type { Membership, Workspace } from '@site-inspection/domain/records/work
 import { createContext } from 'react';
 import type { RecordFilter } from '../../database/local-database';
 import type { LocalRecord, LocalTable } from '../../database/tables';
-import { useLiveQuery } from '../../database/use-live-query';
+import { useFocusedLiveQuery, useLiveQuery } from '../../database/use-live-query';
 import { useRequiredContext } from '../../services/context';
 import type { WorkspaceClient } from '../../sync/workspace-client';
 
@@ -34,6 +34,14 @@ export function useRecords<Table extends LocalTable>(
   filter?: RecordFilter,
 ): readonly LocalRecord<Table>[] | undefined {
   return useLiveQuery(useWorkspace().client.database, table, filter);
+}
+
+/** Like `useRecords`, for lists that are costly to show: a covered screen catches up when it regains focus. */
+export function useFocusedRecords<Table extends LocalTable>(
+  table: Table,
+  filter?: RecordFilter,
+): readonly LocalRecord<Table>[] | undefined {
+  return useFocusedLiveQuery(useWorkspace().client.database, table, filter);
 }
 
 /** Returns undefined while the record loads, and null if it does not exist. */
