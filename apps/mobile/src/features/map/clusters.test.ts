@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createClusterIndex } from './clusters';
+import { createClusterIndex, findExpansionZoom } from './clusters';
 
 const SIZE = { width: 390, height: 844 };
 const CENTER = { lat: 0, lng: 0 };
@@ -35,4 +35,14 @@ test('lists an item across the antimeridian', () => {
   const listClusters = createClusterIndex([{ id: 'a', lat: 0, lng: -179.9999 }]);
 
   expect(listClusters({ center: { lat: 0, lng: 179.9999 }, zoom: 18 }, SIZE)).toHaveLength(1);
+});
+
+test('a cluster of two items 11 m apart splits at zoom 20', () => {
+  expect(findExpansionZoom({ id: 'a+2', position: CENTER, items: NEIGHBOURS }, 17)).toBe(20);
+});
+
+test('a cluster of items at one position never splits', () => {
+  const items = ['a', 'b'].map((id) => ({ id, ...CENTER }));
+
+  expect(findExpansionZoom({ id: 'a+2', position: CENTER, items }, 17)).toBe(Infinity);
 });

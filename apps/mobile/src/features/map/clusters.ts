@@ -13,8 +13,6 @@ export interface Cluster<Item> {
   id: string;
   position: Coordinates;
   items: Item[];
-  /** The zoom at which it splits. Above MAX_MAP_ZOOM if it never does. */
-  expansionZoom: number;
 }
 
 interface Locatable {
@@ -23,17 +21,53 @@ interface Locatable {
   lng: number | null;
 }
 
-/** Indexes the items that have a position, and returns the function that lists the clusters near a viewport. */
+interface PointProperties<Item> {
+  item: Item;
+  position: Coordinates;
+}
+
+type ZoomIndex<Item> = Supercluster<PointProperties<Item>, object>;
+
+/** Returns the function that lists the clusters near a viewport. It clusters each zoom when it is first shown. */
 export function createClusterIndex<Item extends Locatable>(
   items: readonly Item[],
   radiusPx = PIN_RADIUS_PX,
 ): (viewport: MapViewport, size: PixelSize) => Cluster<Item>[] {
-  const index = new Supercluster<{ item: Item; position: Coordinates }, object>({
+  const indexesByZoom = new Map<number, ZoomIndex<Item>>();
+
+  return function listClusters(viewport, size) {
+    const zoom = Math.min(MAX_MAP_ZOOM, Math.max(0, Math.round(viewport.zoom)));
+    const index = indexesByZoom.get(zoom) ?? clusterItems(items, zoom, radiusPx);
+    indexesByZoom.set(zoom, index);
+    const { west, south, east, north } = computeNearbyBounds(viewport, size);
+    return index.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => {
+      if ('item' in properties)
+        return { id: properties.item.id, position: properties.position, items: [properties.item] };
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item);
+      const lowestId = members.map(({ id }) => id).reduce((a, b) => (a < b ? a : b));
+      return { id: `${lowestId}+${members.length}`, position: { lat, lng }, items: members };
+    });
+  };
+}
+
+/** Returns the first zoom above `currentZoom` at which a cluster of pins splits, or Infinity if it never does. */
+export function findExpansionZoom({ items }: Cluster<Locatable>, currentZoom: number): number {
+  for (let zoom = Math.round(currentZoom) + 1; zoom <= MAX_MAP_ZOOM; zoom += 1) {
+    if (clusterItems(items, zoom, PIN_RADIUS_PX).getClusters([-180, -90, 180, 90], zoom).length > 1) return zoom;
+  }
+  return Infinity;
+}
+
+/** Skips the items that have no position. */
+function clusterItems<Item extends Locatable>(items: readonly Item[], zoom: number, radiusPx: number): ZoomIndex<Item> {
+  const index: ZoomIndex<Item> = new Supercluster({
     radius: radiusPx,
     extent: TILE_SIZE,
-    maxZoom: MAX_MAP_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
   });
-  index.load(
+  return index.load(
     items.flatMap((item) => {
       if (item.lat === null || item.lng === null) return [];
       return {
@@ -43,28 +77,4 @@ export function createClusterIndex<Item extends Locatable>(
       };
     }),
   );
-
-  return function listClusters(viewport, size) {
-    const { west, south, east, north } = computeNearbyBounds(viewport, size);
-    return index
-      .getClusters([west, south, east, north], Math.min(MAX_MAP_ZOOM, Math.round(viewport.zoom)))
-      .map(({ geometry, properties }) => {
-        if ('item' in properties)
-          return {
-            id: properties.item.id,
-            position: properties.position,
-            items: [properties.item],
-            expansionZoom: Infinity,
-          };
-        const [lng = 0, lat = 0] = geometry.coordinates;
-        const members = index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.item);
-        const lowestId = members.map(({ id }) => id).reduce((a, b) => (a < b ? a : b));
-        return {
-          id: `${lowestId}+${members.length}`,
-          position: { lat, lng },
-          items: members,
-          expansionZoom: index.getClusterExpansionZoom(properties.cluster_id),
-        };
-      });
-  };
 }

@@ -28,10 +28,10 @@ export function fitSiteViewport(
 
 /** Shows the issues on the site, or else its photos. A stray position far away does not zoom the map out. */
 export function getOpeningViewport(project: Project, content: ProjectContent, size: PixelSize): MapViewport {
-  const photoPositions = content.photos.flatMap(listPositions);
   const isOnSite = (position: Coordinates): boolean => isPositionInPack(position, project);
-  const candidates = [content.issues.filter(isOnSite), photoPositions.filter(isOnSite), content.issues];
-  return fitSiteViewport(project, candidates.find((positions) => positions.length > 0) ?? [], size, SITE_ZOOM);
+  const siteIssues = content.issues.filter(isOnSite);
+  const positions = siteIssues.length > 0 ? siteIssues : content.photos.flatMap(listPositions).filter(isOnSite);
+  return fitSiteViewport(project, positions.length > 0 ? positions : content.issues, size, SITE_ZOOM);
 }
 
 export function listPositions(record: Issue | Photo | Measurement): Coordinates[] {

@@ -2,7 +2,6 @@ import type { ProjectContent } from '@site-inspection/domain/project-content';
 import { useMemo, useState } from 'react';
 import { filterIssues, type IssueFilter, OPEN_ISSUE_FILTER } from '../issues/issue-filter';
 import { useToday } from '../issues/use-today';
-import { useHiddenPhotoIds } from '../photos/photo-deletion';
 import { omitPinnedPhotos } from './pinned-photos';
 import type { MapContent } from './use-map-markers';
 
@@ -21,16 +20,15 @@ export function useMapFilter(content: ProjectContent): {
 } {
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const today = useToday();
-  const hiddenPhotoIds = useHiddenPhotoIds();
   const issues = useMemo(
     () => filterIssues(content.issues, filter.issues, today),
     [content.issues, filter.issues, today],
   );
-  const photos = useMemo(() => {
-    if (!filter.hasPhotos) return [];
-    const visiblePhotos = content.photos.filter(({ id }) => !hiddenPhotoIds.has(id));
-    return omitPinnedPhotos({ photos: visiblePhotos, issues, issuePhotos: content.issuePhotos });
-  }, [content.photos, content.issuePhotos, issues, filter.hasPhotos, hiddenPhotoIds]);
+  const photos = useMemo(
+    () =>
+      filter.hasPhotos ? omitPinnedPhotos({ photos: content.photos, issues, issuePhotos: content.issuePhotos }) : [],
+    [content.photos, content.issuePhotos, issues, filter.hasPhotos],
+  );
   const measurements = useMemo(
     () => (filter.hasMeasurements ? content.measurements : []),
     [content.measurements, filter.hasMeasurements],

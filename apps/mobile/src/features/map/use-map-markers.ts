@@ -8,7 +8,7 @@ import { isMeasurementLegible } from '../measurements/measurement-layout';
 import { buildMeasurementMarker } from '../measurements/measurement-markers';
 import { useUnits } from '../measurements/use-units';
 import { buildIssueClusterMarker, buildPhotoMarker } from './cluster-markers';
-import { type Cluster, createClusterIndex } from './clusters';
+import { type Cluster, createClusterIndex, findExpansionZoom } from './clusters';
 import { buildIssueMarker } from './issue-marker';
 import { type MapCamera, PIN_ZOOM } from './use-map-camera';
 
@@ -53,10 +53,11 @@ export function useMapMarkers(
   const listPhotoClusters = useMemo(() => createClusterIndex(photos, PHOTO_CLUSTER_RADIUS_PX), [photos]);
 
   return useMemo(() => {
-    function expandCluster({ position, expansionZoom, items }: Cluster<Issue>): void {
+    function expandCluster(cluster: Cluster<Issue>): void {
+      const expansionZoom = findExpansionZoom(cluster, viewport.zoom);
       if (expansionZoom <= MAX_EXPANSION_ZOOM && viewport.zoom < PIN_ZOOM)
-        showViewport({ center: position, zoom: expansionZoom });
-      else onPress({ type: 'issues', issues: items });
+        showViewport({ center: cluster.position, zoom: expansionZoom });
+      else onPress({ type: 'issues', issues: cluster.items });
     }
 
     const issueMarkers = listIssueClusters(viewport, size).map((cluster) => {
