@@ -6,6 +6,10 @@ const LOCATION_REASON =
   'Site Inspection Photo records where each photo is taken and shows your position on the site map.';
 const LIBRARY_REASON = 'Site Inspection Photo imports the photos that you choose into a project.';
 
+if (process.env.EAS_BUILD_PLATFORM === 'android' && !process.env.GOOGLE_MAPS_ANDROID_KEY) {
+  throw new Error('GOOGLE_MAPS_ANDROID_KEY is not set: an Android map view crashes without it');
+}
+
 const config: ExpoConfig = {
   name: 'Site Inspection Photo',
   slug: 'site-inspection-photo',

@@ -14,7 +14,8 @@ export const MAX_DESCRIPTION_LENGTH = 10_000;
 export const MAX_COMPANY_DETAILS_LENGTH = 400;
 
 export const MAX_SHAPE_COUNT = 500;
-export const MAX_SHAPE_POINT_COUNT = 500;
+/** With MAX_SHAPE_COUNT, this keeps a markup below the 2 MB that Android's SQLite can read in one row. */
+export const MAX_SHAPE_POINT_COUNT = 200;
 export const MAX_SHAPE_TEXT_LENGTH = 200;
 export const MAX_MEASUREMENT_POINT_COUNT = 2000;
 export const MAX_ISSUE_NUMBER = 1_000_000;

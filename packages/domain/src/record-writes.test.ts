@@ -33,3 +33,11 @@ test('the largest valid mutation fits in one push with 2 MB of others', () => {
 
   expect(JSON.stringify(fields).length + 2_000_000).toBeLessThan(MAX_PUSH_BYTES);
 }, 30_000);
+
+test("a photo full of the longest strokes fits in Android's 2 MB row", () => {
+  const points: Shape['points'] = Array.from({ length: MAX_SHAPE_POINT_COUNT }, () => [1 / 3, 2 / 3]);
+
+  const fields = parseWriteFields('markups', 'update', { shapes: buildShapes(MAX_SHAPE_COUNT, { points }) });
+
+  expect(JSON.stringify(fields).length).toBeLessThan(2_000_000);
+}, 30_000);

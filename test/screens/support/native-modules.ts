@@ -8,6 +8,8 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // React's development build captures a stack for every element, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
+// The preset's mock would record every call from React's scheduler.
+performance.now = () => Date.now();
 
 type Bridge = Record<string, (...args: unknown[]) => void>;
 

@@ -3,7 +3,12 @@ import { createTextSchema, idSchema } from '../fields';
 import { MAX_SHAPE_COUNT, MAX_SHAPE_POINT_COUNT, MAX_SHAPE_TEXT_LENGTH } from '../limits';
 import { writableRecordSchema } from './base';
 
-const unitIntervalSchema = z.number().min(0).max(1);
+/** Four decimals are a third of a pixel of an original. */
+const unitIntervalSchema = z
+  .number()
+  .min(0)
+  .max(1)
+  .overwrite((value) => Math.round(value * 10_000) / 10_000);
 const shapeIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** `[x, y]` as fractions of the upright image's width and height, from its top left corner. */

@@ -2,6 +2,7 @@
 import pentagon from '@lucide/icons/icons/pentagon';
 import ruler from '@lucide/icons/icons/ruler';
 import { Icon } from '@site-inspection/design/html/icon';
+import { getMeasurementName } from '@site-inspection/domain/labels';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatMeasurement, IMPERIAL_UNITS, METRIC_UNITS } from '@site-inspection/domain/units';
 import type { JSX } from 'preact';
@@ -9,7 +10,6 @@ import { useVisit } from '../visit';
 import { IssueLink } from './issue-title';
 
 const KIND_ICONS = { distance: ruler, area: pentagon };
-const KIND_LABELS = { distance: 'Distance', area: 'Area' };
 
 interface MeasurementListProps {
   measurements: readonly Measurement[];
@@ -27,7 +27,7 @@ export function MeasurementList({ measurements, hasIssueLinks = false }: Measure
           <li class="row">
             <Icon icon={KIND_ICONS[measurement.kind]} />
             <div class="row-label">
-              <bdi>{measurement.label || KIND_LABELS[measurement.kind]}</bdi>
+              <bdi>{getMeasurementName(measurement)}</bdi>
               {hasIssueLinks && issue && <IssueLink issue={issue} basePath={basePath} />}
             </div>
             <div class="row-value">
