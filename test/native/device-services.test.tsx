@@ -151,15 +151,13 @@ describe('store', () => {
   function mockPurchaseResult(errorCode?: string): void {
     const updateListener = jest.mocked(Iap.purchaseUpdatedListener).mockReturnValue({ remove: jest.fn() });
     const errorListener = jest.mocked(Iap.purchaseErrorListener).mockReturnValue({ remove: jest.fn() });
-    jest
-      .mocked(Iap.fetchProducts)
-      .mockResolvedValue([
-        {
-          id: 'pro_monthly',
-          displayPrice: '19,99 €',
-          subscriptionOffers: [{ offerTokenAndroid: 'offer-1' }],
-        } as Iap.ProductSubscriptionAndroid,
-      ]);
+    jest.mocked(Iap.fetchProducts).mockResolvedValue([
+      {
+        id: 'pro_monthly',
+        displayPrice: '19,99 €',
+        subscriptionOffers: [{ offerTokenAndroid: 'offer-1' }],
+      } as Iap.ProductSubscriptionAndroid,
+    ]);
     jest.mocked(Iap.requestPurchase).mockImplementation(() => {
       if (errorCode)
         errorListener.mock.lastCall?.[0](Object.assign(new Error(errorCode), { code: errorCode as Iap.ErrorCode }));

@@ -29,16 +29,14 @@ test('serves the core contract, from sign-up to a revoked link', async () => {
   expect((await owner.http.get(String(photo.media_url))).body).toEqual(jpeg);
   await owner.http.get(`${photo.media_url}?size=thumbnail`).expect('Content-Type', 'image/jpeg');
 
-  const { body: link } = await owner.http
-    .post(`/projects/${project.id}/links`)
-    .send({
-      kind: 'project',
-      name: 'Client',
-      phase_ids: [phase.id],
-      issue_ids: null,
-      show_measurements: false,
-      password: 'harbor',
-    });
+  const { body: link } = await owner.http.post(`/projects/${project.id}/links`).send({
+    kind: 'project',
+    name: 'Client',
+    phase_ids: [phase.id],
+    issue_ids: null,
+    show_measurements: false,
+    password: 'harbor',
+  });
   const linkPath = new URL(String(link.url)).pathname;
   const unlockResponse = await http.post(`${linkPath}/unlock`).type('form').send({ password: 'harbor' });
   await http

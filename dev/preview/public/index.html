@@ -6,11 +6,25 @@
     <title>Site Inspection Photo preview</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; }
-      #root { display: flex; }
-      * { scrollbar-width: none; }
-      input, textarea { outline: none; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
@@ -8,8 +7,12 @@ import { hasSystemErrorCode } from '../system-errors';
 
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
   return {
-    putFile: (key, sourcePath) => writeAtomically(path.join(rootDirectory, key), () => createReadStream(sourcePath)),
-    putBytes: (key, bytes) => writeAtomically(path.join(rootDirectory, key), () => bytes),
+    async putFile(key, sourcePath) {
+      // Opening first makes a missing source a rejection. A stream's own open error would be uncaught.
+      const stream = (await open(sourcePath)).createReadStream();
+      await writeAtomically(path.join(rootDirectory, key), stream).finally(() => stream.destroy());
+    },
+    putBytes: (key, bytes) => writeAtomically(path.join(rootDirectory, key), bytes),
     async getObject(key) {
       const handle = await open(path.join(rootDirectory, key)).catch(convertMissingToNull);
       if (!handle) return null;
@@ -37,12 +40,12 @@ function convertMissingToNull(error: unknown): null {
 }
 
 /** Flushes the file and then its directory, so that an acknowledged write survives a power loss. */
-async function writeAtomically(filePath: string, openContent: () => Buffer | Readable): Promise<void> {
+async function writeAtomically(filePath: string, content: Buffer | Readable): Promise<void> {
   const directory = path.dirname(filePath);
   const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
   await mkdir(directory, { recursive: true });
   try {
-    await writeFile(temporaryPath, openContent(), { flush: true });
+    await writeFile(temporaryPath, content, { flush: true });
     await rename(temporaryPath, filePath);
   } finally {
     await rm(temporaryPath, { force: true });
