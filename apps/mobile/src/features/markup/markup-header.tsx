@@ -1,6 +1,7 @@
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import { deriveMarkupId } from '@site-inspection/domain/derived-ids';
 import type { Photo } from '@site-inspection/domain/records/photo';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -24,7 +25,12 @@ export function MarkupHeader({ photo, history }: { photo: Photo; history: EditHi
   const { playHaptic } = useServices();
   const { client } = useWorkspace();
   const [step, setStep] = useState<'editing' | 'confirming' | 'leaving'>('editing');
-  usePreventRemove(hasChanges(history.edit), () => setStep('confirming'));
+  const navigation = useNavigation();
+  // It is on from the start, because turning it on at the first stroke would render every parent navigator.
+  usePreventRemove(step !== 'leaving', ({ data }) => {
+    if (hasChanges(history.edit)) setStep('confirming');
+    else navigation.dispatch(data.action);
+  });
   useEffect(() => {
     if (step === 'leaving') goBack();
   }, [step]);
