@@ -1,6 +1,7 @@
-import type { Browser, CDPSession, Locator, Page, Route } from '@playwright/test';
+import { type Browser, type CDPSession, expect, type Locator, type Page, type Route } from '@playwright/test';
 import { sessionSchema } from '@site-inspection/domain/api/auth';
 import type { Role } from '@site-inspection/domain/permissions';
+import type { MailMessage } from '@site-inspection/server/src/ports/mailer';
 import axios from 'axios';
 import type { PreviewDeviceChanges } from '../preview/device';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../server/demo/demo-accounts';
@@ -13,6 +14,7 @@ export const PHONE_SIZES = {
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
 const DRAG_STEP_COUNT = 8;
+const MAIL_TIMEOUT_MS = 30_000;
 /** Chromium logs every 4xx response, and LokiJS logs a short wait while it creates a database. */
 const EXPECTED_LOG_PATTERN = /^(Failed to load resource|Deleting database failed because it's blocked)/;
 
@@ -63,6 +65,28 @@ export class PreviewPhone {
   async openProject(name = 'Dock Repair'): Promise<void> {
     await this.pressControl(new RegExp(`^${name}`));
     await this.findControl('Gallery').waitFor();
+  }
+
+  /** Returns the newest message, once the server has sent `messageCount` of them. */
+  async receiveMail(messageCount = 1): Promise<MailMessage> {
+    const fetchMessages = async (): Promise<[MailMessage, ...MailMessage[]]> =>
+      (await axios.get<[MailMessage, ...MailMessage[]]>(`${this.server.url}/dev/mail/messages.json`)).data;
+    await expect.poll(fetchMessages, { timeout: MAIL_TIMEOUT_MS }).toHaveLength(messageCount);
+    return (await fetchMessages())[0];
+  }
+
+  /** Leaves the app for the HTML part of the message that `receiveMail` returns. */
+  async showMail(messageCount?: number): Promise<void> {
+    const { html } = await this.receiveMail(messageCount);
+    await this.page.goto('about:blank');
+    await this.page.setContent(html);
+  }
+
+  /** Leaves the app for the address of the link whose detail screen is open. */
+  async visitLink(): Promise<void> {
+    await this.pressControl('Copy');
+    await this.waitForText('Link copied');
+    await this.page.goto(await this.page.evaluate(() => navigator.clipboard.readText()));
   }
 
   setDevice(changes: PreviewDeviceChanges): Promise<void> {

@@ -4,11 +4,7 @@ import type { Scenario } from '../scenario';
 
 async function enterMailedCode(phone: PreviewPhone): Promise<void> {
   await phone.waitForText('Check your e-mail');
-  let code: string | undefined;
-  while (!code) {
-    const [message] = (await (await fetch(`${phone.server.url}/dev/mail/messages.json`)).json()) as { text: string }[];
-    code = /^\d{6}$/m.exec(message?.text ?? '')?.[0];
-  }
+  const [code = ''] = /^\d{6}$/m.exec((await phone.receiveMail()).text) ?? [];
   await phone.fillField('6-digit code', code);
 }
 

@@ -39,9 +39,7 @@ export const walkMainJob: Scenario['run'] = async (phone, captureState) => {
   await phone.waitForText('Never opened');
   await captureState('link');
 
-  await phone.pressControl('Copy');
-  await phone.waitForText('Link copied');
-  await phone.page.goto(await phone.page.evaluate(() => navigator.clipboard.readText()));
+  await phone.visitLink();
   await captureState('client-page');
 };
 
