@@ -36,6 +36,18 @@ describe('reports', () => {
     expect(text).not.toContain('Loose railing');
   });
 
+  test('generating a report holds the wake lock until the PDF is saved', async () => {
+    const { owner, projectPath } = await createTwoPhaseSite();
+    const app = await launchApp({ user: owner, url: `${projectPath}/new-report` });
+
+    await pressControl('Generate PDF');
+    await readPreviewedPdf(app);
+
+    const { acquireLock, releaseLock } = jest.mocked(app.services.wakeLock);
+    expect(acquireLock).toHaveBeenCalledTimes(1);
+    expect(releaseLock.mock.calls).toEqual(acquireLock.mock.calls);
+  });
+
   test('the builder remembers its choices after a restart', async () => {
     const { owner, projectPath } = await createTwoPhaseSite();
     const app = await launchApp({ user: owner, url: `${projectPath}/new-report` });

@@ -203,6 +203,17 @@ describe('plan', () => {
     expect(await fetchPlan(owner)).toBe(expectedPlan);
   });
 
+  test.each([
+    ['Terms of use', 'https://example.com/terms'],
+    ['Privacy policy', 'https://example.com/privacy'],
+  ])('the offer links to %s', async (label, expectedUrl) => {
+    const app = await launchApp({ user: await createOwner(server), url: '/plan' });
+
+    await pressControl(label);
+
+    expect(app.services.documents.openWebPage).toHaveBeenCalledWith(expectedUrl);
+  });
+
   test('a purchase that never reached the server is finished at the next start', async () => {
     const owner = await createOwner(server);
     const app = await launchApp({ user: owner, url: '/plan' });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { systemClock } from '@site-inspection/domain/clock';
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking } from 'react-native';
 import { createPurchaseService } from '../api/purchase-service';
 import type { Services } from '../services/services';
@@ -45,7 +46,9 @@ export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     purchases: createPurchaseService(nativeStoreClient),
     documents: nativeDocumentService,
     share: createNativeShareService(files),
+    wakeLock: { acquireLock: activateKeepAwakeAsync, releaseLock: deactivateKeepAwake },
     locale: getDeviceLocale(),
+    legalUrls: { terms: process.env.EXPO_PUBLIC_TERMS_URL, privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_URL },
     MapView: NativeMapView,
     DatePicker: NativeDatePicker,
     playHaptic: (effect) => void playHaptic(effect).catch(monitoring.reportError),

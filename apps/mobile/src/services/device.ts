@@ -8,6 +8,12 @@ export interface DevicePermission {
 
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
+/** The screen stays on while any tag holds the lock. */
+export interface WakeLockService {
+  acquireLock: (tag: string) => Promise<void>;
+  releaseLock: (tag: string) => Promise<void>;
+}
+
 export interface DeviceLocale {
   /** ISO 3166-1 alpha-2. */
   regionCode: string | null;

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CameraService } from './camera';
 import type { CoreServices } from './core-services';
-import type { DatePickerProps, DeviceLocale, HapticEffect } from './device';
+import type { DatePickerProps, DeviceLocale, HapticEffect, WakeLockService } from './device';
 import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
@@ -19,7 +19,10 @@ export interface Services extends CoreServices {
   purchases: PurchaseService;
   documents: DocumentService;
   share: ShareService;
+  wakeLock: WakeLockService;
   locale: DeviceLocale;
+  /** The operator's own pages. */
+  legalUrls: { terms?: string; privacyPolicy?: string };
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   playHaptic: (effect: HapticEffect) => void;

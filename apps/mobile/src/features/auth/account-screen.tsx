@@ -13,6 +13,7 @@ import { Header } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { LegalLinks } from '../shell/legal-links';
 import { openSyncStatus } from '../sync-status/sync-banner';
 import { useUnsentCounts } from '../sync-status/use-unsent-work';
 import { useAccountCommands } from './account-commands';
@@ -59,6 +60,7 @@ export function AccountScreen(): ReactNode {
           <ListRow icon={LogOut} label="Sign out" trailing={null} onPress={() => setOpenSheet('sign-out')} />
           <ListRow icon={Trash} label="Delete account" isDestructive onPress={() => setOpenSheet('delete')} />
         </RowGroup>
+        <LegalLinks />
       </ScrollContent>
       {openSheet === 'name' && <NameSheet initialValue={user.display_name} onClose={closeSheet} />}
       {openSheet === 'password' && <PasswordSheet needsCurrentPassword={user.has_password} onClose={closeSheet} />}

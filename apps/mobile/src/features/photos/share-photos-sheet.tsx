@@ -19,6 +19,7 @@ import { ErrorText } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
 import { usePreference } from '../auth/account-context';
 import { useProject } from '../projects/project-context';
+import { useKeepAwake } from '../shell/use-keep-awake';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { buildStampShape, exportMarkedCopy } from './photo-export';
 import { usePhotoIndex } from './use-photo-index';
@@ -66,6 +67,7 @@ export function SharePhotosSheet({ photos, onClose }: { photos: readonly Photo[]
     },
     { errorDisplay: 'inline' },
   );
+  useKeepAwake(preparation.isRunning);
 
   function cancelSharing(): void {
     controller.abort();

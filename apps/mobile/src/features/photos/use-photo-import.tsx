@@ -14,6 +14,7 @@ import { useAction } from '../../ui/use-action';
 import { getPhaseName } from '../projects/phase-sheet';
 import { useProject } from '../projects/project-context';
 import { useFieldDefaults } from '../projects/use-field-defaults';
+import { useKeepAwake } from '../shell/use-keep-awake';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { type GalleryFilter, NO_PHASE_ID } from './gallery-filter';
 import { importPhoto } from './import-photo';
@@ -33,6 +34,7 @@ export function usePhotoImport(filter: GalleryFilter): PhotoImport {
   const phaseId = filter.phaseId === NO_PHASE_ID ? null : (filter.phaseId ?? defaults.phase_id);
   const [progress, setProgress] = useState<{ index: number; fileCount: number } | null>(null);
   const isStopped = useRef(false);
+  useKeepAwake(progress !== null);
 
   const importing = useAction(async () => {
     const uris = await photoLibrary.pickPhotos({ allowsMultiple: true, keepsPosition: true });

@@ -12,6 +12,7 @@ import { Skeleton } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { ErrorText } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
+import { LegalLinks } from '../shell/legal-links';
 import { useWorkspace } from '../workspaces/workspace-context';
 
 const BILLING_PERIODS: Partial<Record<string, string>> = { pro_monthly: 'a month', pro_yearly: 'a year' };
@@ -92,6 +93,7 @@ export function PurchaseControls({
         isBusy={busyButtonId === 'restore'}
         onPress={() => storeCall.run('restore', restorePurchase)}
       />
+      <LegalLinks />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { ErrorText } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
+import { useKeepAwake } from '../shell/use-keep-awake';
 import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { useProject } from './project-context';
 
@@ -45,6 +46,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
     },
     { errorDisplay: 'inline' },
   );
+  useKeepAwake(download.isRunning);
 
   return (
     <Sheet

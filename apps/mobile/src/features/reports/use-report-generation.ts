@@ -8,6 +8,7 @@ import { FONT_ASSETS } from '../../ui/fonts';
 import { useTilePack } from '../map/use-tile-pack';
 import { useUnits } from '../measurements/use-units';
 import { useProject } from '../projects/project-context';
+import { useKeepAwake } from '../shell/use-keep-awake';
 import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { generateReportPdf } from './document/generate-report-pdf';
 import { getPaperSize } from './document/page-layout';
@@ -37,6 +38,7 @@ export function useReportGeneration(): ReportGeneration {
   const [percent, setPercent] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
+  useKeepAwake(percent !== null);
 
   const saveReport: ReportGeneration['generateReport'] = async (model, text) => {
     const { signal } = (controllerRef.current = new AbortController());
