@@ -31,7 +31,7 @@ export default [
       await phone.pressControl('More');
       await captureState('menu');
       await phone.pressControl('Select issues');
-      await phone.waitForText('0 selected');
+      await phone.waitForText('Select all');
       await phone.pressControl(/^#14 /);
       await captureState('selecting');
       await phone.pressControl('Close');

@@ -58,5 +58,5 @@ export function HeaderSubtitle({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, paddingHorizontal: 4 },
-  titles: { flex: 1, paddingRight: 8 },
+  titles: { flex: 1, paddingRight: 12 },
 });

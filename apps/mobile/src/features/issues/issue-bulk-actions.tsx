@@ -7,9 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { RecordChange } from '../../sync/record-change';
-import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Header } from '../../ui/header';
 import { Icon } from '../../ui/icon';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
@@ -20,24 +18,6 @@ import { useWorkspace } from '../workspaces/workspace-context';
 import { buildIssueUpdate } from './issue-commands';
 import { AssigneeSheet, DueDateSheet } from './issue-field-sheets';
 import { describeAdvances, listStatusAdvances } from './status-advances';
-import type { IssueSelection } from './use-issue-selection';
-
-export function IssueSelectionHeader({ selection }: { selection: IssueSelection }): ReactNode {
-  return (
-    <Header
-      title={`${selection.selectedIssues.length} selected`}
-      navigation="close"
-      onNavigate={selection.stopSelecting}
-    >
-      <Button
-        label={selection.isAllSelected ? 'Deselect all' : 'Select all'}
-        variant="plain"
-        shape="small"
-        onPress={selection.toggleAll}
-      />
-    </Header>
-  );
-}
 
 /** Assigns, dates or advances all of `issues` in one write. */
 export function IssueBulkActions({ issues, onDone }: { issues: readonly Issue[]; onDone: () => void }): ReactNode {

@@ -18,13 +18,14 @@ import { ListSkeleton } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { SelectionHeader } from '../../ui/selection-header';
 import { showToast } from '../../ui/toast';
 import { usePreference } from '../auth/account-context';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
 import { useProjectContent } from '../projects/use-project-content';
 import { usePermission } from '../workspaces/workspace-context';
-import { IssueBulkActions, IssueSelectionHeader } from './issue-bulk-actions';
+import { IssueBulkActions } from './issue-bulk-actions';
 import { EMPTY_ISSUE_FILTER, filterIssues, type IssueFilter } from './issue-filter';
 import { IssueFilterChips } from './issue-filter-chips';
 import { IssueList } from './issue-list';
@@ -88,7 +89,16 @@ export function IssuesScreen(): ReactNode {
   ];
 
   function renderHeader(): ReactNode {
-    if (selection.selectedIds) return <IssueSelectionHeader selection={selection} />;
+    if (selection.selectedIds)
+      return (
+        <SelectionHeader
+          emptyTitle="Select issues"
+          selectedCount={selection.selectedIssues.length}
+          isEverythingSelected={selection.isAllSelected}
+          onToggleAll={selection.toggleAll}
+          onClose={selection.stopSelecting}
+        />
+      );
     if (query !== null)
       return (
         <SearchBar placeholder="Number or text" value={query} onChangeText={setQuery} onCancel={() => setQuery(null)} />

@@ -2,10 +2,9 @@ import type { Issue } from '@site-inspection/domain/records/issue';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../services/context';
 import { toggleValue } from '../../ui/option-sheet';
-import { useBackButton } from '../../ui/use-back-button';
 import { usePermission } from '../workspaces/workspace-context';
 
-export interface IssueSelection {
+interface IssueSelection {
   /** Null unless the user is selecting. */
   selectedIds: ReadonlySet<string> | null;
   /** Only those that are still listed, so that an action never changes an issue that a filter hides. */
@@ -23,8 +22,6 @@ export function useIssueSelection(listedIssues: readonly Issue[]): IssueSelectio
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const selectedIssues = listedIssues.filter(({ id }) => selectedIds?.has(id));
   const isAllSelected = selectedIssues.length === listedIssues.length;
-  const stopSelecting = (): void => setSelectedIds(null);
-  useBackButton(selectedIds !== null, stopSelecting);
   const toggleIssue = useCallback(
     (issue: Issue) => {
       playHaptic('selection');
@@ -39,6 +36,6 @@ export function useIssueSelection(listedIssues: readonly Issue[]): IssueSelectio
     toggleIssue,
     toggleAll: () => setSelectedIds(new Set(isAllSelected ? [] : listedIssues.map(({ id }) => id))),
     startSelecting: () => setSelectedIds(new Set()),
-    stopSelecting,
+    stopSelecting: () => setSelectedIds(null),
   };
 }

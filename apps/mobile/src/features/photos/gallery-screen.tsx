@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { FloatingButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
+import { SelectionHeader } from '../../ui/selection-header';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
@@ -22,7 +23,6 @@ import { filterPhotos, type GalleryFilter } from './gallery-filter';
 import { PhotoGrid, PhotoGridSkeleton } from './photo-grid';
 import { areAllSelected, toggleSelection } from './photo-selection';
 import { SelectionActions } from './selection-actions';
-import { SelectionHeader } from './selection-header';
 import { usePhotoImport } from './use-photo-import';
 import { usePhotoIndex } from './use-photo-index';
 
@@ -62,6 +62,7 @@ export function GalleryScreen(): ReactNode {
     if (selectedIds) {
       return (
         <SelectionHeader
+          emptyTitle="Select photos"
           selectedCount={selectedPhotos.length}
           isEverythingSelected={areAllSelected(selectedIds, photos)}
           onToggleAll={() => togglePhotos(photos)}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { Header } from '../../ui/header';
-import { useBackButton } from '../../ui/use-back-button';
+import { Button } from './button';
+import { Header } from './header';
+import { useBackButton } from './use-back-button';
 
 interface SelectionHeaderProps {
+  /** Shown while nothing is selected. */
+  emptyTitle: string;
   selectedCount: number;
   isEverythingSelected: boolean;
   onToggleAll: () => void;
@@ -11,6 +13,7 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({
+  emptyTitle,
   selectedCount,
   isEverythingSelected,
   onToggleAll,
@@ -20,7 +23,7 @@ export function SelectionHeader({
   return (
     <Header
       navigation="close"
-      title={selectedCount > 0 ? `${selectedCount} selected` : 'Select photos'}
+      title={selectedCount > 0 ? `${selectedCount} selected` : emptyTitle}
       onNavigate={onClose}
     >
       <Button
