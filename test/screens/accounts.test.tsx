@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import supertest from 'supertest';
 import { pullRecords } from '../support/sync-requests';
 import { createOwner, createUniqueEmail, signUpUser, TEST_PASSWORD, type TestUser } from '../support/test-users';
-import { launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
+import { launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
 import { createProjectOnScreen, signInOnScreen } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { addMember, createSite, receiveMailCode, receiveMailText, server } from './support/server';
@@ -14,12 +14,16 @@ async function requestSignInStatus({ email }: TestUser, password: string): Promi
   return (await supertest(server.url).post('/auth/sign-in').send({ email, password })).status;
 }
 
-async function signOutWithUnsentWork(): Promise<void> {
+async function signOutWithUnsentProject(app: TestApp, projectName: string): Promise<void> {
+  setOnline(app, false);
+  await createProjectOnScreen(projectName);
   await pressControl('Back');
   await pressControl('Account');
   await pressControl('Sign out');
   await findText('Sign out with 1 unsent item?');
   await pressControl('Sign out anyway');
+  await findControl('Sign in');
+  setOnline(app, true);
 }
 
 test('a wrong password shows an inline error', async () => {
@@ -109,12 +113,8 @@ test('work done offline with an expired session syncs after signing in again', a
 test('unsent work survives signing out and in again', async () => {
   const owner = await createOwner(server);
   const app = await launchApp({ user: owner });
-  setOnline(app, false);
-  await createProjectOnScreen('Pump House');
-  await signOutWithUnsentWork();
-  await findControl('Sign in');
+  await signOutWithUnsentProject(app, 'Pump House');
 
-  setOnline(app, true);
   await signInOnScreen(owner.email);
   await findText('Pump House');
   await waitUntilSynced(app);
@@ -126,12 +126,8 @@ test("a teammate who signs in on the same phone sees none of another account's u
   const { owner } = await createSite();
   const manager = await addMember(owner, 'manager');
   const app = await launchApp({ user: owner });
-  setOnline(app, false);
-  await createProjectOnScreen('Pump House');
-  await signOutWithUnsentWork();
-  await findControl('Sign in');
+  await signOutWithUnsentProject(app, 'Pump House');
 
-  setOnline(app, true);
   await signInOnScreen(manager.email);
 
   await findText('Dock Repair');

@@ -67,18 +67,22 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.group}>{children}</View>;
 }
 
+export const CHIP_SHAPE = {
+  flexDirection: 'row',
+  flexShrink: 1,
+  alignItems: 'center',
+  gap: 6,
+  minHeight: 36,
+  borderRadius: RADII.pill,
+} as const;
+
 const useStyles = createStyleHook((colors) => ({
   chip: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 36,
+    ...CHIP_SHAPE,
     maxWidth: 280,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },

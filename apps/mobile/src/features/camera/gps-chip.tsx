@@ -1,4 +1,4 @@
-import { type ColorName, RADII } from '@site-inspection/design/tokens';
+import { type ColorName } from '@site-inspection/design/tokens';
 import { SECOND_MS } from '@site-inspection/domain/clock';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import type { CapturePosition } from '../../exif/capture-metadata';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
+import { CHIP_SHAPE } from '../../ui/chip';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
@@ -98,15 +99,10 @@ function getGpsStatus({ lat, accuracy_m }: CapturePosition, elapsedMs: number): 
 
 const useStyles = createStyleHook((colors) => ({
   chip: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 36,
+    ...CHIP_SHAPE,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: RADII.pill,
     backgroundColor: colors.fill,
   },
   label: { flexShrink: 1, fontSize: 14 },

@@ -1,5 +1,6 @@
-import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
+import { CHIP_SHAPE } from '../../ui/chip';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
@@ -52,13 +53,8 @@ export function OverlayChip({
 
 const useStyles = createStyleHook((colors) => ({
   chip: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 36,
+    ...CHIP_SHAPE,
     paddingHorizontal: 12,
-    borderRadius: RADII.pill,
     backgroundColor: OVERLAY_COLORS.label,
   },
   activeChip: { backgroundColor: colors.accent },
