@@ -11,31 +11,32 @@ import { startPreviewBundler } from './preview-bundler';
 import { openPreviewPhone, type PreviewPhone } from './preview-phone';
 import type { Scenario } from './scenario';
 
-// Usage: npm run screenshots -- [name filter] [--variants light,dark,small]
+// Usage: npm run screenshots -- [name filter] [--variants light,dark,small,large]
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const STATES_PER_SHEET = 4;
 const SETTLE_INTERVAL_MS = 250;
 const MAX_SETTLE_ATTEMPT_COUNT = 8;
 
-/** Light and dark are captured in one run of a scenario. The small phone runs it again with long names. */
+/** Light and dark are captured in one run of a scenario. `small` runs it again with long names, `large` with large text. */
 const PASSES = [
   { size: 'regular', variants: ['light', 'dark'] },
   { size: 'small', variants: ['small'] },
+  { size: 'largeText', variants: ['large'] },
 ] as const;
 
 interface Pass {
   browser: Browser;
   previewUrl: string;
   template: DemoTemplate;
-  size: 'regular' | 'small';
+  size: (typeof PASSES)[number]['size'];
   variants: string[];
 }
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { variants: { type: 'string', default: 'light,dark,small' } },
+    options: { variants: { type: 'string', default: 'light,dark,small,large' } },
   });
   const scenarios = (await loadScenarios()).filter(({ name }) => new RegExp(positionals[0] ?? '').test(name));
   await mkdir(path.join(OUTPUT_DIRECTORY, 'sheets'), { recursive: true });

@@ -8,8 +8,9 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../server/demo/demo-accounts';
 import type { DevServer } from '../server/dev-server';
 
 export const PHONE_SIZES = {
-  regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1 },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 }, fontScale: 1 },
+  largeText: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1.8 },
 };
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
@@ -127,8 +128,9 @@ export async function openPreviewPhone({
   size,
   role,
 }: PreviewPhoneOptions): Promise<PreviewPhone> {
-  const { viewport, insets } = PHONE_SIZES[size];
-  const localStorage = role ? [{ name: 'session', value: await createStoredSession(server, role) }] : [];
+  const { viewport, insets, fontScale } = PHONE_SIZES[size];
+  const localStorage = [{ name: 'font-scale', value: String(fontScale) }];
+  if (role) localStorage.push({ name: 'session', value: await createStoredSession(server, role) });
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor: 1.5,
