@@ -3,6 +3,7 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { MINUTE_MS } from '@site-inspection/domain/clock';
 import type { RecordChange } from '@site-inspection/mobile/src/sync/record-change';
 import { expect, test, vi } from 'vitest';
+import { dropRequests } from '../support/phone-faults';
 import { createIssue } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecord, pullRecords, pushUpdate } from '../support/sync-requests';
@@ -21,6 +22,19 @@ test("a teammate's issue arrives with no action on the phone", async () => {
   expect(await waitUntil(() => reader.client.database.findRecord('issues', issueId))).toMatchObject({
     title: 'Cracked slab',
   });
+});
+
+test("a teammate's small edit arrives with no request from the phone", async () => {
+  const { project, editor, viewer } = await createProjectWithMembers(server);
+  const reader = await startPhone(server, viewer);
+  const firstIssue = await createIssue(editor, project);
+  await waitUntil(() => reader.client.database.findRecord('issues', firstIssue.id));
+  await reader.client.syncNow();
+  dropRequests(reader, () => true);
+
+  const issue = await createIssue(editor, project);
+
+  expect(await waitUntil(() => reader.client.database.findRecord('issues', issue.id))).toEqual(issue);
 });
 
 test('offline work survives a restart and then syncs', async () => {
@@ -66,7 +80,7 @@ test('two offline phones that each create an issue end with two different number
 });
 
 test('a pull keeps an edit that was made while it was in flight', async () => {
-  const { project, editor, manager } = await createProjectWithMembers(server);
+  const { project, editor } = await createProjectWithMembers(server);
   const { id } = await createIssue(editor, project);
   const phone = await startPhone(server, editor);
   const { http } = phone.services.network;
@@ -80,7 +94,7 @@ test('a pull keeps an edit that was made while it was in flight', async () => {
     return response;
   });
 
-  await pushUpdate(manager, 'issues', id, { risk: 'critical' });
+  await pushUpdate(editor, 'issues', id, { risk: 'critical' });
   await phone.client.syncNow();
 
   expect(await phone.client.database.findRecord('issues', id)).toMatchObject({ title: 'Mine', risk: 'critical' });

@@ -2,6 +2,7 @@ import {
   SOCKET_CLOSE_CODES,
   SOCKET_HEARTBEAT_INTERVAL_MS,
   SOCKET_PATH,
+  type VersionMessage,
   versionMessageSchema,
 } from '@site-inspection/domain/api/sync';
 import { decodeJsonBody } from '../api/http-errors';
@@ -16,7 +17,7 @@ interface ChangeSocketListeners {
   onConnect: () => void;
   /** A sync also refreshes an expired access token and detects a removal. */
   runSync: () => Promise<void>;
-  syncToVersion: (syncVersion: number) => Promise<void>;
+  syncToVersion: (message: VersionMessage) => Promise<void>;
 }
 
 /**
@@ -36,10 +37,10 @@ export function openChangeSocket(
     if (closeSocket || context.signal.aborted || !context.api.hasValidSession()) return;
     let isSubscribed = false;
     closeSocket = subscribeToVersions(context, {
-      onVersion(syncVersion) {
+      onVersion(message) {
         failureCount = 0;
         if (!isSubscribed) onConnect();
-        else void syncToVersion(syncVersion);
+        else void syncToVersion(message);
         isSubscribed = true;
       },
       onClose(closeCode) {
@@ -64,7 +65,7 @@ export function openChangeSocket(
 /** Opens one connection, and closes it if a heartbeat gets no answer. Returns the function that closes it. */
 function subscribeToVersions(
   context: SyncContext,
-  listeners: { onVersion: (syncVersion: number) => void; onClose: (closeCode?: number) => void },
+  listeners: { onVersion: (message: VersionMessage) => void; onClose: (closeCode?: number) => void },
 ): () => void {
   const { network } = context.services;
   let isClosed = false;
@@ -83,7 +84,7 @@ function subscribeToVersions(
       const message = versionMessageSchema.safeParse(decodeJsonBody(text)).data;
       if (!message || isClosed) return;
       isAnswerPending = false;
-      listeners.onVersion(message.sync_version);
+      listeners.onVersion(message);
     },
     onClose: closeConnection,
   });

@@ -2,6 +2,7 @@ import { type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
 import { pullChanges, type RejectionListener } from './pull';
 import { listPushBatches, pushBatch } from './push';
 import { reconcileWithRestoredServer } from './restored-server';
+import { waitForBoth } from './wait-for-both';
 import { classifyFailure, type SyncContext } from './workspace-state';
 
 /** Runs one sync cycle. Returns why it failed, or null. */
@@ -26,20 +27,21 @@ async function exchangeWithRecovery(context: SyncContext, onRejected: RejectionL
   }
 }
 
-/** Pulls after each batch, so that a connection that keeps dropping still empties a long outbox. */
+/**
+ * Pulls each batch's acknowledgements while it pushes the next batch, so that a connection that keeps dropping still
+ * empties a long outbox.
+ */
 async function pushAndPull(context: SyncContext, onRejected: RejectionListener): Promise<void> {
-  const batches = listPushBatches(context);
-  if (batches.length === 0) await pullChanges(context, onRejected);
-  for (const mutations of batches) {
-    try {
-      await pushBatch(context, mutations);
-    } catch (error) {
-      // A server that cannot write can still deliver teammates' changes.
-      if (['service_unavailable', 'storage_full'].includes(getErrorCode(error))) await pullChanges(context, onRejected);
-      throw error;
-    }
-    await pullChanges(context, onRejected);
+  const [firstBatch, ...laterBatches] = listPushBatches(context);
+  try {
+    if (firstBatch) await pushBatch(context, firstBatch);
+  } catch (error) {
+    // A server that cannot write can still deliver teammates' changes.
+    if (['service_unavailable', 'storage_full'].includes(getErrorCode(error))) await pullChanges(context, onRejected);
+    throw error;
   }
+  for (const batch of laterBatches) await waitForBoth(pullChanges(context, onRejected), pushBatch(context, batch));
+  await pullChanges(context, onRejected);
 }
 
 function replaceClientId({ runExclusive, store, database, services }: SyncContext): Promise<void> {

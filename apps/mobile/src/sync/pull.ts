@@ -9,6 +9,7 @@ import { resolveAcknowledgements } from './acknowledgements';
 import { applyMutation } from './record-change';
 import { prepareRemovals } from './removed-records';
 import { restartUpload } from './upload-steps';
+import { waitForBoth } from './wait-for-both';
 import type { SyncContext } from './workspace-state';
 
 /** WatermelonDB rebuilds every index of the database for a batch of 1,000 rows or more. */
@@ -24,20 +25,25 @@ export async function pullChanges(context: SyncContext, onRejected: RejectionLis
   const { cursor } = context.store.getState();
   let page = await fetchPage(context, cursor.last_pulled_at, cursor.sync_epoch);
   while (page.has_more) {
-    const nextPage = fetchPage(context, page.timestamp, page.sync_epoch);
-    const storedPage = storePage(context, page, onRejected);
-    // A failed download must not end the cycle while a page is still being stored.
-    await Promise.allSettled([storedPage, nextPage]);
-    [, page] = await Promise.all([storedPage, nextPage]);
+    [page] = await waitForBoth(
+      fetchPage(context, page.timestamp, page.sync_epoch),
+      storePage(context, page, onRejected),
+    );
   }
   await storePage(context, page, onRejected);
 }
 
-async function storePage(context: SyncContext, page: PullResponse, onRejected: RejectionListener): Promise<void> {
+export async function storePage(
+  context: SyncContext,
+  page: PullResponse,
+  onRejected: RejectionListener,
+): Promise<void> {
   // Storing blocks the JavaScript thread, so pending input and the next page's request go first.
   if (page.has_more) await new Promise((resolve) => setTimeout(resolve, 0));
-  if (page.timestamp !== context.store.getState().cursor.last_pulled_at)
-    onRejected(await context.runExclusive(() => applyPage(context, page)));
+  if (page.timestamp !== context.store.getState().cursor.last_pulled_at) {
+    const rejectionCodes = await context.runExclusive(() => applyPage(context, page));
+    if (rejectionCodes.length > 0) onRejected(rejectionCodes);
+  }
   context.store.setState({ pullProgress: page.timestamp / page.latest_version });
 }
 

@@ -1,20 +1,22 @@
+import { findNextPage, type VersionMessage } from '@site-inspection/domain/api/sync';
 import type { ErrorCode } from '@site-inspection/domain/errors';
 import { exchangeChanges } from './exchange-changes';
 import { handleLostMembership } from './lost-membership';
+import { type RejectionListener, storePage } from './pull';
 import { computeRetryDelayMs } from './retry-delay';
 import type { SyncContext } from './workspace-state';
 
 export interface SyncLoop {
   /** Resolves after a cycle that started after this call. Never rejects: the outcome is `syncErrorCode`. */
   runSync: () => Promise<void>;
-  /** Runs a cycle unless the current one pulls `syncVersion`, as it does after this phone's own push. */
-  syncToVersion: (syncVersion: number) => Promise<void>;
+  /** Stores the page of `message` after the current cycle, and runs another cycle if the phone is still behind. */
+  syncToVersion: (message: VersionMessage) => Promise<void>;
   waitUntilIdle: () => Promise<void>;
 }
 
 /** Runs one push-then-pull cycle at a time, and retries a failed cycle with exponential backoff. */
-export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCode[]) => void): SyncLoop {
-  let lastCycle = Promise.resolve();
+export function createSyncLoop(context: SyncContext, onRejected: RejectionListener): SyncLoop {
+  let lastTask = Promise.resolve();
   let isCycleQueued = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -26,17 +28,27 @@ export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCo
     return queueCycle();
   }
 
-  async function syncToVersion(syncVersion: number): Promise<void> {
-    await lastCycle;
-    if (syncVersion > context.store.getState().cursor.last_pulled_at) await runSync();
+  async function syncToVersion(message: VersionMessage): Promise<void> {
+    await queueTask(() => storeRelayedPage(message));
+    if (message.sync_version > context.store.getState().cursor.last_pulled_at) await runSync();
+  }
+
+  async function storeRelayedPage(message: VersionMessage): Promise<void> {
+    const { cursor, syncErrorCode } = context.store.getState();
+    const page = findNextPage(message, cursor);
+    // After a failure the message shows that the server is reachable again, so a whole cycle runs instead.
+    if (page && !syncErrorCode && !context.signal.aborted) await storePage(context, page, onRejected);
   }
 
   function queueCycle(): Promise<void> {
-    if (!isCycleQueued) {
-      isCycleQueued = true;
-      lastCycle = lastCycle.then(runCycle).catch(context.services.monitoring.reportError);
-    }
-    return lastCycle;
+    if (isCycleQueued) return lastTask;
+    isCycleQueued = true;
+    return queueTask(runCycle);
+  }
+
+  function queueTask(runTask: () => Promise<void>): Promise<void> {
+    lastTask = lastTask.then(runTask).catch(context.services.monitoring.reportError);
+    return lastTask;
   }
 
   async function runCycle(): Promise<void> {
@@ -55,5 +67,5 @@ export function createSyncLoop(context: SyncContext, onRejected: (codes: ErrorCo
     if (rejectionCodes.length > 0) onRejected(rejectionCodes);
   }
 
-  return { runSync, syncToVersion, waitUntilIdle: () => lastCycle };
+  return { runSync, syncToVersion, waitUntilIdle: () => lastTask };
 }

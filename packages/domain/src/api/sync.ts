@@ -73,12 +73,30 @@ export const SOCKET_CLOSE_CODES = { invalid_input: 4400, unauthenticated: 4401, 
 /** The first message from a client. Any later message is a heartbeat. */
 export const socketSubscriptionSchema = z.object({ access_token: z.string(), workspace_id: idSchema });
 
+/** What a pull from `since` returns. */
+const relayedPageSchema = pullResponseSchema.extend({ since: z.int() });
+
 /** The only message from the server: after the subscription, each commit and each heartbeat. */
-export const versionMessageSchema = z.object({ workspace_id: idSchema, sync_version: z.int() });
+export const versionMessageSchema = z.object({
+  workspace_id: idSchema,
+  sync_version: z.int(),
+  /** Only after a small commit by another user. */
+  page: relayedPageSchema.optional(),
+});
 
 export type Mutation = z.infer<typeof mutationSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 export type TableChanges = z.infer<typeof tableChangesSchema>;
+export type RelayedPage = z.infer<typeof relayedPageSchema>;
 export type VersionMessage = z.infer<typeof versionMessageSchema>;
+
+/** Returns the page of `message` if it can replace the next pull of a client at `cursor`, else null. */
+export function findNextPage(
+  { page }: VersionMessage,
+  cursor: { last_pulled_at: number; sync_epoch: string | null },
+): PullResponse | null {
+  if (page?.sync_epoch !== cursor.sync_epoch) return null;
+  return page.since <= cursor.last_pulled_at && cursor.last_pulled_at < page.timestamp ? page : null;
+}

@@ -1,5 +1,5 @@
-import { type VersionMessage, versionMessageSchema } from '@site-inspection/domain/api/sync';
 import pg from 'pg';
+import { z } from 'zod';
 import type { ServerContext } from '../../context';
 
 export const VERSION_CHANNEL = 'workspace_versions';
@@ -7,8 +7,13 @@ export const VERSION_CHANNEL = 'workspace_versions';
 const ACCESS_CHANNEL = 'access_changes';
 const RECONNECT_DELAY_MS = 1000;
 
+/** The payload on VERSION_CHANNEL: a transaction raised the workspace's version from `since` to `sync_version`. */
+const commitSchema = z.object({ workspace_id: z.string(), since: z.int(), sync_version: z.int() });
+
+export type Commit = z.infer<typeof commitSchema>;
+
 interface NotificationListeners {
-  onVersion: (message: VersionMessage) => void;
+  onCommit: (commit: Commit) => void;
   onAccessChange: (userId: string) => void;
   /** Notifications sent while the connection was down are lost. */
   onReconnect: () => void;
@@ -33,7 +38,7 @@ export async function listenForNotifications(
     client.on('end', scheduleReconnect);
     client.on('notification', ({ channel, payload = '' }) => {
       if (channel === ACCESS_CHANNEL) listeners.onAccessChange(payload);
-      else listeners.onVersion(versionMessageSchema.parse(JSON.parse(payload)));
+      else listeners.onCommit(commitSchema.parse(JSON.parse(payload)));
     });
     await client.connect();
     await client.query(`LISTEN ${VERSION_CHANNEL}; LISTEN ${ACCESS_CHANNEL}`);

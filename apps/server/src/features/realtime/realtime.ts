@@ -4,6 +4,7 @@ import { MAX_SOCKET_MESSAGE_BYTES } from '@site-inspection/domain/limits';
 import { WebSocketServer } from 'ws';
 import type { ServerContext } from '../../context';
 import { listenForNotifications } from './notifications';
+import { relayCommit } from './relay-commit';
 import { acceptSocket, type Subscription } from './subscription';
 
 interface Realtime {
@@ -17,10 +18,9 @@ export async function startRealtime(context: ServerContext): Promise<Realtime> {
   const socketServer = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
 
   const stopNotifications = await listenForNotifications(context, {
-    onVersion({ workspace_id, sync_version }) {
-      for (const subscription of subscriptions) {
-        if (subscription.workspaceId === workspace_id) subscription.sendVersion(sync_version);
-      }
+    onCommit(commit) {
+      const recipients = [...subscriptions].filter(({ workspaceId }) => workspaceId === commit.workspace_id);
+      void relayCommit(context, commit, recipients);
     },
     onAccessChange(userId) {
       for (const subscription of subscriptions) {

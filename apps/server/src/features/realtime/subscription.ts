@@ -1,4 +1,5 @@
 import {
+  type RelayedPage,
   SOCKET_CLOSE_CODES,
   SOCKET_HEARTBEAT_INTERVAL_MS,
   socketSubscriptionSchema,
@@ -15,8 +16,9 @@ const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 export interface Subscription {
   userId: string;
+  sessionId: string;
   workspaceId: string;
-  sendVersion: (syncVersion: number) => void;
+  sendVersion: (syncVersion: number, page?: RelayedPage) => void;
   /** Checks the session and the membership, then sends the current version. Closes the socket on failure. */
   refreshAccess: () => void;
 }
@@ -35,23 +37,23 @@ export function acceptSocket(context: ServerContext, socket: WebSocket, subscrip
 
   async function subscribeSocket(text: string): Promise<void> {
     const { access_token, workspace_id } = parseInput(socketSubscriptionSchema, parseJson(text));
-    const { userId, expiresAt } = await authenticateToken(context, access_token);
+    const { userId, sessionId, expiresAt } = await authenticateToken(context, access_token);
     await getMember(context.database, workspace_id, userId);
     if (socket.readyState !== socket.OPEN) return;
 
-    const message: VersionMessage = { workspace_id, sync_version: 0 };
-    function sendVersion(syncVersion: number): void {
-      message.sync_version = syncVersion;
-      socket.send(JSON.stringify(message));
+    let latestVersion = 0;
+    function sendVersion(syncVersion: number, page?: RelayedPage): void {
+      latestVersion = Math.max(latestVersion, syncVersion);
+      socket.send(JSON.stringify({ workspace_id, sync_version: syncVersion, page } satisfies VersionMessage));
     }
     function refreshAccess(): void {
       readAuthorizedVersion(context, access_token, workspace_id).then(sendVersion, closeWithError);
     }
 
-    const subscription = { userId, workspaceId: workspace_id, sendVersion, refreshAccess };
+    const subscription = { userId, sessionId, workspaceId: workspace_id, sendVersion, refreshAccess };
     subscriptions.add(subscription);
     socket.on('close', () => subscriptions.delete(subscription));
-    socket.on('message', () => sendVersion(message.sync_version));
+    socket.on('message', () => sendVersion(latestVersion));
     clearTimeout(expiryTimer);
     expiryTimer = setTimeout(closeUnauthenticated, expiresAt - context.clock.getTime());
     // Reading after the subscription is registered leaves no gap for a commit or a removal.

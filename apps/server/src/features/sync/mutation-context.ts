@@ -8,6 +8,5 @@ export interface MutationContext extends Edit {
   mutation: Mutation;
   role: Role;
   clientId: string;
-  activeUserIds: ReadonlySet<string | null>;
   issueNumbers: IssueNumberAllocator;
 }

@@ -12,6 +12,9 @@ interface ChangeEntry {
   record: TableChanges['updated'][number];
 }
 
+/** A page for no `client_id` has no acknowledgements and no rejections. */
+type PageQuery = Omit<PullQuery, 'client_id'> & { client_id: string | null };
+
 type PageRow = Omit<PullResponse, 'changes'> & { entries: ChangeEntry[] | null };
 
 const NEXT_VERSIONS_SQL = 'sync_version > :since ORDER BY sync_version LIMIT :limit + 1';
@@ -46,7 +49,7 @@ const PAGE_SQL = `
   FROM page`;
 
 /** Reads the page with one statement, and thus from one snapshot: no row is missed or seen half-written. */
-export async function readPage(database: Knex, { sync_epoch, ...bindings }: PullQuery): Promise<PullResponse> {
+export async function readPage(database: Knex, { sync_epoch, ...bindings }: PageQuery): Promise<PullResponse> {
   // `name` makes it a prepared statement, which each connection parses only once.
   const { rows } = await database.raw<{ rows: PageRow[] }>(PAGE_SQL, bindings).options({ name: 'pull-page' });
   if (!rows[0]) throw new AppError('not_a_member', `workspace ${bindings.workspace_id} does not exist`);

@@ -46,10 +46,8 @@ export function pushMutations(
       push.mutations.map(({ mutation_id }) => mutation_id),
     );
     await preloadMutationRows(transaction, validMutations);
-    const activeMembers = await transaction.listRows('memberships', 'status', ['active']);
-    const activeUserIds = new Set(activeMembers.map(({ user_id }) => user_id));
     const issueNumbers = createIssueNumberAllocator(transaction, listNumberProposals(validMutations));
-    const pushContext = { transaction, userId, role, clientId: push.client_id, activeUserIds, issueNumbers };
+    const pushContext = { transaction, userId, role, clientId: push.client_id, issueNumbers };
 
     const versionsByMutationId = new Map<string, number>();
     for (const [index, input] of push.mutations.entries()) {

@@ -16,10 +16,11 @@ type WritableRow = Rows[WritableTable];
 export async function updateRecord(context: MutationContext): Promise<void> {
   const { table } = context.mutation;
   const row = await getLiveRow(context, table);
-  const { project_id: _projectId, ...fields } = await resolveReferences(context, {
-    ...parseWriteFields(table, 'update', context.mutation.fields),
-    project_id: 'project_id' in row ? row.project_id : undefined,
-  });
+  const { project_id: _projectId, ...fields } = await resolveReferences(
+    context,
+    parseWriteFields(table, 'update', context.mutation.fields),
+    'project_id' in row ? row.project_id : undefined,
+  );
 
   switch (table) {
     case 'projects':

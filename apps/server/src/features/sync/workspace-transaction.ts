@@ -1,4 +1,3 @@
-import type { VersionMessage } from '@site-inspection/domain/api/sync';
 import { AppError } from '@site-inspection/domain/errors';
 import { assertPermission, type Permission } from '@site-inspection/domain/permissions';
 import type { Workspace } from '@site-inspection/domain/records/workspace';
@@ -7,7 +6,7 @@ import type { ServerContext } from '../../context';
 import type { Rows, RowTable, WorkspaceRow } from '../../database/rows';
 import { getMember, type Member } from '../../http/authentication';
 import { DELETE_MEDIA_JOB } from '../media/delete-media-job';
-import { VERSION_CHANNEL } from '../realtime/notifications';
+import { type Commit, VERSION_CHANNEL } from '../realtime/notifications';
 import { RowBuffer, type RowState } from './row-buffer';
 
 /** Reads and writes the synced rows of one locked workspace, and gives each written row its own version. */
@@ -123,9 +122,9 @@ export function commitWorkspaceWrites<Result>(
     const transaction = new WorkspaceTransaction(sql, { ...workspace });
     const result = await runWrites(transaction);
     await transaction.flushWrites();
+    const since = workspace.last_sync_version;
     const syncVersion = transaction.workspace.last_sync_version;
-    if (syncVersion > workspace.last_sync_version)
-      await publishVersion(sql, { workspace_id: workspaceId, sync_version: syncVersion });
+    if (syncVersion > since) await publishCommit(sql, { workspace_id: workspaceId, since, sync_version: syncVersion });
     return result;
   });
 }
@@ -144,9 +143,9 @@ export function runMemberTransaction<Result>(
   });
 }
 
-async function publishVersion(sql: Knex.Transaction, message: VersionMessage): Promise<void> {
-  await sql<WorkspaceRow>('workspaces')
-    .where({ id: message.workspace_id })
-    .update({ last_sync_version: message.sync_version });
-  await sql.raw('SELECT pg_notify(?, ?)', [VERSION_CHANNEL, JSON.stringify(message)]);
+async function publishCommit(sql: Knex.Transaction, commit: Commit): Promise<void> {
+  await sql.raw(
+    'UPDATE workspaces SET last_sync_version = :sync_version WHERE id = :workspace_id RETURNING pg_notify(:channel, :payload)',
+    { ...commit, channel: VERSION_CHANNEL, payload: JSON.stringify(commit) },
+  );
 }
