@@ -1,5 +1,6 @@
 import type { PixelSize } from '@site-inspection/domain/media';
 import type { Shape } from '@site-inspection/domain/records/markup';
+import { estimateTextWidthEm } from './text-width';
 import { COLORS, OVERLAY_COLORS } from './tokens';
 
 type Point = [x: number, y: number];
@@ -8,8 +9,8 @@ const ARROW_HEAD_ANGLE_RADIANS = Math.PI / 5.5;
 /** In stroke widths. */
 const ARROW_HEAD_LENGTH = 6;
 const FONT_SIZE = 4.5;
-const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7FF\uF900-\uFFEF\u{10000}-\u{10FFFF}mwMW@%]/u;
-const NARROW_CHARACTER_PATTERN = /[ijlftrI .,:;'!|()]/;
+/** On both sides together. */
+const LABEL_PADDING_EM = 1.1;
 
 /** A text shape: `text` is centered on (`x`, `y`) in a filled, rounded box. */
 export interface TextLabel extends PixelSize {
@@ -50,7 +51,7 @@ export function buildShapePath(shape: Shape, image: PixelSize): string {
 /** Estimates the text width without font metrics, so that every renderer draws the same box, inside `image`. */
 export function layOutTextLabel(shape: Shape, image: PixelSize): TextLabel {
   const text = (shape.text ?? '').replace(/\s+/g, ' ');
-  const widthEm = Array.from(text).reduce((sum, character) => sum + estimateWidthEm(character), 1.1);
+  const widthEm = estimateTextWidthEm(text, 700) + LABEL_PADDING_EM;
   const fontSize = Math.min(getStrokeWidth(shape, image) * FONT_SIZE, image.width / widthEm);
   const width = widthEm * fontSize;
   const height = fontSize * 1.7;
@@ -91,12 +92,6 @@ function buildCurves(points: readonly Point[]): string {
     return `Q${formatNumbers([x, y, (x + nextX) / 2, (y + nextY) / 2])}`;
   });
   return curves.join('');
-}
-
-function estimateWidthEm(character: string): number {
-  if (WIDE_CHARACTER_PATTERN.test(character)) return 1.05;
-  if (NARROW_CHARACTER_PATTERN.test(character)) return 0.35;
-  return /[a-z]/.test(character) ? 0.61 : 0.74;
 }
 
 function isLightColor(hexColor: string): boolean {
