@@ -3,8 +3,7 @@ import type { Project } from '@site-inspection/domain/records/project';
 import type { PackArea } from '@site-inspection/domain/tile-pack';
 import { TilePackStore } from '@site-inspection/mobile/src/features/map/tile-pack-store';
 import { getProjectDirectoryUri } from '@site-inspection/mobile/src/sync/media-paths';
-import { beforeEach } from 'vitest';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { restartPhone, type TestPhone } from '../support/phone-runtime';
 import { createProject } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
@@ -124,7 +123,7 @@ test('a tile that the source fails on does not block the others', async () => {
   expect(await listStoredPaths(phone, project)).toEqual(TILE_PATHS.slice(1));
 });
 
-test('a moved site center replaces the tiles of the former area', async () => {
+test('a moved site center replaces the tiles of the previous area', async () => {
   const { phone, owner, project, pack } = await createPack();
   await attemptDownload(pack, project);
   const center = { center_lat: 51.5072, center_lng: -0.1276 };
@@ -137,7 +136,7 @@ test('a moved site center replaces the tiles of the former area', async () => {
   expect(storedPaths.filter((path) => TILE_PATHS.includes(path))).toEqual([]);
 });
 
-test('a new tile source replaces the former one', async () => {
+test('a new tile source replaces the previous one', async () => {
   const { phone, project, pack } = await createPack();
   await attemptDownload(pack, project);
   tileSource.info = { ...SOURCE_INFO, source_id: 'second' };
@@ -156,7 +155,7 @@ test('a complete pack stays readable while its replacement fails', async () => {
 
   await attemptDownload(pack, project);
 
-  expect(await pack.readTile(CENTER_TILE, false)).toMatch(/^\/9j\//);
+  expect(await pack.createTileReader(false)(CENTER_TILE)).toMatch(/^\/9j\//);
 });
 
 test('removal during a download leaves no file', async () => {
@@ -169,15 +168,27 @@ test('removal during a download leaves no file', async () => {
   expect(await listStoredPaths(phone, project)).toEqual([]);
 });
 
-test('readTile fetches a tile that is not on the phone', async () => {
+test('a tile reader fetches a tile that is not on the phone', async () => {
   const { pack } = await createPack();
 
-  expect(await pack.readTile(CENTER_TILE, true)).toMatch(/^\/9j\//);
+  expect(await pack.createTileReader(true)(CENTER_TILE)).toMatch(/^\/9j\//);
 });
 
-test('readTile returns null when the server is unreachable', async () => {
+test('a tile reader returns null when the server is unreachable', async () => {
   const { phone, pack } = await createPack();
   goOffline(phone);
 
-  expect(await pack.readTile(CENTER_TILE, true)).toBeNull();
+  expect(await pack.createTileReader(true)(CENTER_TILE)).toBeNull();
+});
+
+test('a tile reader sends no request after a network failure', async () => {
+  const { phone, pack } = await createPack();
+  goOffline(phone);
+  const fetchSpy = vi.spyOn(phone.client.api, 'fetchJpeg');
+  const readTile = pack.createTileReader(true);
+  await readTile(CENTER_TILE);
+
+  await readTile({ ...CENTER_TILE, x: 5624 });
+
+  expect(fetchSpy).toHaveBeenCalledTimes(1);
 });

@@ -32,3 +32,9 @@ test('moves pins at the same position apart', () => {
 
   expect(pins.map(({ tip }) => tip.x)).toEqual([100, 130, 70]);
 });
+
+test('gives each of 100 pins at one position its own tip', () => {
+  const pins = layOutPins({ ...map, width: 680, height: 440 }, Array(100).fill(origin), 28);
+
+  expect(new Set(pins.map(({ tip }) => `${tip.x} ${tip.y}`)).size).toBe(100);
+});

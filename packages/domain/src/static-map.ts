@@ -2,6 +2,7 @@ import type { Coordinates } from './fields';
 import { wrapLongitude } from './geodesy';
 import type { MapViewport } from './map-viewport';
 import type { PixelSize } from './media';
+import type { Measurement } from './records/measurement';
 import { projectToPixel, type Tile, TILE_SIZE } from './tile-math';
 import { wrapColumn } from './tile-pack';
 
@@ -20,10 +21,14 @@ export interface PositionedTile extends MapPoint {
   size: number;
 }
 
-/** Offsets in units of the pin spacing, nearest first. */
-const PIN_OFFSETS = [-2, -1, 0, 1, 2]
-  .flatMap((y) => [0, 1, -1, 2, -2].map((x) => ({ x, y })))
-  .sort((a, b) => Math.hypot(a.x, a.y * 1.1) - Math.hypot(b.x, b.y * 1.1));
+/** Add this to the size of a drawn tile. Without an overlap, viewers show hairlines between scaled tiles. */
+export const TILE_OVERLAP_PX = 1;
+
+const OFFSET_STEPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
+/** Offsets in units of the pin spacing, nearest first. All issues of a building can share one GPS position. */
+const PIN_OFFSETS = OFFSET_STEPS.flatMap((y) => OFFSET_STEPS.map((x) => ({ x, y: -y }))).sort(
+  (a, b) => Math.hypot(a.x, a.y * 1.1) - Math.hypot(b.x, b.y * 1.1),
+);
 
 /** Returns the tiles that cover `map`. Above `maxTileZoom`, tiles are enlarged. */
 export function layOutTiles(map: StaticMap, maxTileZoom: number): PositionedTile[] {
@@ -46,6 +51,17 @@ export function projectToMap(map: StaticMap, { lat, lng }: Coordinates): MapPoin
   // The longitude is unwrapped around the center, so a map may span the antimeridian.
   const pixel = projectToPixel({ lat, lng: map.center.lng + wrapLongitude(lng - map.center.lng) }, map.zoom);
   return { x: pixel.x - center.x + map.width / 2, y: pixel.y - center.y + map.height / 2 };
+}
+
+export function listVertices({ points }: Pick<Measurement, 'points'>): Coordinates[] {
+  return points.map(([lat, lng]) => ({ lat, lng }));
+}
+
+/** Returns the SVG path data of `measurement` in pixels of `map`. The path of an area is closed. */
+export function buildMeasurementPath(map: StaticMap, measurement: Pick<Measurement, 'kind' | 'points'>): string {
+  const vertices = listVertices(measurement).map((vertex) => projectToMap(map, vertex));
+  const path = `M${vertices.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  return measurement.kind === 'area' ? `${path}Z` : path;
 }
 
 /**

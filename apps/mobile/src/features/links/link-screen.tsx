@@ -33,7 +33,7 @@ import { useRecord, useWorkspace } from '../workspaces/workspace-context';
 import { LinkAnalytics } from './link-analytics';
 import { LinkShareButtons } from './link-share-buttons';
 import { describeLinkStatus, describePhases } from './link-text';
-import { useLinkList } from './links-screen';
+import { useLinkList } from './use-link-list';
 
 export function LinkScreen(): ReactNode {
   const { linkId } = useLocalSearchParams<{ linkId: string }>();

@@ -1,5 +1,5 @@
 import { SCREEN_MARGIN, type Tone } from '@site-inspection/design/tokens';
-import { linkListSchema, type ShareLink } from '@site-inspection/domain/api/links';
+import type { ShareLink } from '@site-inspection/domain/api/links';
 import { getLinkStatus } from '@site-inspection/domain/link-status';
 import { router, useFocusEffect } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
@@ -14,12 +14,12 @@ import { Screen } from '../../ui/screen';
 import { Tag, TagGroup } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { useCurrentTime } from '../../ui/use-current-time';
-import { type ServerQuery, useServerQuery } from '../auth/server-cache';
 import { QueryPlaceholder, StaleDataBanner } from '../auth/server-content';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
 import { PermissionGate } from '../workspaces/permission-gate';
 import { describeLastOpen, describeLinkStatus, describeVisibility } from './link-text';
+import { useLinkList } from './use-link-list';
 
 const STATUS_TONES: Record<ShareLink['status'], Tone> = { active: 'success', expired: 'neutral', revoked: 'danger' };
 
@@ -32,10 +32,6 @@ export function LinksScreen(): ReactNode {
       </Screen>
     </PermissionGate>
   );
-}
-
-export function useLinkList(): ServerQuery<{ links: ShareLink[] }> {
-  return useServerQuery(`/projects/${useProject().project.id}/links`, linkListSchema);
 }
 
 function LinkList(): ReactNode {

@@ -14,9 +14,11 @@ import type { Report } from '@site-inspection/domain/records/report';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { router, useLocalSearchParams } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { DeletedScreen } from '../../ui/error-state';
 import { Header } from '../../ui/header';
@@ -33,9 +35,10 @@ import { useToday } from '../issues/use-today';
 import { runWithinPlan } from '../plan/open-plan';
 import { useProject } from '../projects/project-context';
 import { useProjectContent } from '../projects/use-project-content';
-import { listReportOptions } from '../reports/report-filter-rows';
+import { listReportOptions } from '../reports/report-options';
 import { ReportUploadBanner } from '../reports/report-upload-banner';
 import { useReports } from '../reports/use-reports';
+import { useIsOnline } from '../shell/runtime-context';
 import { PermissionGate } from '../workspaces/permission-gate';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { createLinkFormSchema, LinkAccessFields, type LinkFormValues } from './link-access-fields';
@@ -76,11 +79,13 @@ function LinkForm({ kind, content, reports, report }: LinkFormProps): ReactNode 
   const { project, projectPath } = useProject();
   const sendCommand = useServerCommand();
   const today = useToday();
+  const isOnline = useIsOnline();
   const [editedScope, setScope] = useState<LinkScope | null>(null);
   const scope = editedScope ?? {
     kind,
     phase_ids: content.phases.map(({ id }) => id),
-    include_null_phase: hasNullPhase(content),
+    // In a project without phases, all future content has no phase.
+    include_null_phase: hasNullPhase(content) || content.phases.length === 0,
     issue_ids: null,
     show_measurements: true,
   };
@@ -130,7 +135,10 @@ function LinkForm({ kind, content, reports, report }: LinkFormProps): ReactNode 
   const counts = `${formatCount(visibleContent.issues.length, 'issue')} and ${formatCount(visibleContent.photos.length, 'photo')}`;
   const submitFooter = (
     <>
-      {report && <ReportUploadBanner report={report} />}
+      {!isOnline && !submission.errorMessage && (
+        <Banner icon={CloudOff} tone="neutral" title="Offline" detail="a link needs signal to be created" />
+      )}
+      {isOnline && report && <ReportUploadBanner report={report} />}
       <ErrorText message={submission.errorMessage} />
       <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
         Visitors see {kind === 'report' ? `only the PDF “${report?.title}”` : counts}

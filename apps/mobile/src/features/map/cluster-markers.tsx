@@ -1,7 +1,8 @@
 import { COLORS, MIN_TOUCH_SIZE, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import { formatCount } from '@site-inspection/domain/format-text';
+import { getHighestRisk } from '@site-inspection/domain/highest-risk';
 import { RISK_LABELS } from '@site-inspection/domain/labels';
-import { type Issue, type Risk, RISKS } from '@site-inspection/domain/records/issue';
+import type { Issue, Risk } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { IssuePin } from '../issues/issue-pin';
 import type { Cluster } from './clusters';
 
 export function buildIssueClusterMarker({ id, position, items }: Cluster<Issue>): MapMarker {
-  const highestRisk = RISKS.findLast((risk) => items.some((issue) => issue.risk === risk)) ?? 'low';
+  const highestRisk = getHighestRisk(items);
   return {
     id,
     position,
@@ -30,7 +31,7 @@ export function buildPhotoMarker({ id, position, items }: Cluster<Photo>): MapMa
     position,
     label: formatCount(items.length, 'photo'),
     content: <PhotoBadge count={items.length} />,
-    size: { width: 40 + 8 * String(items.length).length, height: 44 },
+    size: { width: 40 + 8 * String(items.length).length, height: MIN_TOUCH_SIZE },
     anchor: 'center',
     zIndex: 2,
   };

@@ -4,7 +4,7 @@ import { createClusterIndex, findExpansionZoom } from './clusters';
 const SIZE = { width: 390, height: 844 };
 const CENTER = { lat: 0, lng: 0 };
 /** 11 m apart. */
-const NEIGHBOURS = [
+const ADJACENT_ITEMS = [
   { id: 'a', ...CENTER },
   { id: 'b', lat: 0, lng: 0.0001 },
 ];
@@ -13,7 +13,7 @@ test.each([
   [17, ['a+2']],
   [20, ['a', 'b']],
 ])('at zoom %d, two items 11 m apart are %j', (zoom, expectedIds) => {
-  expect(createClusterIndex(NEIGHBOURS)({ center: CENTER, zoom }, SIZE).map(({ id }) => id)).toEqual(expectedIds);
+  expect(createClusterIndex(ADJACENT_ITEMS)({ center: CENTER, zoom }, SIZE).map(({ id }) => id)).toEqual(expectedIds);
 });
 
 test('a single item keeps its exact position', () => {
@@ -38,7 +38,7 @@ test('lists an item across the antimeridian', () => {
 });
 
 test('a cluster of two items 11 m apart splits at zoom 20', () => {
-  expect(findExpansionZoom({ id: 'a+2', position: CENTER, items: NEIGHBOURS }, 17)).toBe(20);
+  expect(findExpansionZoom({ id: 'a+2', position: CENTER, items: ADJACENT_ITEMS }, 17)).toBe(20);
 });
 
 test('a cluster of items at one position never splits', () => {

@@ -26,7 +26,8 @@ import { Crosshair } from './crosshair';
 import { useFocusRequest } from './focus-request';
 import { IssueCard } from './issue-card';
 import { MapBottomBar } from './map-bottom-bar';
-import { MapFilterButton, MapFilterSheet } from './map-filter-sheet';
+import { MapFilterButton } from './map-filter-button';
+import { MapFilterSheet } from './map-filter-sheet';
 import { MapAttribution, MapScale } from './map-scale';
 import { MapSkeleton } from './map-skeleton';
 import { MapTargetSheet } from './map-target-sheet';
@@ -86,6 +87,7 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
   }
   useFocusRequest(content, showRecord);
   useBackButton(isPlacing, () => setIsPlacing(false));
+  useBackButton(selectedIssue !== undefined && !isPlacing, () => setTarget(null));
 
   function startIssue(position: Coordinates): void {
     playHaptic('impact');
@@ -110,12 +112,13 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
       <Button label="Issue" icon={Plus} shape="floating" onPress={() => setIsPlacing(true)} />
     </>
   );
+  const issueCount = shownContent.issues.length;
+  const emptyHint = issueCount === 0 && !selectedIssue && <MapHint text={getEmptyHint(content, canEdit)} />;
   const notice = isPlacing ? (
     <MapHint text="Move the map until the crosshair is on the spot" />
   ) : (
-    <TilePackNotice issues={content.issues} onPress={() => setOpenSheet('pack')} />
+    <TilePackNotice issues={content.issues} fallback={emptyHint} onPress={() => setOpenSheet('pack')} />
   );
-  const issueCount = shownContent.issues.length;
   return (
     <>
       <MapView
@@ -155,4 +158,9 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
       )}
     </>
   );
+}
+
+function getEmptyHint({ issues }: ProjectContent, canEdit: boolean): string {
+  if (issues.length > 0) return 'No issues match the filter';
+  return canEdit ? 'Press and hold the map to pin an issue' : 'No issues are pinned yet';
 }

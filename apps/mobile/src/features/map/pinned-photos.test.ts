@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { buildIssue, buildIssuePhoto, buildPhoto } from '../../../../../test/support/content-builders';
 import { omitPinnedPhotos } from './pinned-photos';
 
-test('keeps an icon for every photo except one that is linked to a pin at its place', () => {
+test('keeps an icon for every photo except one that is linked to a pin at its position', () => {
   const issue = buildIssue();
   const [pinnedPhoto, distantPhoto, unlinkedPhoto] = [
     buildPhoto(),

@@ -15,7 +15,8 @@ import { TextSheet } from '../../ui/text-sheet';
 import { useAction } from '../../ui/use-action';
 import { AddressSheet } from './address-sheet';
 import { SiteCenterSheet } from './site-center-sheet';
-import { useFirstFix, useLocationAccess } from './use-location-access';
+import { useFirstFix } from './use-first-fix';
+import { useLocationAccess } from './use-location-access';
 
 const coordinatesTextSchema = z
   .string()

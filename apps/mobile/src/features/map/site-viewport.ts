@@ -6,8 +6,8 @@ import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import type { Project } from '@site-inspection/domain/records/project';
+import { listVertices } from '@site-inspection/domain/static-map';
 import { getSiteCenter, isPositionInPack } from '@site-inspection/domain/tile-pack';
-import { convertToCoordinates } from '../measurements/measurement-layout';
 import { PIN_ZOOM, SITE_ZOOM } from './use-map-camera';
 
 /** The controls at the top and the bottom of a map screen. */
@@ -26,7 +26,7 @@ export function fitSiteViewport(
   );
 }
 
-/** Shows the issues on the site, or else its photos. A stray position far away does not zoom the map out. */
+/** Shows the issues on the site, or else its photos. A distant outlier does not zoom the map out. */
 export function getOpeningViewport(project: Project, content: ProjectContent, size: PixelSize): MapViewport {
   const isOnSite = (position: Coordinates): boolean => isPositionInPack(position, project);
   const siteIssues = content.issues.filter(isOnSite);
@@ -35,6 +35,6 @@ export function getOpeningViewport(project: Project, content: ProjectContent, si
 }
 
 export function listPositions(record: Issue | Photo | Measurement): Coordinates[] {
-  if ('points' in record) return record.points.map(convertToCoordinates);
+  if ('points' in record) return listVertices(record);
   return record.lat === null || record.lng === null ? [] : [{ lat: record.lat, lng: record.lng }];
 }

@@ -45,12 +45,12 @@ export async function downloadTiles(
   { projectId, tiles, directoryUri, signal, onProgress }: TileDownload,
 ): Promise<void> {
   const { files } = context.services;
-  const surplusPaths = new Set(await files.listFiles(directoryUri));
+  const obsoletePaths = new Set(await files.listFiles(directoryUri));
   const missingTiles: Tile[] = [];
   let byteCount = 0;
   for (const tile of tiles) {
     const path = formatTilePath(tile);
-    if (surplusPaths.delete(path)) byteCount += (await files.getByteCount(directoryUri + path)) ?? 0;
+    if (obsoletePaths.delete(path)) byteCount += (await files.getByteCount(directoryUri + path)) ?? 0;
     else missingTiles.push(tile);
   }
 
@@ -74,7 +74,7 @@ export async function downloadTiles(
   onProgress({ fraction: completedCount / tiles.length, byteCount });
   await pLimit(CONCURRENT_REQUEST_COUNT).map(missingTiles, storeTile);
   if (errors.length > 0) throw errors[0];
-  for (const path of surplusPaths) await files.deleteFile(directoryUri + path);
+  for (const path of obsoletePaths) await files.deleteFile(directoryUri + path);
 }
 
 /** A resumed download trusts every file that exists, so none may be partial. */

@@ -14,8 +14,15 @@ import { MapHint } from './map-top-bar';
 import { findCoveringRadiusM } from './tile-radius';
 import { useTilePack, useTilePackStore } from './use-tile-pack';
 
+interface TilePackNoticeProps {
+  issues: readonly Issue[];
+  /** Shown while the pack needs no notice. */
+  fallback: ReactNode;
+  onPress: () => void;
+}
+
 /** Says over the map that imagery is downloading or missing, or offers a Manager a larger pack. */
-export function TilePackNotice({ issues, onPress }: { issues: readonly Issue[]; onPress: () => void }): ReactNode {
+export function TilePackNotice({ issues, fallback, onPress }: TilePackNoticeProps): ReactNode {
   const { project } = useProject();
   const { status } = useTilePack();
   const fraction = useStore(useTilePackStore().store, (state) => state.progress?.fraction);
@@ -31,7 +38,7 @@ export function TilePackNotice({ issues, onPress }: { issues: readonly Issue[]; 
   if (!isOnline && status === 'partial') return <MapHint icon={CloudOff} text="Some imagery isn’t on this phone yet" />;
   if (!isOnline && status !== 'ready' && status !== 'loading')
     return <MapHint icon={CloudOff} text="No imagery on this phone · pins still work" />;
-  if (!canExtend) return null;
+  if (!canExtend) return fallback;
   return (
     <View style={{ paddingHorizontal: SCREEN_MARGIN }}>
       <Banner

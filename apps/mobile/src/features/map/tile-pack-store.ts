@@ -1,5 +1,5 @@
 import { type TileSourceInfo, tileSourceInfoSchema } from '@site-inspection/domain/api/tiles';
-import { AppError, type ErrorCode } from '@site-inspection/domain/errors';
+import type { ErrorCode } from '@site-inspection/domain/errors';
 import { projectSchema } from '@site-inspection/domain/records/project';
 import { formatTilePath, type Tile } from '@site-inspection/domain/tile-math';
 import { isSameArea, listPackTiles, type PackArea } from '@site-inspection/domain/tile-pack';
@@ -27,6 +27,9 @@ const manifestSchema = z.object({
   byteCount: z.number(),
 });
 type PackManifest = z.infer<typeof manifestSchema>;
+
+/** Returns a base64 JPEG, or null if the tile is neither on this phone nor available from the server. */
+export type TileReader = (tile: Tile) => Promise<string | null>;
 
 export interface TilePackState extends PackManifest {
   isLoaded: boolean;
@@ -124,20 +127,23 @@ export class TilePackStore {
     });
   }
 
-  /** Returns a base64 JPEG, or null if the tile is neither on this phone nor available from the server. */
-  async readTile(tile: Tile, isOnline: boolean): Promise<string | null> {
+  /** After one network failure the reader uses only local files, so a weak signal costs one timeout in all. */
+  createTileReader(isOnline: boolean): TileReader {
     const { files } = this.context.services;
-    const { source } = this.store.getState();
-    const uri = source && this.getDirectoryUri(source) + formatTilePath(tile);
-    if (uri && (await files.getByteCount(uri)) !== null) return files.readBase64(uri);
-    if (!isOnline) return null;
-    try {
-      const bytes = await fetchTile(this.context, this.projectId, tile);
-      return bytes && btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-    } catch (error) {
-      if (error instanceof AppError) return null;
-      throw error;
-    }
+    let isServerReachable = isOnline;
+    return async (tile) => {
+      const { source } = this.store.getState();
+      const uri = source && this.getDirectoryUri(source) + formatTilePath(tile);
+      if (uri && (await files.getByteCount(uri)) !== null) return files.readBase64(uri);
+      if (!isServerReachable) return null;
+      try {
+        const bytes = await fetchTile(this.context, this.projectId, tile);
+        return bytes && btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+      } catch (error) {
+        if (classifyFailure(this.context, error) === 'network_unavailable') isServerReachable = false;
+        return null;
+      }
+    };
   }
 
   private async updatePack(area: PackArea, signal: AbortSignal): Promise<void> {
@@ -177,9 +183,9 @@ export class TilePackStore {
     }
   }
 
-  private async deleteReplacedTiles(formerSource: TileSourceInfo | null): Promise<void> {
-    if (!formerSource || formerSource.source_id === this.store.getState().source?.source_id) return;
-    await this.context.services.files.deleteDirectory(this.getDirectoryUri(formerSource));
+  private async deleteReplacedTiles(previousSource: TileSourceInfo | null): Promise<void> {
+    if (!previousSource || previousSource.source_id === this.store.getState().source?.source_id) return;
+    await this.context.services.files.deleteDirectory(this.getDirectoryUri(previousSource));
   }
 
   /** Screens render once per percent, not once per tile. */

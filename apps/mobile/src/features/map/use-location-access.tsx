@@ -1,5 +1,4 @@
-import type { Coordinates } from '@site-inspection/domain/fields';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useServices } from '../../services/context';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useDevicePermission } from '../shell/use-device-permission';
@@ -33,24 +32,4 @@ export function useLocationAccess(): LocationAccess {
       />
     ),
   };
-}
-
-/** Calls `onFix` once each time `isEnabled` becomes true, with a position that was reported after that. */
-export function useFirstFix(isEnabled: boolean, onFix: (position: Coordinates) => void): void {
-  const { location, monitoring } = useServices();
-  const handleFix = useEffectEvent(onFix);
-  useEffect(() => {
-    if (!isEnabled) return;
-    let isPending = true;
-    const subscription = location
-      .watchPosition(({ lat, lng }) => {
-        if (isPending) handleFix({ lat, lng });
-        isPending = false;
-      })
-      .catch(monitoring.reportError);
-    return () => {
-      isPending = false;
-      void subscription.then((stopWatching) => stopWatching?.());
-    };
-  }, [isEnabled, location, monitoring]);
 }

@@ -10,7 +10,8 @@ import type { MapMarker } from '../../services/map';
 import { IconButton } from '../../ui/icon-button';
 import { useAction } from '../../ui/use-action';
 import { useSensor } from '../shell/use-sensor';
-import { useFirstFix, useLocationAccess } from './use-location-access';
+import { useFirstFix } from './use-first-fix';
+import { useLocationAccess } from './use-location-access';
 import { type MapCamera, SITE_ZOOM } from './use-map-camera';
 
 interface OwnPosition {

@@ -1,4 +1,3 @@
-import type { Tile } from '@site-inspection/domain/tile-math';
 import { getPackMaxZoom, isSameArea, type PackArea } from '@site-inspection/domain/tile-pack';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -10,9 +9,9 @@ import { usePreference } from '../auth/account-context';
 import { useProject } from '../projects/project-context';
 import { useIsOnline, useRuntime } from '../shell/runtime-context';
 import { useWorkspace } from '../workspaces/workspace-context';
-import { type TilePackState, TilePackStore } from './tile-pack-store';
+import { type TilePackState, TilePackStore, type TileReader } from './tile-pack-store';
 
-/** `partial` is an interrupted download, or a pack of a former area. `unavailable`: the source has no tile here. */
+/** `partial` is an interrupted download, or a pack of a previous area. `unavailable`: the source has no tile here. */
 export type TilePackStatus = 'loading' | 'absent' | 'downloading' | 'partial' | 'ready' | 'unavailable';
 
 interface TilePack {
@@ -21,8 +20,7 @@ interface TilePack {
   imagery: { attribution: string; maxZoom: number } | null;
   /** What a map can draw from this phone's files. */
   tiles: LocalTiles | null;
-  /** Returns a base64 JPEG from the pack or, online, from the server. Null if neither has the tile. */
-  readTile: (tile: Tile) => Promise<string | null>;
+  createTileReader: () => TileReader;
 }
 
 const storesByClient = new WeakMap<WorkspaceClient, Map<string, TilePackStore>>();
@@ -47,15 +45,15 @@ export function useTilePack(): TilePack {
   const source = useStore(pack.store, (state) => state.source);
   const completedArea = useStore(pack.store, (state) => state.completedArea);
   return useMemo(() => {
-    const readTile = (tile: Tile): Promise<string | null> => pack.readTile(tile, isOnline);
-    if (!source) return { status, imagery: null, tiles: null, readTile };
+    const createTileReader = (): TileReader => pack.createTileReader(isOnline);
+    if (!source) return { status, imagery: null, tiles: null, createTileReader };
     const tiles = {
       directoryUri: pack.getDirectoryUri(source),
       maxZoom: getPackMaxZoom(completedArea ?? project, source.max_zoom),
       revision: status,
     };
     const imagery = { attribution: source.attribution, maxZoom: getPackMaxZoom(project, source.max_zoom) };
-    return { status, imagery, tiles: status === 'absent' || status === 'unavailable' ? null : tiles, readTile };
+    return { status, imagery, tiles: status === 'absent' || status === 'unavailable' ? null : tiles, createTileReader };
   }, [pack, project, status, source, completedArea, isOnline]);
 }
 

@@ -5,7 +5,7 @@ function addPoint(drawing: Drawing, lat: number, zoom = 18): Drawing {
   return editDrawing(drawing, { type: 'add', position: { lat, lng: 0 }, zoom });
 }
 
-test('a double tap on one spot is one point', () => {
+test('a double tap at one position is one point', () => {
   expect(addPoint(addPoint(EMPTY_DRAWING, 0), 0.00001).points).toEqual([[0, 0]]);
 });
 

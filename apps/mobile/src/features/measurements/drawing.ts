@@ -4,7 +4,7 @@ import { computeDistancePx } from '@site-inspection/domain/map-viewport';
 import { convertToCoordinates } from './measurement-layout';
 
 /** A second tap this close to the first is the same tap. */
-const SAME_SPOT_PX = 10;
+const DOUBLE_TAP_RADIUS_PX = 10;
 
 export interface Drawing {
   points: readonly GeoPoint[];
@@ -27,7 +27,7 @@ export function editDrawing(drawing: Drawing, edit: DrawingEdit): Drawing {
       const lastPoint = points.at(-1);
       const isRepeated =
         lastPoint !== undefined &&
-        computeDistancePx(convertToCoordinates(lastPoint), edit.position, edit.zoom) < SAME_SPOT_PX;
+        computeDistancePx(convertToCoordinates(lastPoint), edit.position, edit.zoom) < DOUBLE_TAP_RADIUS_PX;
       if (isRepeated || points.length >= MAX_MEASUREMENT_POINT_COUNT) return drawing;
       return { points: [...points, [edit.position.lat, edit.position.lng]], previous: drawing };
     }

@@ -1,4 +1,4 @@
-import { COLORS, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import { COLORS, MIN_TOUCH_SIZE, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import type { Coordinates, GeoPoint } from '@site-inspection/domain/fields';
 import { getMeasurementName } from '@site-inspection/domain/labels';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
@@ -34,7 +34,7 @@ export function buildMeasurementMarker(measurement: Measurement, units: UnitPref
   return {
     ...marker,
     label: `${getMeasurementName(measurement)}: ${marker.label}`,
-    size: { ...marker.size, height: 44 },
+    size: { ...marker.size, height: MIN_TOUCH_SIZE },
   };
 }
 
@@ -45,7 +45,7 @@ export function buildPointMarker(point: GeoPoint, index: number, isLast: boolean
     position: convertToCoordinates(point),
     label: isLast ? `Point ${index + 1}, last` : `Point ${index + 1}`,
     content: <View style={[styles.point, isLast && styles.lastPoint]} />,
-    size: { width: 44, height: 44 },
+    size: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
     anchor: 'center',
     zIndex: 30,
   };

@@ -8,7 +8,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { RowGroup } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -59,9 +59,9 @@ export function MeasurementSheet({ measurementId, onShowOnMap, onClose }: Measur
     );
 
   const name = getMeasurementName(measurement);
-  const origin = `${getMemberName(measurement.created_by)} · ${formatDate(getLocalDate(measurement.created_at), 'medium')}`;
+  const byline = `${getMemberName(measurement.created_by)} · ${formatDate(getLocalDate(measurement.created_at), 'medium')}`;
   return (
-    <Sheet title={name} message={origin} onClose={onClose}>
+    <Sheet title={name} message={byline} onClose={onClose}>
       <RowGroup>
         <ListRow
           icon={Ruler}

@@ -38,7 +38,6 @@ export function ReportChecklist({ content, model, hasImagery }: ReportChecklistP
   const lines = [...checks, ...(model.filters.include_map && !hasImagery ? [IMAGERY_LINE] : [])];
 
   const [firstLine] = lines;
-  if (!firstLine) return null;
   const itemSheet = (
     <>
       {openKind === 'imagery' && <TilePackSheet onClose={() => setOpenKind(null)} />}
@@ -55,25 +54,29 @@ export function ReportChecklist({ content, model, hasImagery }: ReportChecklistP
   const hasMore = lines.length > 1;
   return (
     <>
-      <Banner
-        icon={ListChecks}
-        tone="warning"
-        title={firstLine.title}
-        detail={hasMore ? `${lines.length - 1} more` : undefined}
-        actionLabel="Review"
-        onPress={() => (hasMore ? setIsListOpen(true) : setOpenKind(firstLine.kind))}
-      />
+      {firstLine && (
+        <Banner
+          icon={ListChecks}
+          tone="warning"
+          title={firstLine.title}
+          detail={hasMore ? `${lines.length - 1} more` : undefined}
+          actionLabel="Review"
+          onPress={() => (hasMore ? setIsListOpen(true) : setOpenKind(firstLine.kind))}
+        />
+      )}
       {isListOpen ? (
         <Sheet
           title="Before you send it"
-          message="You can generate the PDF without changing any of these."
+          message={firstLine ? 'You can generate the PDF without changing any of these.' : 'Nothing is left to review.'}
           onClose={() => setIsListOpen(false)}
         >
-          <RowGroup>
-            {lines.map(({ kind, title }) => (
-              <ListRow key={kind} label={title} onPress={() => setOpenKind(kind)} />
-            ))}
-          </RowGroup>
+          {firstLine && (
+            <RowGroup>
+              {lines.map(({ kind, title }) => (
+                <ListRow key={kind} label={title} onPress={() => setOpenKind(kind)} />
+              ))}
+            </RowGroup>
+          )}
           {itemSheet}
         </Sheet>
       ) : (

@@ -1,4 +1,4 @@
-import { formatDate, getLocalDate } from '@site-inspection/domain/dates';
+import { addCalendarDays } from '@site-inspection/domain/dates';
 import type { Report } from '@site-inspection/domain/records/report';
 import Contrast from 'lucide-react-native/icons/contrast';
 import GitCompare from 'lucide-react-native/icons/git-compare';
@@ -13,13 +13,24 @@ import { MultiOptionSheet, type Option, OptionSheet } from '../../ui/option-shee
 import { ErrorText } from '../../ui/text-field';
 import { RISK_OPTIONS, STATUS_OPTIONS } from '../issues/issue-field-sheets';
 import { useWorkspace } from '../workspaces/workspace-context';
+import { listReportOptions } from './report-options';
 import type { ReportDraft } from './use-report-draft';
+
+const DATE_SHORTCUTS = [
+  { label: 'Today', dayOffset: 0 },
+  { label: 'Yesterday', dayOffset: -1 },
+  { label: 'A week ago', dayOffset: -7 },
+];
 
 export function ReportFilterRows({ draft, reports }: { draft: ReportDraft; reports: readonly Report[] }): ReactNode {
   const { members } = useWorkspace();
   const [isChoosingBaseline, setIsChoosingBaseline] = useState(false);
   const { changeFilters } = draft;
-  const { filters, progress } = draft.model;
+  const { filters, progress, today } = draft.model;
+  const dateShortcuts = DATE_SHORTCUTS.map(({ label, dayOffset }) => ({
+    label,
+    date: addCalendarDays(today, dayOffset),
+  }));
   const memberOptions = members.map((member) => ({ value: member.user_id, label: member.display_name }));
   const isRangeInverted =
     filters.start_date !== null && filters.end_date !== null && filters.start_date > filters.end_date;
@@ -60,12 +71,14 @@ export function ReportFilterRows({ draft, reports }: { draft: ReportDraft; repor
           <DateRow
             label="From"
             emptyLabel="Any date"
+            shortcuts={dateShortcuts}
             value={filters.start_date}
             onSelect={(date) => changeFilters({ start_date: date })}
           />
           <DateRow
             label="To"
             emptyLabel="Any date"
+            shortcuts={dateShortcuts}
             value={filters.end_date}
             onSelect={(date) => changeFilters({ end_date: date })}
           />
@@ -91,15 +104,6 @@ export function ReportFilterRows({ draft, reports }: { draft: ReportDraft; repor
       )}
     </>
   );
-}
-
-export function listReportOptions(reports: readonly Report[]): Option<string | null>[] {
-  const options = reports.map(({ id, title, created_at }) => ({
-    value: id,
-    label: title,
-    description: formatDate(getLocalDate(created_at), 'long'),
-  }));
-  return [{ value: null, label: 'None' }, ...options];
 }
 
 interface FilterRowProps<Value> {

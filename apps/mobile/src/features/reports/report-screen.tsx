@@ -1,7 +1,7 @@
 import { MEDIA_TYPES } from '@site-inspection/domain/api/media';
-import { sanitizeFileName } from '@site-inspection/domain/file-names';
 import { formatByteCount, formatCount } from '@site-inspection/domain/format-text';
 import type { Report } from '@site-inspection/domain/records/report';
+import { getReportFileName } from '@site-inspection/domain/report-file-name';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileClock from 'lucide-react-native/icons/file-clock';
@@ -41,7 +41,7 @@ function ReportPreview({ report }: { report: Report }): ReactNode {
   const file = useReportFile(report);
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const fileName = `${sanitizeFileName(`${report.title} - ${project.name}`)}.pdf`;
+  const fileName = getReportFileName(report, project);
   const sharing = useAction(async () =>
     share.shareFiles([{ uri: await client.media.getReportUri(report), fileName }], MEDIA_TYPES.reports),
   );
@@ -55,13 +55,13 @@ function ReportPreview({ report }: { report: Report }): ReactNode {
     goBack();
   }
 
-  const facts = [
+  const subtitleParts = [
     report.page_count && formatCount(report.page_count, 'page'),
     report.byte_count && formatByteCount(report.byte_count),
   ];
   return (
     <Screen>
-      <Header title={report.title} subtitle={facts.filter(Boolean).join(' · ')}>
+      <Header title={report.title} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
         <IconButton icon={Download} label="Save to files" isDisabled={!file.uri} onPress={saving.run} />
         {canManage && <IconButton icon={Trash} label="Delete report" onPress={() => setIsDeleting(true)} />}
       </Header>

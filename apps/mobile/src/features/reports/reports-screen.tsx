@@ -74,9 +74,9 @@ function ReportCard({ report, photo }: { report: Report; photo: Photo | undefine
   return (
     <TouchableCard onPress={() => router.navigate(`${projectPath}/report/${report.id}`)}>
       {photo ? (
-        <PhotoImage photo={photo} style={styles.picture} />
+        <PhotoImage photo={photo} style={styles.thumbnail} />
       ) : (
-        <View style={styles.picture}>
+        <View style={styles.thumbnail}>
           <Icon icon={FileText} size={26} color="accent" />
         </View>
       )}
@@ -99,7 +99,7 @@ function ReportCard({ report, photo }: { report: Report; photo: Photo | undefine
 }
 
 const useStyles = createStyleHook((colors) => ({
-  picture: {
+  thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
     width: 60,

@@ -11,15 +11,15 @@ import { useProject } from '../projects/project-context';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { buildReportModel, type ReportModel } from './document/report-model';
 
-/** Dates are not remembered, and phases are remembered by exclusion, so that new work is never left out. */
-const rememberedChoicesSchema = reportFiltersSchema
+/** Dates are not stored, and phases are stored by exclusion, so that new work is never left out. */
+const storedChoicesSchema = reportFiltersSchema
   .omit({ phase_ids: true, start_date: true, end_date: true, baseline_report_id: true })
   .extend({ excluded_phase_ids: z.array(z.string()).default([]) });
 
 const REPORT_CHOICES_PREFERENCE = definePreference(
   'report-choices',
-  rememberedChoicesSchema,
-  rememberedChoicesSchema.parse({ include_null_phase: true }),
+  storedChoicesSchema,
+  storedChoicesSchema.parse({ include_null_phase: true }),
 );
 
 export interface ReportDraft {
@@ -39,7 +39,7 @@ export function useReportDraft(
   const { project } = useProject();
   const { members } = useWorkspace();
   const today = useToday();
-  const [choices, rememberChoices] = usePreference(REPORT_CHOICES_PREFERENCE, project.id);
+  const [choices, storeChoices] = usePreference(REPORT_CHOICES_PREFERENCE, project.id);
   const phaseIds = content.phases.map((phase) => phase.id);
   const [filters, setFilters] = useState(() =>
     reportFiltersSchema.parse(
@@ -68,7 +68,7 @@ export function useReportDraft(
       const nextFilters = { ...filters, ...changes };
       setFilters(nextFilters);
       if (!linkScope)
-        rememberChoices({
+        storeChoices({
           ...nextFilters,
           excluded_phase_ids: phaseIds.filter((id) => !nextFilters.phase_ids.includes(id)),
         });

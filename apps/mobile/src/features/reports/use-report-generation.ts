@@ -1,9 +1,5 @@
-import { AppError } from '@site-inspection/domain/errors';
-import type { Photo } from '@site-inspection/domain/records/photo';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/context';
-import type { WorkspaceClient } from '../../sync/workspace-client';
-import { classifyFailure } from '../../sync/workspace-state';
 import { FONT_ASSETS } from '../../ui/fonts';
 import { useTilePack } from '../map/use-tile-pack';
 import { useUnits } from '../measurements/use-units';
@@ -13,6 +9,7 @@ import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { generateReportPdf } from './document/generate-report-pdf';
 import { getPaperSize } from './document/page-layout';
 import type { ReportModel } from './document/report-model';
+import { createPhotoSource } from './photo-source';
 
 interface SavedReport {
   reportId: string;
@@ -33,7 +30,7 @@ export function useReportGeneration(): ReportGeneration {
   const { client, workspace, getMemberName } = useWorkspace();
   const { project } = useProject();
   const memberships = useRecords('memberships') ?? [];
-  const { imagery, readTile } = useTilePack();
+  const { imagery, createTileReader } = useTilePack();
   const [units] = useUnits();
   const [percent, setPercent] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -61,7 +58,7 @@ export function useReportGeneration(): ReportGeneration {
         600: await documents.readFont(FONT_ASSETS.Inter_600SemiBold),
         700: await documents.readFont(FONT_ASSETS.Inter_700Bold),
       },
-      imagery: imagery && { ...imagery, readTile },
+      imagery: imagery && { ...imagery, readTile: createTileReader() },
       onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       outputUri,
       files,
@@ -92,31 +89,4 @@ export function useReportGeneration(): ReportGeneration {
       return saveReport(model, text).finally(() => setPercent(null));
     },
   };
-}
-
-/** After one network failure it uses only local files, so a weak signal costs one timeout, not one per photo. */
-function createPhotoSource(client: WorkspaceClient): {
-  getPhotoUri: (photo: Photo) => Promise<string | null>;
-  missingPhotoIds: string[];
-} {
-  const { media } = client;
-  const missingPhotoIds: string[] = [];
-  let isServerReachable = true;
-
-  async function getPhotoUri(photo: Photo): Promise<string | null> {
-    try {
-      if (!isServerReachable && !(await media.isPhotoOnPhone(photo, 'preview')))
-        throw new AppError('network_unavailable', 'an earlier download failed');
-      return (
-        media.peekPhotoUri(photo, 'preview') ??
-        (await media.findOwnFileUri(photo.id)) ??
-        (await media.getPhotoUri(photo, 'preview'))
-      );
-    } catch (error) {
-      if (classifyFailure(client, error) === 'network_unavailable') isServerReachable = false;
-      missingPhotoIds.push(photo.id);
-      return null;
-    }
-  }
-  return { getPhotoUri, missingPhotoIds };
 }

@@ -10,9 +10,10 @@ import { assertNotAborted, waitForTask } from './cancellation';
 import { layOutReport, renderFootersHtml, renderReportHtml } from './html/report-html';
 import type { ReportFonts } from './html/stylesheet';
 import { getContentHeightPx, PAGE_LAYOUTS } from './page-layout';
+import { paginateBlocks, splitIntoChunks } from './pagination';
 import { appendPages, createPdf, serializePdf, stampFooters } from './pdf-assembly';
 import { createPhotoLoader } from './photo-loader';
-import { listBlockPhotos, splitIntoChunks } from './report-blocks';
+import { listBlockPhotos } from './report-blocks';
 import { createReportContext, type ReportContext, type ReportDetails } from './report-context';
 import { loadReportMaps, type ReportImagery } from './report-maps';
 import type { ReportModel } from './report-model';
@@ -62,7 +63,7 @@ async function buildPdf(
 ): Promise<Omit<GeneratedReport, 'byteCount'> & { bytes: Uint8Array }> {
   const { model, details, files, images, fonts, signal } = options;
   const context = await loadContext(options);
-  const chunks = splitIntoChunks(layOutReport(context), getContentHeightPx(details.paperSize));
+  const chunks = splitIntoChunks(paginateBlocks(layOutReport(context), getContentHeightPx(details.paperSize)));
   const loadPhoto = createPhotoLoader({ files, images, chunks, coverPhoto: model.coverPhoto });
   // The steps are each photo, each chunk, the footers and the file write.
   const stepCount = chunks.flatMap(listBlockPhotos).length + chunks.length + 2;

@@ -3,6 +3,8 @@ import type { PageLayout } from '../../../services/print';
 export type PaperSize = 'a4' | 'letter';
 
 const PIXELS_PER_POINT = 4 / 3;
+/** Absorbs one underestimated line. Also, iOS adds a blank page after a full one. */
+const RESERVED_HEIGHT_PX = 20;
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'PR', 'CL', 'CO', 'CR', 'GT', 'PA', 'SV', 'NI', 'VE', 'BZ'];
 
 /** 510 pt, on both paper sizes. */
@@ -18,14 +20,8 @@ export function getPaperSize(regionCode: string | null): PaperSize {
   return LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4';
 }
 
+/** The height that blocks may fill. */
 export function getContentHeightPx(paperSize: PaperSize): number {
   const { height, margins } = PAGE_LAYOUTS[paperSize];
-  return (height - margins.top - margins.bottom) * PIXELS_PER_POINT;
-}
-
-/** An estimate from the average width of a Latin character: the app has no font metrics. */
-export function estimateLineCount(text: string, fontSizePx: number, widthPx = CONTENT_WIDTH_PX): number {
-  if (text === '') return 0;
-  const charactersPerLine = widthPx / (fontSizePx * 0.52);
-  return text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / charactersPerLine)), 0);
+  return (height - margins.top - margins.bottom) * PIXELS_PER_POINT - RESERVED_HEIGHT_PX;
 }

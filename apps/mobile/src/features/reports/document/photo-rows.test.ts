@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildPhoto, buildPhotos } from '../../../../../../test/support/content-builders';
-import { fitRow, fitRows } from './photo-rows';
+import { fitRow, splitIntoRows } from './photo-rows';
 
 test('fills the width and keeps each aspect ratio', () => {
   const photos = [buildPhoto({ width: 1500, height: 1000 }), buildPhoto({ width: 750, height: 1000 })];
@@ -12,7 +12,11 @@ test('fills the width and keeps each aspect ratio', () => {
 });
 
 test('starts a new row before the photos become illegible', () => {
-  const rows = fitRows(buildPhotos(7), { width: 680, maxHeight: 210 });
+  const rows = splitIntoRows(buildPhotos(8), 680);
 
-  expect(rows.map((row) => row.cells.length)).toEqual([3, 3, 1]);
+  expect(rows.map((row) => row.length)).toEqual([3, 3, 2]);
+});
+
+test('leaves no single photo in the last row', () => {
+  expect(splitIntoRows(buildPhotos(7), 680).map((row) => row.length)).toEqual([3, 2, 2]);
 });

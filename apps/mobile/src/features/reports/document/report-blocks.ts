@@ -2,9 +2,6 @@ import type { Photo } from '@site-inspection/domain/records/photo';
 import type { JSX } from 'preact';
 import type { ReportMap } from './report-maps';
 
-/** Bounds the memory of the web view that prints a chunk. */
-const IMAGES_PER_CHUNK = 60;
-
 /** A vertical slice of the document. It is never split across pages, unless `isBreakable`. */
 export interface ReportBlock {
   element: JSX.Element;
@@ -15,6 +12,10 @@ export interface ReportBlock {
   isBreakable?: boolean;
   /** Set on a heading, which must be on the same page as the next block. */
   keepsWithNext?: boolean;
+  /** Precedes this block if it is the first of a page: a table's header, or the name of the issue that continues. */
+  continuationHeader?: ReportBlock;
+  /** Returns this block with larger images. Its height grows by at most `extraHeightPx`. */
+  enlargeImages?: (extraHeightPx: number) => ReportBlock;
 }
 
 /** Joins each heading with the blocks up to its first content. WebKit does not implement `break-after: avoid`. */
@@ -28,34 +29,18 @@ export function groupBlocks(blocks: readonly ReportBlock[]): ReportBlock[][] {
   return groups;
 }
 
-/**
- * Splits the document into chunks that are printed separately. A chunk starts a new page, so it starts where a page
- * is estimated to start anyway. A wrong estimate only leaves a page partly empty.
- */
-export function splitIntoChunks(blocks: readonly ReportBlock[], pageHeightPx: number): ReportBlock[][] {
-  let chunk: ReportBlock[] = [];
-  const chunks = [chunk];
-  let usedHeightPx = 0;
-  for (const group of groupBlocks(blocks)) {
-    const heightPx = group.reduce((sum, block) => sum + block.estimatedHeightPx, 0);
-    const overflowsPage = usedHeightPx + heightPx > pageHeightPx && !group.some((block) => block.isBreakable);
-    if (overflowsPage || group[0]?.startsPage) {
-      usedHeightPx = 0;
-      if (countImages(chunk) >= IMAGES_PER_CHUNK) {
-        chunk = [];
-        chunks.push(chunk);
-      }
-    }
-    chunk.push(...group);
-    usedHeightPx = (usedHeightPx + heightPx) % pageHeightPx || pageHeightPx;
-  }
-  return chunks;
+export function sumHeightsPx(blocks: readonly ReportBlock[]): number {
+  return blocks.reduce((sum, block) => sum + block.estimatedHeightPx, 0);
 }
 
 export function listBlockPhotos(blocks: readonly ReportBlock[]): Photo[] {
   return [...new Set(blocks.flatMap((block) => block.photos ?? []))];
 }
 
-function countImages(blocks: readonly ReportBlock[]): number {
-  return listBlockPhotos(blocks).length + blocks.filter((block) => block.map).length;
+export function startOnNewPage(blocks: readonly ReportBlock[]): ReportBlock[] {
+  return blocks.map((block, index) => (index === 0 ? { ...block, startsPage: true } : block));
+}
+
+export function setContinuationHeader(blocks: readonly ReportBlock[], continuationHeader: ReportBlock): ReportBlock[] {
+  return blocks.map((block) => ({ ...block, continuationHeader }));
 }

@@ -1,15 +1,17 @@
 import type { Coordinates } from '@site-inspection/domain/fields';
 import { fitViewport } from '@site-inspection/domain/map-viewport';
-import { layOutTiles, type PositionedTile, type StaticMap } from '@site-inspection/domain/static-map';
+import { layOutTiles, listVertices, type PositionedTile, type StaticMap } from '@site-inspection/domain/static-map';
 import { formatTilePath, type Tile } from '@site-inspection/domain/tile-math';
 import { assertNotAborted } from './cancellation';
 import { CONTENT_WIDTH_PX } from './page-layout';
 import type { ReportModel } from './report-model';
 
 export const MAP_CROP_SIZE_PX = 166;
+/** The overview shows every pin at this height. A page with room shows more of the surroundings. */
+export const MIN_OVERVIEW_HEIGHT_PX = 440;
 
-const OVERVIEW_SIZE = { width: CONTENT_WIDTH_PX, height: 470 };
-const OVERVIEW_FIT = { size: OVERVIEW_SIZE, paddingPx: 48, maxZoom: 19 };
+const OVERVIEW_SIZE = { width: CONTENT_WIDTH_PX, height: 760 };
+const OVERVIEW_FIT = { size: { width: CONTENT_WIDTH_PX, height: MIN_OVERVIEW_HEIGHT_PX }, paddingPx: 48, maxZoom: 19 };
 /** Of an issue's map crop, and of an overview with nothing to fit. */
 const DEFAULT_ZOOM = 18;
 
@@ -43,7 +45,7 @@ export async function loadReportMaps(
   if (!filters.include_map || !imagery) return { overview: null, cropsByIssueId };
 
   const loadMap = createMapLoader(imagery);
-  const vertices = content.measurements.flatMap(({ points }) => points.map(([lat, lng]) => ({ lat, lng })));
+  const vertices = content.measurements.flatMap(listVertices);
   const viewport = fitViewport([...content.issues, ...vertices], OVERVIEW_FIT) ?? {
     center: siteCenter,
     zoom: DEFAULT_ZOOM,
@@ -60,6 +62,14 @@ export async function loadReportMaps(
     if (crop) cropsByIssueId.set(id, crop);
   }
   return { overview, cropsByIssueId };
+}
+
+/** Returns the central `height` pixels of `map`. */
+export function cropMap(map: ReportMap, height: number): ReportMap {
+  const tiles = map.tiles
+    .map((tile) => ({ ...tile, y: tile.y - (map.height - height) / 2 }))
+    .filter(({ y, size }) => y < height && y + size > 0);
+  return { ...map, height, tiles };
 }
 
 /** Maps overlap, so the loader reads each tile once. */

@@ -141,6 +141,12 @@ describe('cover photo', () => {
     );
   });
 
+  test('is the first photo of the manifest', () => {
+    const { manifest } = buildModel({ phases, photos: [buildPhoto(), photo] }, {}, { coverPhotoId: photo.id });
+
+    expect(manifest.photo_ids[0]).toBe(photo.id);
+  });
+
   test('is never a photo that the filters exclude', () => {
     expect(buildModel({ phases, photos: [photo] }, demolitionOnly, { coverPhotoId: photo.id }).coverPhoto).toBeNull();
   });

@@ -59,6 +59,7 @@ export function buildReportModel(input: ReportModelInput): ReportModel {
   const photos = selectedPhotos.slice(0, MAX_REPORT_PHOTO_COUNT);
   const photoSet = new Set(photos);
   const content = filterContent(matchingContent, { isPhotoIncluded: (photo) => photoSet.has(photo) });
+  const coverPhoto = photos.find((photo) => photo.id === input.coverPhotoId) ?? chooseCoverPhoto(photos, content);
 
   return {
     filters,
@@ -68,7 +69,7 @@ export function buildReportModel(input: ReportModelInput): ReportModel {
       content.phases.length === input.content.phases.length &&
       (filters.include_null_phase || !hasNullPhase(input.content)),
     progress,
-    coverPhoto: photos.find((photo) => photo.id === input.coverPhotoId) ?? chooseCoverPhoto(photos, content),
+    coverPhoto,
     matchingPhotos,
     deselectedPhotoCount: matchingPhotos.length - selectedPhotos.length,
     overLimitPhotoCount: selectedPhotos.length - photos.length,
@@ -77,7 +78,8 @@ export function buildReportModel(input: ReportModelInput): ReportModel {
       phase_ids: content.phases.map((phase) => phase.id),
       include_null_phase: hasNullPhase(content),
       issue_ids: content.issues.map((issue) => issue.id),
-      photo_ids: photos.map((photo) => photo.id),
+      // The list of reports shows the first photo.
+      photo_ids: [...new Set(coverPhoto ? [coverPhoto, ...photos] : [])].map((photo) => photo.id),
       measurement_ids: content.measurements.map((measurement) => measurement.id),
       issue_statuses: Object.fromEntries(input.content.issues.map((issue) => [issue.id, issue.status])),
     },

@@ -42,12 +42,12 @@ export function describeOmittedPhotos({ model, photoUris }: ReportContext): stri
     .map(({ count, text }) => `${formatCount(count, 'photo was', 'photos were')} ${text}.`);
 }
 
-function describePhases({ content, filters, hasAllPhases }: ReportModel): string {
+function describePhases({ content, manifest, hasAllPhases }: ReportModel): string {
   if (hasAllPhases) return 'all phases';
   const names = content.phases.map((phase) => phase.name);
-  if (names.length === 0) return filters.include_null_phase ? 'items with no phase' : 'no phases';
+  if (names.length === 0) return manifest.include_null_phase ? 'items with no phase' : 'no phases';
   const phases = `${names.length === 1 ? 'phase' : 'phases'} ${joinWords(names)}`;
-  return filters.include_null_phase ? `${phases}, and items with no phase` : phases;
+  return manifest.include_null_phase ? `${phases}, and items with no phase` : phases;
 }
 
 function describeDateRange({ start_date, end_date }: ReportFilters): string | null {

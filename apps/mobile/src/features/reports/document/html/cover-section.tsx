@@ -1,56 +1,46 @@
 /** @jsxImportSource preact */
 import { formatDate } from '@site-inspection/domain/dates';
 import { formatInitials } from '@site-inspection/domain/format-text';
-import type { JSX } from 'preact';
-import { CONTENT_WIDTH_PX, estimateLineCount, getContentHeightPx } from '../page-layout';
-import { fitRow, type PhotoRow } from '../photo-rows';
+import type { Photo } from '@site-inspection/domain/records/photo';
+import { CONTENT_WIDTH_PX } from '../page-layout';
+import { fitRow } from '../photo-rows';
 import type { ReportBlock } from '../report-blocks';
 import type { ReportContext, ReportDetails } from '../report-context';
 import { describeFilters, describeOmittedPhotos } from '../report-scope-text';
-import { PhotoFrame } from './photos';
-import { CountRow, type Fact, FactRow, layOutHeading, layOutProse } from './text-blocks';
+import { estimateTextHeightPx, formatFontCss, TEXT_STYLES, type TextStyle } from '../text-layout';
+import { PhotoFrame } from './photo-frame';
+import { type Field, layOutCounts, layOutFields, layOutHeading, layOutParagraph } from './text-blocks';
 
-/** The paddings, the counts, and spare height: iOS adds a blank page after a block that fills its page. */
-const FIXED_HEIGHT_PX = 345;
+const LOGO_HEIGHT_PX = 56;
+const COMPANY_WIDTH_PX = 320;
+/** The width that the widest logo and the company details leave. */
+const WORKSPACE_NAME_WIDTH_PX = 160;
+const TITLES_PADDING_PX = 92;
+const PHOTO_PADDING_PX = 28;
 const MIN_PHOTO_HEIGHT_PX = 140;
 const MAX_LARGE_NAME_LENGTH = 26;
+const LARGE_NAME_STYLE: TextStyle = { fontSize: 50, lineHeight: 57, fontWeight: 700 };
+const SMALL_NAME_STYLE: TextStyle = { fontSize: 34, lineHeight: 39, fontWeight: 700 };
 
-export function layOutCover(context: ReportContext): ReportBlock {
-  const { model, details } = context;
-  const photoRow = fitCoverPhoto(context);
-  const element = (
-    <div>
-      <Letterhead workspace={details.workspace} />
-      <div className="cover-titles">
-        <p className="note strong">{model.progress ? 'Progress report' : 'Site inspection report'}</p>
-        <h1 style={{ fontSize: getNameFontSize(details) }}>{details.project.name}</h1>
-        <p className="subtitle">{details.title}</p>
-      </div>
-      {photoRow?.cells.map(({ photo, width }) => (
-        <div key={photo.id} className="cover-photo">
-          <PhotoFrame context={context} photo={photo} width={width} height={photoRow.height} />
-        </div>
-      ))}
-      <FactRow facts={listFacts(context)} />
-      <CountRow counts={listCounts(context)} />
-      <p className="note">{describeFilters(context)}</p>
-      <p className="note strong">{describeOmittedPhotos(context).join(' ')}</p>
-    </div>
-  );
-  return {
-    element,
-    estimatedHeightPx: estimateTextHeightPx(context) + (photoRow?.height ?? 0),
-    photos: photoRow?.cells.map(({ photo }) => photo),
-  };
+export function layOutCover(context: ReportContext): ReportBlock[] {
+  const { coverPhoto } = context.model;
+  const hasPhoto = coverPhoto !== null && context.photoUris.has(coverPhoto.id);
+  return [
+    layOutLetterhead(context.details),
+    layOutTitles(context),
+    ...(hasPhoto ? [layOutCoverPhoto(context, coverPhoto, MIN_PHOTO_HEIGHT_PX)] : []),
+    layOutFields(listFields(context)),
+    layOutCounts(listCounts(context)),
+    layOutScope(context),
+  ];
 }
 
-/** It is the first block of its page, so its heading cannot be orphaned although the text is breakable. */
 export function layOutSummary({ details }: ReportContext): ReportBlock[] {
-  return details.summary === '' ? [] : [layOutHeading('Summary'), layOutProse(details.summary)];
+  return details.summary === '' ? [] : [layOutHeading('Summary'), layOutParagraph(details.summary)];
 }
 
-function Letterhead({ workspace }: Pick<ReportDetails, 'workspace'>): JSX.Element {
-  return (
+function layOutLetterhead({ workspace }: ReportDetails): ReportBlock {
+  const element = (
     <div className="row-top">
       <div className="row fill">
         {workspace.logo_data_uri === null ? (
@@ -58,54 +48,81 @@ function Letterhead({ workspace }: Pick<ReportDetails, 'workspace'>): JSX.Elemen
         ) : (
           <img className="logo" src={workspace.logo_data_uri} alt="" />
         )}
-        <p className="workspace-name">{workspace.name}</p>
+        <p className="headline">{workspace.name}</p>
       </div>
       <p className="note company">{workspace.company_details}</p>
     </div>
   );
-}
-
-/** The photo gets the height that the text leaves. */
-function fitCoverPhoto(context: ReportContext): PhotoRow | null {
-  const { coverPhoto } = context.model;
-  if (!coverPhoto || !context.photoUris.has(coverPhoto.id)) return null;
-  const freeHeightPx = getContentHeightPx(context.details.paperSize) - estimateTextHeightPx(context);
-  return fitRow([coverPhoto], { width: CONTENT_WIDTH_PX, maxHeight: Math.max(MIN_PHOTO_HEIGHT_PX, freeHeightPx) });
-}
-
-function estimateTextHeightPx(context: ReportContext): number {
-  const { project, workspace, title } = context.details;
-  const nameFontSize = getNameFontSize(context.details);
-  const notes = [describeFilters(context), ...describeOmittedPhotos(context)].join('\n');
-  return (
-    FIXED_HEIGHT_PX +
-    Math.max(56, estimateLineCount(workspace.company_details, 11.5, 320) * 17) +
-    estimateLineCount(project.name, nameFontSize) * nameFontSize * 1.14 +
-    estimateLineCount(title, 23) * 30 +
-    Math.max(...listFacts(context).map(({ value }) => estimateLineCount(String(value), 13, 160))) * 19 +
-    estimateLineCount(notes, 11.5) * 17
+  const estimatedHeightPx = Math.max(
+    LOGO_HEIGHT_PX,
+    estimateTextHeightPx(workspace.name, TEXT_STYLES.headline, WORKSPACE_NAME_WIDTH_PX),
+    estimateTextHeightPx(workspace.company_details, TEXT_STYLES.note, COMPANY_WIDTH_PX),
   );
+  return { element, estimatedHeightPx };
 }
 
-function getNameFontSize({ project }: ReportDetails): number {
-  return project.name.length > MAX_LARGE_NAME_LENGTH ? 34 : 50;
+function layOutTitles({ model, details: { project, title } }: ReportContext): ReportBlock {
+  const nameStyle = project.name.length > MAX_LARGE_NAME_LENGTH ? SMALL_NAME_STYLE : LARGE_NAME_STYLE;
+  const element = (
+    <div className="cover-titles">
+      <p className="note strong">{model.progress ? 'Progress report' : 'Site inspection report'}</p>
+      <h1 style={formatFontCss(nameStyle)}>{project.name}</h1>
+      <p className="subtitle">{title}</p>
+    </div>
+  );
+  const textHeightPx =
+    estimateTextHeightPx(project.name, nameStyle) + estimateTextHeightPx(title, TEXT_STYLES.subtitle);
+  return { element, estimatedHeightPx: TITLES_PADDING_PX + TEXT_STYLES.note.lineHeight + textHeightPx };
 }
 
-function listFacts({ model, details }: ReportContext): Fact[] {
-  const facts = [
+/** The photo grows to the height that the text leaves. */
+function layOutCoverPhoto(context: ReportContext, photo: Photo, maxHeight: number): ReportBlock {
+  const { height, cells } = fitRow([photo], { width: CONTENT_WIDTH_PX, maxHeight });
+  const element = (
+    <div className="cover-photo">
+      {cells.map(({ width }) => (
+        <PhotoFrame key={photo.id} context={context} photo={photo} width={width} height={height} />
+      ))}
+    </div>
+  );
+  return {
+    element,
+    estimatedHeightPx: height + PHOTO_PADDING_PX,
+    photos: [photo],
+    enlargeImages: (extraHeightPx) => layOutCoverPhoto(context, photo, height + extraHeightPx),
+  };
+}
+
+function layOutScope(context: ReportContext): ReportBlock {
+  const filterText = describeFilters(context);
+  const omissionText = describeOmittedPhotos(context).join(' ');
+  const element = (
+    <div className="note">
+      <p>{filterText}</p>
+      <p className="strong">{omissionText}</p>
+    </div>
+  );
+  const estimatedHeightPx =
+    estimateTextHeightPx(filterText, TEXT_STYLES.note) +
+    estimateTextHeightPx(omissionText, { ...TEXT_STYLES.note, fontWeight: 600 });
+  return { element, estimatedHeightPx };
+}
+
+function listFields({ model, details }: ReportContext): Field[] {
+  const fields = [
     { label: 'Site', value: details.project.address },
     { label: 'Prepared for', value: details.project.client_name },
     { label: 'Prepared by', value: details.authorName },
     { label: 'Date', value: formatDate(model.today, 'long') },
   ];
-  return facts.filter(({ value }) => value !== '');
+  return fields.filter(({ value }) => value !== '');
 }
 
-function listCounts({ model: { content, filters } }: ReportContext): Fact[] {
+function listCounts({ model: { content, filters } }: ReportContext): Field[] {
   const severeCount = content.issues.filter(({ risk }) => risk === 'high' || risk === 'critical').length;
   return [
     { label: 'Issues', value: content.issues.length },
-    { label: 'High or critical', value: severeCount, isAlarming: severeCount > 0 },
+    { label: 'High or critical', value: severeCount, hasDangerColor: severeCount > 0 },
     ...(filters.include_photos ? [{ label: 'Photos', value: content.photos.length }] : []),
     ...(filters.include_measurements ? [{ label: 'Measurements', value: content.measurements.length }] : []),
   ];

@@ -2,24 +2,27 @@
 import { getMeasurementName } from '@site-inspection/domain/labels';
 import { pairComparisonPhotos } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
+import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { formatMeasurement } from '@site-inspection/domain/units';
-import { CONTENT_WIDTH_PX, estimateLineCount, getContentHeightPx } from '../page-layout';
-import { fitLeadingRow, fitRow, PHOTO_GAP_PX } from '../photo-rows';
-import type { ReportBlock } from '../report-blocks';
+import { formatIssueName } from '../../../issues/issue-text';
+import { CONTENT_WIDTH_PX } from '../page-layout';
+import { PHOTO_GAP_PX, takeFirstRow } from '../photo-rows';
+import { type ReportBlock, setContinuationHeader, sumHeightsPx } from '../report-blocks';
 import type { ReportContext } from '../report-context';
 import { MAP_CROP_SIZE_PX } from '../report-maps';
-import { IssueHeader } from './issue-header';
+import { estimateTextHeightPx, TEXT_STYLES } from '../text-layout';
+import { layOutIssueTitle, listIssueFields } from './issue-header';
 import { MapFigure } from './map-figure';
 import { layOutMeasurementTable } from './measurements-section';
-import { layOutPhotoRow, layOutPhotos } from './photos';
-import { layOutHeading, layOutProse } from './text-blocks';
+import { layOutPhotoRow, layOutPhotos } from './photo-blocks';
+import { layOutContinuation, layOutFields, layOutHeading, layOutParagraph } from './text-blocks';
 
-const HEADER_HEIGHT_PX = 116;
-const MAX_SHORT_DESCRIPTION_LINE_COUNT = 8;
+const MAX_SHORT_DESCRIPTION_HEIGHT_PX = 8 * TEXT_STYLES.body.lineHeight;
 const MAX_ASIDE_MEASUREMENT_COUNT = 3;
-/** The header, a line of description and a caption. */
-const TEXT_HEIGHT_PX = 240;
 const WIDTH_BESIDE_MAP_PX = CONTENT_WIDTH_PX - MAP_CROP_SIZE_PX - PHOTO_GAP_PX;
+const MAX_PHOTO_HEIGHT_PX = 420;
+const ASIDE_PADDING_PX = 14;
+const ASIDE_MEASUREMENT_PADDING_PX = 5;
 
 /** The issues that no progress group has shown already. */
 export function layOutIssues(context: ReportContext): ReportBlock[] {
@@ -37,45 +40,68 @@ export function layOutIssues(context: ReportContext): ReportBlock[] {
 export function layOutIssue(context: ReportContext, issue: Issue): ReportBlock[] {
   const measurements = context.listIssueMeasurements(issue.id);
   const aside = layOutAside(context, issue);
-  const [firstRow, ...laterRows] = layOutIssuePhotos(context, issue, aside ? WIDTH_BESIDE_MAP_PX : CONTENT_WIDTH_PX);
-  const isDescriptionLong = estimateLineCount(issue.description, 13) > MAX_SHORT_DESCRIPTION_LINE_COUNT;
-  const shortDescription = issue.description === '' || isDescriptionLong ? null : layOutProse(issue.description);
-  // Without photos, the description is beside the map.
-  const [top, main] = firstRow ? [shortDescription, firstRow] : [null, shortDescription];
+  const mainWidthPx = aside ? WIDTH_BESIDE_MAP_PX : CONTENT_WIDTH_PX;
+  const [firstRow, ...laterRows] = layOutIssuePhotos(context, issue, mainWidthPx);
+  const isDescriptionLong = estimateTextHeightPx(issue.description, TEXT_STYLES.body) > MAX_SHORT_DESCRIPTION_HEIGHT_PX;
+  const layOutShortDescription = (widthPx: number): ReportBlock[] =>
+    issue.description === '' || isDescriptionLong ? [] : [layOutParagraph(issue.description, widthPx)];
 
-  const element = (
-    <div className="issue">
-      <IssueHeader context={context} issue={issue} />
-      {top?.element}
-      <div className="row-top">
-        <div className="fill">{main?.element}</div>
-        {aside?.element}
-      </div>
-    </div>
-  );
-  const estimatedHeightPx =
-    HEADER_HEIGHT_PX +
-    (top?.estimatedHeightPx ?? 0) +
-    Math.max(main?.estimatedHeightPx ?? 0, aside?.estimatedHeightPx ?? 0);
+  const fields = listIssueFields(context, issue);
+  const topBlocks = firstRow ? [layOutFields(fields), ...layOutShortDescription(CONTENT_WIDTH_PX)] : [];
+  // Without photos, the text is beside the map.
+  const main =
+    firstRow ??
+    stackBlocks([
+      layOutFields(fields.slice(0, 2), mainWidthPx),
+      layOutFields(fields.slice(2), mainWidthPx),
+      ...layOutShortDescription(mainWidthPx),
+    ]);
+  const laterBlocks = isDescriptionLong ? [layOutParagraph(issue.description), ...laterRows] : laterRows;
   return [
-    { element, estimatedHeightPx, photos: firstRow?.photos, map: aside?.map },
-    ...(isDescriptionLong ? [layOutProse(issue.description)] : []),
-    ...laterRows,
+    layOutColumns(stackBlocks([layOutIssueTitle(issue), ...topBlocks]), main, aside),
+    ...setContinuationHeader(laterBlocks, layOutContinuation(formatIssueName(issue))),
     ...(measurements.length > MAX_ASIDE_MEASUREMENT_COUNT ? layOutMeasurementTable(context, measurements) : []),
   ];
 }
 
+/** Joins text blocks into one that is never split. */
+function stackBlocks(blocks: readonly ReportBlock[]): ReportBlock {
+  return { element: <>{blocks.map((block) => block.element)}</>, estimatedHeightPx: sumHeightsPx(blocks) };
+}
+
+/** One block with `top` above `main` and `aside`, which are side by side. */
+function layOutColumns(top: ReportBlock, main: ReportBlock, aside: ReportBlock | null): ReportBlock {
+  const element = (
+    <div>
+      {top.element}
+      <div className="row-top">
+        <div className="fill">{main.element}</div>
+        {aside?.element}
+      </div>
+    </div>
+  );
+  return {
+    element,
+    estimatedHeightPx: top.estimatedHeightPx + Math.max(main.estimatedHeightPx, aside?.estimatedHeightPx ?? 0),
+    photos: main.photos,
+    map: aside?.map,
+    enlargeImages: (extraHeightPx) => layOutColumns(top, main.enlargeImages?.(extraHeightPx) ?? main, aside),
+  };
+}
+
 /** Each comparison pair has a row of its own, before the other photos. */
-function layOutIssuePhotos(context: ReportContext, issue: Issue, width: number): ReportBlock[] {
-  // Two typical issues fit on a page.
-  const bounds = { width, maxHeight: getContentHeightPx(context.details.paperSize) / 2 - TEXT_HEIGHT_PX };
+function layOutIssuePhotos(context: ReportContext, issue: Issue, widthPx: number): ReportBlock[] {
+  const options = { widthPx, heightPx: MAP_CROP_SIZE_PX, maxHeightPx: MAX_PHOTO_HEIGHT_PX };
   const { pairs, unpairedPhotos } = pairComparisonPhotos(context.listIssueLinks(issue.id));
   const pairRows = pairs.map(({ before, after }) =>
-    layOutPhotoRow(context, fitRow([before, after], bounds), ['Before', 'After']),
+    layOutPhotoRow(context, [before, after], { ...options, badges: ['Before', 'After'] }),
   );
   if (pairs.length > 0 || unpairedPhotos.length === 0) return [...pairRows, ...layOutPhotos(context, unpairedPhotos)];
-  const firstRow = fitLeadingRow(unpairedPhotos, bounds);
-  return [layOutPhotoRow(context, firstRow), ...layOutPhotos(context, unpairedPhotos.slice(firstRow.cells.length))];
+  const firstPhotos = takeFirstRow(unpairedPhotos, widthPx);
+  return [
+    layOutPhotoRow(context, firstPhotos, options),
+    ...layOutPhotos(context, unpairedPhotos.slice(firstPhotos.length)),
+  ];
 }
 
 /** The map crop, and the measurements if they are few. */
@@ -84,16 +110,24 @@ function layOutAside(context: ReportContext, issue: Issue): ReportBlock | null {
   const measurements = context.listIssueMeasurements(issue.id);
   const listedMeasurements = measurements.length > MAX_ASIDE_MEASUREMENT_COUNT ? [] : measurements;
   if (!map && listedMeasurements.length === 0) return null;
+  const valueBlocks = listedMeasurements.map((measurement) => layOutMeasurementValue(context, measurement));
   const element = (
     <div className="issue-aside">
       {map && <MapFigure map={map} issues={[issue]} measurements={measurements} />}
-      {listedMeasurements.map((measurement) => (
-        <div key={measurement.id}>
-          <p className="note">{getMeasurementName(measurement)}</p>
-          <p className="measurement-value">{formatMeasurement(measurement, context.details.units)}</p>
-        </div>
-      ))}
+      {valueBlocks.map((block) => block.element)}
     </div>
   );
-  return { element, estimatedHeightPx: (map ? map.height + 6 : 0) + listedMeasurements.length * 43 + 14, map };
+  return { element, estimatedHeightPx: (map?.height ?? 0) + sumHeightsPx(valueBlocks) + ASIDE_PADDING_PX, map };
+}
+
+function layOutMeasurementValue({ details }: ReportContext, measurement: Measurement): ReportBlock {
+  const name = getMeasurementName(measurement);
+  const element = (
+    <div className="aside-measurement">
+      <p className="note">{name}</p>
+      <p className="headline">{formatMeasurement(measurement, details.units)}</p>
+    </div>
+  );
+  const nameHeightPx = estimateTextHeightPx(name, TEXT_STYLES.note, MAP_CROP_SIZE_PX);
+  return { element, estimatedHeightPx: ASIDE_MEASUREMENT_PADDING_PX + nameHeightPx + TEXT_STYLES.headline.lineHeight };
 }

@@ -3,27 +3,26 @@ import { Pin } from '@site-inspection/design/html/pin';
 import { PIN_HEIGHT, PIN_WIDTH } from '@site-inspection/design/pin-geometry';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
-import { layOutPins, projectToMap } from '@site-inspection/domain/static-map';
+import { buildMeasurementPath, layOutPins, TILE_OVERLAP_PX } from '@site-inspection/domain/static-map';
 import { formatTilePath } from '@site-inspection/domain/tile-math';
 import type { ComponentChildren, JSX } from 'preact';
 import type { ReportMap } from '../report-maps';
 
 const PIN_WIDTH_PX = 34;
 const PIN_HEIGHT_PX = (PIN_WIDTH_PX * PIN_HEIGHT) / PIN_WIDTH;
-const PIN_SPACING_PX = 26;
-/** Without an overlap, PDF viewers show hairlines between tiles. */
-const TILE_OVERLAP_PX = 1;
+const PIN_SPACING_PX = 29;
 
 interface MapFigureProps {
   map: ReportMap;
-  /** Earlier issues keep their position and are drawn on top. */
+  /** Earlier issues keep their position. */
   issues: readonly Issue[];
   measurements: readonly Measurement[];
   children?: ComponentChildren;
 }
 
 export function MapFigure({ map, issues, measurements, children }: MapFigureProps): JSX.Element {
-  const pins = layOutPins(map, issues, PIN_SPACING_PX).reverse();
+  // Lower pins are drawn later, so that no tail covers a number.
+  const pins = layOutPins(map, issues, PIN_SPACING_PX).sort((a, b) => a.tip.y - b.tip.y);
   const movedPins = pins.filter(({ anchor, tip }) => anchor.x !== tip.x || anchor.y !== tip.y);
   return (
     <div className="frame map" style={{ width: map.width, height: map.height }}>
@@ -36,10 +35,13 @@ export function MapFigure({ map, issues, measurements, children }: MapFigureProp
         />
       ))}
       <svg className="layer" viewBox={`0 0 ${map.width} ${map.height}`}>
-        {measurements.map(({ id, kind, points }) => {
-          const vertices = points.map(([lat, lng]) => projectToMap(map, { lat, lng })).map(({ x, y }) => `${x} ${y}`);
-          return <MeasurementShape key={id} kind={kind} path={`M${vertices.join('L')}`} />;
-        })}
+        {measurements.map((measurement) => (
+          <MeasurementShape
+            key={measurement.id}
+            kind={measurement.kind}
+            path={buildMeasurementPath(map, measurement)}
+          />
+        ))}
         {movedPins.map(({ item, anchor, tip }) => (
           <g key={item.id} className="leader">
             <line x1={anchor.x} y1={anchor.y} x2={tip.x} y2={tip.y} />
@@ -63,11 +65,10 @@ export function MapFigure({ map, issues, measurements, children }: MapFigureProp
 
 /** The dark outline keeps the shape visible on light ground and in greyscale. */
 export function MeasurementShape({ kind, path }: Pick<Measurement, 'kind'> & { path: string }): JSX.Element {
-  const fullPath = kind === 'area' ? `${path}Z` : path;
   return (
     <g>
-      <path className="shape shape-outline" d={fullPath} />
-      <path className={`shape shape-${kind}`} d={fullPath} />
+      <path className="shape shape-outline" d={path} />
+      <path className={`shape shape-${kind}`} d={path} />
     </g>
   );
 }

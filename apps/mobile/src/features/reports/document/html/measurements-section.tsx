@@ -6,7 +6,8 @@ import { formatMeasurement } from '@site-inspection/domain/units';
 import { formatIssueName } from '../../../issues/issue-text';
 import type { ReportBlock } from '../report-blocks';
 import type { ReportContext } from '../report-context';
-import { layOutHeading, layOutTable, type TableColumn } from './text-blocks';
+import { layOutTable, type TableColumn } from './table';
+import { layOutHeading } from './text-blocks';
 
 export function layOutMeasurements(context: ReportContext): ReportBlock[] {
   const { measurements } = context.model.content;
@@ -21,28 +22,23 @@ export function layOutMeasurementTable(context: ReportContext, measurements: rea
   const columns: TableColumn<(typeof rows)[number]>[] = [
     {
       title: 'No.',
-      widthPx: 36,
-      renderCell: ({ measurement }) => (
-        <span className="strong">{formatMeasurementReference(context, measurement)}</span>
-      ),
+      widthPx: 40,
+      isStrong: true,
+      renderCell: ({ measurement }) => formatMeasurementReference(context, measurement),
     },
-    {
-      title: 'Measurement',
-      renderCell: ({ measurement }) => <span className="strong">{getMeasurementName(measurement)}</span>,
-    },
-    { title: 'Issue', widthPx: 200, renderCell: ({ issue }) => issue && formatIssueName(issue) },
+    { title: 'Measurement', isStrong: true, renderCell: ({ measurement }) => getMeasurementName(measurement) },
+    { title: 'Issue', widthPx: 180, renderCell: ({ issue }) => (issue ? formatIssueName(issue) : null) },
     {
       title: 'Phase',
-      widthPx: 100,
+      widthPx: 130,
       renderCell: ({ measurement, issue }) => context.getPhaseName((issue ?? measurement).phase_id),
     },
     {
       title: 'Value',
       widthPx: 116,
+      isStrong: true,
       isNumeric: true,
-      renderCell: ({ measurement }) => (
-        <span className="strong">{formatMeasurement(measurement, context.details.units)}</span>
-      ),
+      renderCell: ({ measurement }) => formatMeasurement(measurement, context.details.units),
     },
   ];
   return layOutTable(columns, rows);

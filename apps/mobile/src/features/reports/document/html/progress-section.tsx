@@ -4,7 +4,7 @@ import type { ReportBlock } from '../report-blocks';
 import type { ReportContext } from '../report-context';
 import { PROGRESS_GROUPS, type ProgressGroup } from '../report-progress';
 import { layOutIssue } from './issues-section';
-import { CountRow, layOutHeading } from './text-blocks';
+import { layOutCounts, layOutHeading } from './text-blocks';
 
 const GROUP_LABELS: Record<ProgressGroup, string> = {
   new: 'New',
@@ -20,11 +20,11 @@ export function layOutProgress(context: ReportContext): ReportBlock[] {
   const counts = PROGRESS_GROUPS.map((group) => ({
     label: GROUP_LABELS[group],
     value: groups[group].length,
-    isAlarming: group === 'overdue' && groups[group].length > 0,
+    hasDangerColor: group === 'overdue' && groups[group].length > 0,
   }));
   return [
     layOutHeading(`Progress since ${baselineDate}`, `Compared with the report “${baseline.title}”.`),
-    { element: <CountRow counts={counts} />, estimatedHeightPx: 109 },
+    layOutCounts(counts),
     ...PROGRESS_GROUPS.filter((group) => groups[group].length > 0).flatMap((group) => [
       layOutHeading(`${GROUP_LABELS[group]} issues`),
       ...groups[group].flatMap((issue) => layOutIssue(context, issue)),

@@ -1,14 +1,14 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren, JSX } from 'preact';
 import { renderToString } from 'preact-render-to-string';
-import { groupBlocks, type ReportBlock } from '../report-blocks';
+import { groupBlocks, type ReportBlock, startOnNewPage } from '../report-blocks';
 import type { ReportContext, ReportDetails } from '../report-context';
 import { layOutCover, layOutSummary } from './cover-section';
 import { layOutGallery } from './gallery-section';
 import { layOutIssues } from './issues-section';
 import { layOutMeasurements } from './measurements-section';
 import { layOutIssueTable, layOutOverview } from './overview-section';
-import { PhotoJpegContext } from './photos';
+import { PhotoJpegContext } from './photo-frame';
 import { layOutProgress } from './progress-section';
 import { buildStylesheet, type ReportFonts } from './stylesheet';
 
@@ -16,7 +16,7 @@ import { buildStylesheet, type ReportFonts } from './stylesheet';
 export function layOutReport(context: ReportContext): ReportBlock[] {
   const overview = [...layOutOverview(context), ...layOutIssueTable(context)];
   return [
-    layOutCover(context),
+    ...layOutCover(context),
     ...startOnNewPage([...layOutSummary(context), ...layOutProgress(context), ...overview]),
     ...layOutIssues(context),
     ...layOutMeasurements(context),
@@ -54,10 +54,6 @@ export function renderFootersHtml(pageCount: number, details: ReportDetails, fon
     </div>
   ));
   return renderDocument(footers, details, fonts);
-}
-
-function startOnNewPage(blocks: readonly ReportBlock[]): ReportBlock[] {
-  return blocks.map((block, index) => (index === 0 ? { ...block, startsPage: true } : block));
 }
 
 /** A page break before the first group of a chunk would print a blank page. */

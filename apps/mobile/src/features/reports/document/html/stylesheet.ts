@@ -3,6 +3,7 @@ import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
 import { CONTENT_WIDTH_PX, PAGE_LAYOUTS, type PaperSize } from '../page-layout';
 import { PHOTO_GAP_PX } from '../photo-rows';
 import { MAP_CROP_SIZE_PX } from '../report-maps';
+import { formatFontCss, TEXT_STYLES } from '../text-layout';
 
 /** Inter as base64 TrueType files, by weight. Other scripts use the system's fonts. */
 export type ReportFonts = Record<400 | 600 | 700, string>;
@@ -13,12 +14,12 @@ const BASE_CSS = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body {
-    width: ${CONTENT_WIDTH_PX}px; color: var(--text); font: 400 13px/19px Inter, sans-serif;
+    width: ${CONTENT_WIDTH_PX}px; color: var(--text); font-family: Inter, sans-serif; ${formatFontCss(TEXT_STYLES.body)}
     font-feature-settings: 'calt' 0; overflow-wrap: anywhere; text-align: left;
   }
   h1, h2, h3, h4, p { unicode-bidi: plaintext; }
   h2 { padding-bottom: 14px; font-size: 28px; line-height: 34px; font-weight: 700; letter-spacing: -0.6px; }
-  h3 { font-size: 19px; line-height: 25px; font-weight: 600; letter-spacing: -0.3px; }
+  h3 { ${formatFontCss(TEXT_STYLES.subheading)} letter-spacing: -0.3px; }
   h4 { padding: 4px 0 8px; font-size: 13px; font-weight: 600; color: var(--textSecondary); }
   .unbreakable { break-inside: avoid; }
   .new-page { break-before: page; }
@@ -27,21 +28,24 @@ const BASE_CSS = `
   .row { display: flex; align-items: center; gap: 10px; }
   .row-top { display: flex; align-items: flex-start; gap: ${PHOTO_GAP_PX}px; }
   .fill { flex: 1; min-width: 0; }
+  .headline { ${formatFontCss(TEXT_STYLES.headline)} }
+  .note { ${formatFontCss(TEXT_STYLES.note)} color: var(--textSecondary); }
   .strong { font-weight: 600; }
-  .note { font-size: 11.5px; line-height: 17px; color: var(--textSecondary); }
   .prose { padding-bottom: 10px; white-space: pre-wrap; text-align: start; }
   .danger { color: var(--danger); }
   .pin { display: block; flex: none; width: 100%; }
   .tag { padding: 3px 8px; font-size: 11.5px; vertical-align: top; }
-  .facts { padding-bottom: 10px; }
+  .fields { padding-bottom: 10px; }
   .counts { padding: 8px 0 18px; }
   .count { padding: 14px 16px; border: 1px solid var(--border); border-radius: 16px; }
   .count-value { font-size: 28px; line-height: 36px; font-weight: 700; }
-  .table-row { padding: 7px 4px; border-bottom: 1px solid var(--border); font-size: 12.5px; }
+  .table-row { padding: 6px 4px; border-bottom: 1px solid var(--border); }
+  .table-header { padding: 7px 4px; border-color: var(--fieldBorder); }
   .table-row > * { flex-shrink: 0; }
+  .continuation { gap: 4px; padding-bottom: 10px; white-space: nowrap; }
   .footer { padding-top: 4px; }
   .footer .row { padding-top: 9px; gap: 24px; border-top: 1px solid var(--border); white-space: nowrap; }
-  .footer .fill { overflow: hidden; text-overflow: ellipsis; }`;
+  .footer .fill, .continuation p { overflow: hidden; text-overflow: ellipsis; }`;
 
 const COVER_CSS = `
   .logo { display: block; max-width: 180px; max-height: 56px; }
@@ -49,11 +53,10 @@ const COVER_CSS = `
     flex: none; width: 40px; border-radius: 10px; background: var(--text); color: var(--surface);
     font-size: 14px; line-height: 40px; font-weight: 700; text-align: center;
   }
-  .workspace-name { font-size: 17px; line-height: 22px; font-weight: 600; }
   .company { max-width: 320px; white-space: pre-line; text-align: right; }
   .cover-titles { padding: 56px 0 28px; }
-  h1 { padding: 4px 0; line-height: 1.14; font-weight: 700; letter-spacing: -0.025em; }
-  .subtitle { font-size: 23px; line-height: 30px; color: var(--textSecondary); }
+  h1 { padding: 4px 0; letter-spacing: -0.025em; }
+  .subtitle { ${formatFontCss(TEXT_STYLES.subtitle)} color: var(--textSecondary); }
   .cover-photo { padding-bottom: 28px; }`;
 
 const CONTENT_CSS = `
@@ -61,12 +64,11 @@ const CONTENT_CSS = `
   .issue-header { padding: 10px 0; border-top: 2px solid var(--text); }
   .issue-header .pin { width: 40px; }
   .issue-aside { flex: none; width: ${MAP_CROP_SIZE_PX}px; padding-bottom: 14px; }
-  .issue-aside .map { margin-bottom: 6px; }
-  .measurement-value { padding-bottom: 4px; font-size: 17px; line-height: 22px; font-weight: 600; }
+  .aside-measurement { padding-top: 5px; }
   .photos { padding-bottom: 14px; }
   figure { flex: none; }
-  figcaption { padding-top: 5px; font-size: 10px; line-height: 14px; color: var(--textSecondary); }
-  figcaption .strong { font-size: 10.5px; color: var(--text); }
+  figcaption { padding-top: 5px; ${formatFontCss(TEXT_STYLES.photoDetails)} color: var(--textSecondary); }
+  figcaption .strong { ${formatFontCss(TEXT_STYLES.caption)} color: var(--text); }
   .frame { position: relative; overflow: hidden; border-radius: 8px; }
   .frame > img, .markup, .layer { position: absolute; left: 0; top: 0; width: 100%; height: 100%; }
   .frame > img { object-fit: contain; }
@@ -94,7 +96,7 @@ const MAP_CSS = `
   .north svg { width: 11px; height: 14px; }
   .legend { padding: 10px 0 2px; font-size: 11.5px; }
   .legend .row { flex: none; gap: 4px; }
-  .legend svg { width: 18px; }
+  .legend svg { width: 20px; }
   .legend .note { text-align: right; }`;
 
 export function buildStylesheet(paperSize: PaperSize, fonts: ReportFonts): string {

@@ -1,22 +1,19 @@
 /** @jsxImportSource preact */
-import type { ComponentChild, JSX } from 'preact';
-import { estimateLineCount } from '../page-layout';
+import { CONTENT_WIDTH_PX } from '../page-layout';
+import { PHOTO_GAP_PX } from '../photo-rows';
 import type { ReportBlock } from '../report-blocks';
+import { estimateTextHeightPx, TEXT_STYLES } from '../text-layout';
 
-const PROSE_LINE_HEIGHT_PX = 19;
+const HEADING_HEIGHT_PX = 70;
+const COUNTS_HEIGHT_PX = 109;
+const CONTINUATION_HEIGHT_PX = 27;
+/** Below a paragraph and below a row of fields. */
+const BOTTOM_PADDING_PX = 10;
 
-export interface Fact {
+export interface Field {
   label: string;
   value: string | number;
-  isAlarming?: boolean;
-}
-
-export interface TableColumn<Row> {
-  title: string;
-  /** Without it, the column takes the remaining width. */
-  widthPx?: number;
-  isNumeric?: boolean;
-  renderCell: (row: Row) => ComponentChild;
+  hasDangerColor?: boolean;
 }
 
 export function layOutHeading(title: string, note?: string): ReportBlock {
@@ -26,7 +23,8 @@ export function layOutHeading(title: string, note?: string): ReportBlock {
       {note !== undefined && <p className="prose note">{note}</p>}
     </div>
   );
-  return { element, estimatedHeightPx: note === undefined ? 70 : 97, keepsWithNext: true };
+  const noteHeightPx = note === undefined ? 0 : estimateTextHeightPx(note, TEXT_STYLES.note) + BOTTOM_PADDING_PX;
+  return { element, estimatedHeightPx: HEADING_HEIGHT_PX + noteHeightPx, keepsWithNext: true };
 }
 
 /** A section that consists of its heading and a note. */
@@ -34,56 +32,50 @@ export function layOutEmptySection(title: string, note: string): ReportBlock {
   return { ...layOutHeading(title, note), keepsWithNext: false };
 }
 
-export function layOutProse(text: string): ReportBlock {
-  const estimatedHeightPx = estimateLineCount(text, 13) * PROSE_LINE_HEIGHT_PX + 10;
+/** One line that says what the first blocks of a page belong to. */
+export function layOutContinuation(subject: string): ReportBlock {
+  const element = (
+    <div className="row note continuation">
+      <p className="strong">{subject}</p>
+      (continued)
+    </div>
+  );
+  return { element, estimatedHeightPx: CONTINUATION_HEIGHT_PX };
+}
+
+export function layOutParagraph(text: string, widthPx = CONTENT_WIDTH_PX): ReportBlock {
+  const estimatedHeightPx = estimateTextHeightPx(text, TEXT_STYLES.body, widthPx) + BOTTOM_PADDING_PX;
   return { element: <p className="prose">{text}</p>, estimatedHeightPx, isBreakable: true };
 }
 
-/** Each row is a block of its own, because WebKit splits the rows of a `table` element across pages. */
-export function layOutTable<Row>(columns: readonly TableColumn<Row>[], rows: readonly Row[]): ReportBlock[] {
-  function renderRow(className: string, renderCell: (column: TableColumn<Row>) => ComponentChild): JSX.Element {
-    return (
-      <div className={`row table-row ${className}`}>
-        {columns.map((column) => (
-          <p
-            key={column.title}
-            className={column.widthPx ? '' : 'fill'}
-            style={{ width: column.widthPx, textAlign: column.isNumeric ? 'right' : 'left' }}
-          >
-            {renderCell(column)}
-          </p>
-        ))}
-      </div>
-    );
-  }
-  return [
-    { element: renderRow('note strong', (column) => column.title), estimatedHeightPx: 32, keepsWithNext: true },
-    ...rows.map((row) => ({ element: renderRow('', (column) => column.renderCell(row)), estimatedHeightPx: 36 })),
-  ];
-}
-
-export function FactRow({ facts }: { facts: readonly Fact[] }): JSX.Element {
-  return (
-    <div className="row-top facts">
-      {facts.map(({ label, value, isAlarming }) => (
+export function layOutFields(fields: readonly Field[], widthPx = CONTENT_WIDTH_PX): ReportBlock {
+  const columnWidthPx = (widthPx + PHOTO_GAP_PX) / fields.length - PHOTO_GAP_PX;
+  const valueHeightsPx = fields.map(({ value }) =>
+    estimateTextHeightPx(String(value), TEXT_STYLES.strongBody, columnWidthPx),
+  );
+  const element = (
+    <div className="row-top fields">
+      {fields.map(({ label, value, hasDangerColor }) => (
         <div key={label} className="fill">
           <p className="note">{label}</p>
-          <p className={isAlarming ? 'strong danger' : 'strong'}>{value}</p>
+          <p className={hasDangerColor ? 'strong danger' : 'strong'}>{value}</p>
         </div>
       ))}
     </div>
   );
+  return { element, estimatedHeightPx: TEXT_STYLES.note.lineHeight + Math.max(...valueHeightsPx) + BOTTOM_PADDING_PX };
 }
 
-export function CountRow({ counts }: { counts: readonly Fact[] }): JSX.Element {
-  return (
+export function layOutCounts(counts: readonly Field[]): ReportBlock {
+  const element = (
     <div className="row counts">
-      {counts.map(({ label, value, isAlarming }) => (
+      {counts.map(({ label, value, hasDangerColor }) => (
         <div key={label} className="fill count">
-          <p className={isAlarming ? 'count-value danger' : 'count-value'}>{value}</p>
+          <p className={hasDangerColor ? 'count-value danger' : 'count-value'}>{value}</p>
           <p className="note">{label}</p>
         </div>
       ))}
     </div>
   );
+  return { element, estimatedHeightPx: COUNTS_HEIGHT_PX };
 }
