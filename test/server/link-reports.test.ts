@@ -73,10 +73,12 @@ describe('a report link', async () => {
     expect((await visitor.get('/report.pdf')).body).toEqual(REPORT_PDF);
   });
 
-  test("names the file after the report's title", async () => {
+  test("names the file after the report's title and the project", async () => {
     const response = await visitor.get('/report.pdf');
 
-    expect(response.headers['content-disposition']).toContain("filename*=UTF-8''Walk%209-1%20-%E7%A0%81%E5%A4%B4-.pdf");
+    expect(response.headers['content-disposition']).toContain(
+      "filename*=UTF-8''Walk%209%201%20%E7%A0%81%E5%A4%B4%20-%20Dock%20Repair.pdf",
+    );
   });
 
   test.each(['/issues', '/issues/1', '/photos/:id/preview', '/map.json', '/tiles/15/5623/13116'])(

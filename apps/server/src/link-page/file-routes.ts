@@ -1,6 +1,7 @@
 import { tileParamsSchema } from '@site-inspection/domain/api/tiles';
 import { AppError } from '@site-inspection/domain/errors';
 import { RENDITIONS } from '@site-inspection/domain/media';
+import { getReportFileName } from '@site-inspection/domain/report-file-name';
 import { z } from 'zod';
 import { recordLinkAccess } from '../features/links/analytics';
 import { sendMedia } from '../features/media/send-media';
@@ -29,10 +30,10 @@ export const FILE_ROUTES = [
     summary: "Download the link's report, and record the download",
     params: tokenParamsSchema,
     response: 'application/pdf',
-    async handleVisit({ context, request, response }, { link, isPreview, snapshot: { report } }) {
+    async handleVisit({ context, request, response }, { link, isPreview, snapshot: { report, project } }) {
       if (!report) throw new AppError('not_found', 'link has no report');
       if (!isPreview && request.method === 'GET') await recordLinkAccess(context, request, link.id, 'download');
-      response.attachment(`${report.title.replace(/[\p{Cc}/\\:*?"<>|]+/gu, '-')}.pdf`);
+      response.attachment(getReportFileName(report, project));
       await sendMedia(context, response, { table: 'reports', row: report, size: 'original' });
     },
   }),

@@ -1,6 +1,7 @@
 import { indexById } from '@site-inspection/domain/collections';
 import type { GeoPoint } from '@site-inspection/domain/fields';
 import { wrapLongitude } from '@site-inspection/domain/geodesy';
+import { getMeasurementName } from '@site-inspection/domain/labels';
 import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
@@ -65,7 +66,7 @@ export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): 
     ),
     measurements: measurements.map((measurement) => ({
       kind: measurement.kind,
-      label: measurement.label,
+      label: getMeasurementName(measurement),
       value: formatMeasurement(measurement, METRIC_UNITS),
       points: measurement.points.map(normalizePosition),
     })),

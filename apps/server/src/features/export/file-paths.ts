@@ -8,23 +8,23 @@ import type { ExportContent } from './export-content';
 export type FilePaths = ReadonlyMap<string, string>;
 
 export function assignFilePaths({ phases, photos, reports }: ExportContent): FilePaths {
-  const claimPath = createPathAllocator();
+  const allocatePath = createPathAllocator();
   const directoriesByPhaseId = new Map(
     [{ id: null, name: NO_PHASE_LABEL }, ...phases].map(({ id, name }) => [
       id,
-      claimPath(`photos/${sanitizeFileName(name)}`),
+      allocatePath(`photos/${sanitizeFileName(name)}`),
     ]),
   );
   const paths = new Map<string, string>();
   for (const photo of photos.filter(({ sha256 }) => sha256 !== null)) {
     const directory = `${directoriesByPhaseId.get(photo.phase_id)}/${getCaptureDate(photo)}`;
     const time = formatCaptureTime(photo).slice(-'HH:mm'.length).replace(':', '');
-    paths.set(photo.id, `${claimPath(`${directory}/${time}-${photo.id.slice(0, 8)}`)}.jpg`);
+    paths.set(photo.id, `${allocatePath(`${directory}/${time}-${photo.id.slice(0, 8)}`)}.jpg`);
   }
   for (const report of reports.filter(({ sha256 }) => sha256 !== null)) {
     paths.set(
       report.id,
-      `${claimPath(`reports/${getUtcDate(report.created_at)} ${sanitizeFileName(report.title)}`)}.pdf`,
+      `${allocatePath(`reports/${getUtcDate(report.created_at)} ${sanitizeFileName(report.title)}`)}.pdf`,
     );
   }
   return paths;

@@ -1,10 +1,9 @@
 /** @jsxImportSource preact */
-import flag from '@lucide/icons/icons/flag';
-import { Icon } from '@site-inspection/design/html/icon';
 import { Pin } from '@site-inspection/design/html/pin';
 import { RiskTag, StatusTag } from '@site-inspection/design/html/tags';
 import { PIN_HEIGHT, PIN_WIDTH } from '@site-inspection/design/pin-geometry';
 import type { GeoPoint } from '@site-inspection/domain/fields';
+import { getHighestRisk } from '@site-inspection/domain/highest-risk';
 import L from 'leaflet';
 import type { JSX } from 'preact';
 import type { MapData, MapIssue } from '../map-data';
@@ -26,8 +25,7 @@ export function addIssueLayer(map: L.Map, data: MapData, basePath: string): void
     radiusPx: data.issues.length > MAX_SPARSE_ISSUE_COUNT ? 64 : 14,
     createMarker(position, issues) {
       const [issue] = issues;
-      const marker =
-        issue && issues.length === 1 ? createPinMarker(issue) : createClusterMarker(position, issues.length);
+      const marker = issue && issues.length === 1 ? createPinMarker(issue) : createClusterMarker(position, issues);
       const bounds = L.latLngBounds(issues.map((clusterIssue) => clusterIssue.position));
       const extentM = bounds.getNorthWest().distanceTo(bounds.getSouthEast());
       if (extentM > MIN_SEPARABLE_EXTENT_M && Math.round(map.getZoom()) < map.getMaxZoom()) {
@@ -50,11 +48,12 @@ function createPinMarker({ number, title, risk, position }: MapIssue): L.Marker 
   return L.marker(position, { icon, title: `#${number} ${title}`, riseOnHover: true });
 }
 
-function createClusterMarker(position: GeoPoint, issueCount: number): L.Marker {
+function createClusterMarker(position: GeoPoint, issues: readonly MapIssue[]): L.Marker {
   const html = renderElement(
     <span class="map-badge map-badge-issues">
-      <Icon icon={flag} />
-      {issueCount} <span class="visually-hidden">issues</span>
+      <Pin risk={getHighestRisk(issues)} />
+      <span aria-hidden="true">×{issues.length}</span>
+      <span class="visually-hidden">{issues.length} issues</span>
     </span>,
   );
   return L.marker(position, { icon: L.divIcon({ className: 'map-cluster', html, iconSize: [64, 44] }) });

@@ -94,11 +94,16 @@
 }
 
 .map-badge-issues {
-  padding: 6px 10px;
+  padding: 4px 9px 4px 5px;
   border: 2px solid var(--overlay-text);
-  color: var(--onAccent);
-  background: var(--accent);
+  color: var(--overlay-text);
+  background: var(--overlay-label);
   font-size: 14px;
+}
+
+.map-badge-issues .pin {
+  flex: none;
+  width: 22px;
 }
 
 .map .map-label {
