@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_MUTATIONS_PER_PUSH } from '@site-inspection/domain/limits';
+import { MUTATIONS_PER_BATCH } from '@site-inspection/mobile/src/sync/push';
 import { listNotSentItems } from '@site-inspection/mobile/src/sync/work-items';
 import { expect, test, vi } from 'vitest';
 import { failIssueWrites } from '../support/database-faults';
@@ -65,7 +65,7 @@ test('a connection that drops during a long outbox keeps the progress so far', a
   dropRequests(phone, ({ method }) => (pushCount += Number(method === 'post')) > 1);
   const change = { table: 'projects', operation: 'update', id: project.id, fields: { name: 'Edited' } } as const;
 
-  await phone.client.writeChanges(Array.from({ length: MAX_MUTATIONS_PER_PUSH + 1 }, () => change));
+  await phone.client.writeChanges(Array.from({ length: MUTATIONS_PER_BATCH + 1 }, () => change));
   await phone.client.syncNow();
 
   expect(phone.client.store.getState().outbox.size).toBe(1);

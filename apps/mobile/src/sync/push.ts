@@ -1,7 +1,8 @@
 import { type Mutation, pushResponseSchema } from '@site-inspection/domain/api/sync';
-import { MAX_MUTATIONS_PER_PUSH } from '@site-inspection/domain/limits';
 import type { SyncContext } from './workspace-state';
 
+/** A batch's rows, history and acknowledgements stay below the 1,000 writes at which WatermelonDB rebuilds its indexes. */
+export const MUTATIONS_PER_BATCH = 250;
 /** A request is closed once it passes this many characters, which keeps it far below MAX_PUSH_BYTES. */
 const TARGET_BATCH_LENGTH = 500_000;
 
@@ -27,7 +28,7 @@ export function listPushBatches({ store }: SyncContext): Mutation[][] {
   let batchLength = 0;
   for (const { mutation } of store.getState().outbox.values()) {
     const batch = batches.at(-1);
-    if (batch && batch.length < MAX_MUTATIONS_PER_PUSH && batchLength < TARGET_BATCH_LENGTH) {
+    if (batch && batch.length < MUTATIONS_PER_BATCH && batchLength < TARGET_BATCH_LENGTH) {
       batch.push(mutation);
     } else {
       batches.push([mutation]);
