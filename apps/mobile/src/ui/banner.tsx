@@ -3,23 +3,35 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
-import { Span, Text } from './text';
+import { CONTROL_FONT_SCALE, Span, Text } from './text';
 import { useColors } from './theme';
 import { Touchable } from './touchable';
+import { useIsNarrow } from './use-is-narrow';
 
 export interface BannerProps {
   icon: IconComponent;
   title: string;
   /** Follows the title on the same line. */
   detail?: string;
+  /** A sentence below the title. */
+  message?: string;
   tone?: Tone;
   onPress?: () => void;
   /** Replaces the chevron. */
   actionLabel?: string;
 }
 
-export function Banner({ icon, title, detail, tone = 'accent', onPress, actionLabel }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  title,
+  detail,
+  message,
+  tone = 'accent',
+  onPress,
+  actionLabel,
+}: BannerProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const color = tone === 'accent' ? 'text' : TONE_COLORS[tone].text;
   const Container = onPress ? Touchable : View;
   return (
@@ -31,15 +43,27 @@ export function Banner({ icon, title, detail, tone = 'accent', onPress, actionLa
       style={[styles.banner, { backgroundColor: colors[TONE_COLORS[tone].surface] }]}
     >
       <Icon icon={icon} size={18} color={color} />
-      <Text color={color} style={[styles.text, styles.message]}>
-        <Span weight={600}>{title}</Span>
-        {detail ? ` · ${detail}` : null}
-      </Text>
-      {actionLabel ? (
-        <Text weight={600} color={color} style={styles.text}>
-          {actionLabel}
+      <View style={[styles.flexible, isNarrow ? styles.column : styles.row]}>
+        <Text
+          color={color}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={[styles.text, !isNarrow && styles.flexible]}
+        >
+          <Span weight={600}>{title}</Span>
+          {detail ? ` · ${detail}` : null}
+          {message ? `\n${message}` : null}
         </Text>
-      ) : null}
+        {actionLabel ? (
+          <Text
+            weight={600}
+            color={color}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            style={[styles.text, isNarrow && styles.underlined]}
+          >
+            {actionLabel}
+          </Text>
+        ) : null}
+      </View>
       {onPress && !actionLabel && <Icon icon={ChevronRight} size={18} color={color} />}
     </Container>
   );
@@ -56,5 +80,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   text: { fontSize: 14 },
-  message: { flex: 1 },
+  underlined: { textDecorationLine: 'underline' },
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  column: { gap: 4 },
 });

@@ -2,7 +2,7 @@ import { type ColorName, CONTROL_HEIGHT, RADII } from '@site-inspection/design/t
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './icon';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { FLOATING_SHADOW, useColors } from './theme';
 import { Touchable } from './touchable';
 
@@ -58,7 +58,14 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isBusy && <Icon icon={icon} color={foreground} size={isSmall ? 18 : 20} />}
-      <Text variant={isSmall ? 'body' : 'headline'} weight={600} color={foreground} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'body' : 'headline'}
+        weight={600}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
-import { Text } from './text';
+import { CONTROL_FONT_SCALE, Text } from './text';
 import { createStyleHook } from './theme';
 import { Touchable } from './touchable';
 
@@ -36,7 +36,13 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text weight={500} color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        weight={500}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {hasMenu && <Icon icon={ChevronDown} size={16} color={color} />}

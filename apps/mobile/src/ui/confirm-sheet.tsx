@@ -58,6 +58,7 @@ export function ConfirmSheet({
           label="Type its name to confirm"
           hint={requiredName}
           autoCorrect={false}
+          returnKeyType="done"
           value={typedName}
           onChangeText={setTypedName}
         />

@@ -1,4 +1,4 @@
-import { type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
+import type { ErrorCode } from '@site-inspection/domain/errors';
 import { FREE_PLAN_LIMITS } from '@site-inspection/domain/plan-limits';
 
 /** What happened and what to do next, in the user's words. */
@@ -12,13 +12,13 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   unauthenticated: 'Sign in again to do this.',
   session_expired: 'Sign in again to do this.',
   invalid_credentials: 'That e-mail and password don’t match.',
-  email_taken: 'That e-mail already has an account. Sign in instead.',
+  email_taken: 'That e-mail already has an account.',
   email_not_verified: 'Confirm your e-mail address first.',
   invalid_code: 'That code isn’t right. Check the latest e-mail, or ask for a new code.',
   code_expired: 'That code has expired. Ask for a new one.',
   not_a_member: 'You’re no longer a member of this workspace.',
   permission_denied: 'Your role doesn’t allow this. Ask the workspace’s Owner.',
-  already_a_member: 'That person is already a member or has been invited.',
+  already_a_member: 'That person is already a member.',
   owner_must_transfer: 'Transfer or delete the workspaces that you own first.',
   name_mismatch: 'That isn’t the right name. Type it as shown.',
   workspace_limit: `The free plan includes ${FREE_PLAN_LIMITS.workspaces} workspace of your own.`,
@@ -53,7 +53,3 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   file_missing: 'The file isn’t on this phone, and hasn’t been uploaded yet.',
   cancelled: 'Cancelled.',
 };
-
-export function describeError(error: unknown): string {
-  return ERROR_MESSAGES[getErrorCode(error)];
-}

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
-import { COMPACT_FONT_SCALE, Text } from './text';
+import { COMPACT_FONT_SCALE, CONTROL_FONT_SCALE, Text } from './text';
 
 export const HEADER_HEIGHT = 56;
 
@@ -37,7 +37,7 @@ export function Header({
       <IconButton icon={isBack ? ChevronLeft : X} label={isBack ? 'Back' : 'Close'} onPress={onNavigate} />
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
             {title}
           </Text>
         ) : null}

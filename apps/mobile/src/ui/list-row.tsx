@@ -8,12 +8,12 @@ import { Text } from './text';
 import { createStyleHook } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-const THUMB_TRAVEL = 20;
+const ACTIVE_THUMB_OFFSET = 20;
 
 interface RowContentProps {
   label: string;
   description?: string;
-  /** Shown at the end. The label then names the value and is muted. */
+  /** Shown at the end, or below the label if both do not fit on one line. The label is then muted. */
   value?: string;
   icon?: IconComponent;
   leading?: ReactNode;
@@ -63,26 +63,31 @@ export function ListRow({
 
 function RowContent({ label, description, value, icon, leading, trailing, isDestructive }: RowContentProps): ReactNode {
   const styles = useStyles();
-  const labelColor = value === undefined ? 'text' : 'textSecondary';
   return (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       {leading}
-      <View style={value === undefined ? styles.flexible : styles.valueLabel}>
-        <Text weight={value === undefined ? 600 : 400} color={isDestructive ? 'danger' : labelColor} numberOfLines={2}>
-          {label}
-        </Text>
+      <View style={styles.flexible}>
+        {value === undefined ? (
+          <Text weight={600} color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
+            {label}
+          </Text>
+        ) : (
+          <View style={styles.labelledValue}>
+            <Text color="textSecondary" numberOfLines={2}>
+              {label}
+            </Text>
+            <Text weight={600} numberOfLines={3}>
+              {value}
+            </Text>
+          </View>
+        )}
         {description ? (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text weight={600} align="right" numberOfLines={2} style={styles.flexible}>
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );
@@ -97,7 +102,7 @@ interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'description' |
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(isOn ? ACTIVE_THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
   const track = (
     <View style={[styles.track, isOn && styles.activeTrack]}>
@@ -117,7 +122,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: 12,
   },
   flexible: { flex: 1 },
-  valueLabel: { maxWidth: '50%' },
+  labelledValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   track: { width: 50, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.fieldBorder },
   activeTrack: { backgroundColor: colors.accent },
   thumb: { width: 26, height: 26, borderRadius: RADII.pill, backgroundColor: OVERLAY_COLORS.text },

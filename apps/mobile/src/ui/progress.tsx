@@ -1,10 +1,17 @@
-import { RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
+import { type ColorName, RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { createStyleHook, useColors } from './theme';
 
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
+interface ProgressBarProps {
+  fraction: number;
+  label: string;
+  color?: ColorName;
+}
+
+export function ProgressBar({ fraction, label, color = 'accent' }: ProgressBarProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
@@ -16,7 +23,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.track, styles.indicator, { width: `${percent}%` }]} />
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
@@ -59,7 +66,6 @@ export function ListSkeleton({
 
 const useStyles = createStyleHook((colors) => ({
   track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.fill },
-  indicator: { backgroundColor: colors.accent },
   list: {
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 8,

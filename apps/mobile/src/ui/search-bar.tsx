@@ -7,8 +7,9 @@ import { FONT_FAMILIES } from './fonts';
 import { HEADER_HEIGHT } from './header';
 import { Icon } from './icon';
 import { COMPACT_FONT_SCALE } from './text';
-import { createStyleHook, useColors, useScheme } from './theme';
+import { createStyleHook } from './theme';
 import { useBackButton } from './use-back-button';
+import { useInputTheme } from './use-input-theme';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -19,21 +20,19 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const scheme = useScheme();
+  const inputTheme = useInputTheme();
   return (
     <View style={styles.box}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <TextInput
+        {...inputTheme}
         {...props}
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"
         returnKeyType="search"
-        keyboardAppearance={scheme}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
         style={styles.input}
       />
     </View>

@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useId, useLayoutEffect, useState } 
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, type StoreApi, useStore } from 'zustand';
+import { startSheetExit } from './sheet-exit';
 
 /** Long enough for iOS to dismiss a Modal that has no animation. */
 const DISMISS_DELAY_MS = 100;
@@ -35,6 +36,7 @@ function RootLayer({ children, onRequestClose }: Layer): ReactNode {
   const [store] = useState(() => createStore<Record<string, Layer>>(() => ({})));
   // A Modal covers every screen, so it is hidden while a link or a plan limit opens another one.
   const isFocused = useIsFocused();
+  useLayoutEffect(() => (isFocused ? startSheetExit : undefined), [isFocused]);
   const layers: [string, Layer][] = [['root', { children, onRequestClose }], ...Object.entries(useStore(store))];
   return (
     <Modal

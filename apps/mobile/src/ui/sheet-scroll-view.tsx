@@ -2,7 +2,7 @@ import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
-/** Room for the error or the hint below a field. */
+/** Space for the error or the hint below a field. */
 const FIELD_CLEARANCE = 32;
 
 /** The scrolling body of a sheet. It keeps the focused field visible while the keyboard makes it shorter. */
@@ -11,7 +11,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
   const contentRef = useRef<View>(null);
   const offsetRef = useRef(0);
 
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function scrollToFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!contentRef.current || layout.height === 0) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minOffset = Math.min(top, top + height + FIELD_CLEARANCE - layout.height);
@@ -25,7 +25,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       // Android's ScrollView does this by itself.
-      onLayout={Platform.OS === 'ios' ? revealFocusedField : undefined}
+      onLayout={Platform.OS === 'ios' ? scrollToFocusedField : undefined}
       onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
     >
       <View ref={contentRef} style={styles.content}>

@@ -9,7 +9,8 @@ import { FONT_FAMILIES } from './fonts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { MAX_FONT_SCALE, Text } from './text';
-import { createStyleHook, useColors, useScheme } from './theme';
+import { createStyleHook } from './theme';
+import { useInputTheme } from './use-input-theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -17,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Shown at the end of the label's row. */
   labelAction?: ReactNode;
+  /** Makes the return key "Next", which calls this and keeps the keyboard open. */
+  onNext?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -27,11 +30,11 @@ export function TextField({
   hint,
   labelAction,
   secureTextEntry,
+  onNext,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const scheme = useScheme();
+  const inputTheme = useInputTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -44,14 +47,18 @@ export function TextField({
       </View>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
+          {...inputTheme}
           aria-label={label}
-          keyboardAppearance={scheme}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             inputProps.onBlur?.(event);
@@ -61,7 +68,7 @@ export function TextField({
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}
-            label={isRevealed ? 'Hide text' : 'Show text'}
+            label={isRevealed ? 'Hide password' : 'Show password'}
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
@@ -76,15 +83,16 @@ export function TextField({
   );
 }
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'error' | 'ref'> {
+export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'ref'> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null | undefined>;
 }
 
-/** A TextField bound to a react-hook-form field, with that field's error. */
+/** A TextField bound to a react-hook-form field, whose validation message takes precedence over `error`. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  error,
   ...props
 }: FormFieldProps<Values, Output>): ReactNode {
   const {
@@ -98,7 +106,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message ?? error}
     />
   );
 }
@@ -147,5 +155,5 @@ const useStyles = createStyleHook((colors) => ({
     fontSize: 17,
   },
   multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
-  error: { flexDirection: 'row', gap: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -46,6 +46,11 @@ export function TextSheet<Value>({
   );
   const submitText = (): void => submission.run(text);
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setValidationMessage(undefined);
+  }
+
   return (
     <Sheet
       title={title}
@@ -59,7 +64,7 @@ export function TextSheet<Value>({
         {...(!fieldProps.multiline && { returnKeyType: 'done', onSubmitEditing: submitText })}
         {...fieldProps}
         defaultValue={initialValue}
-        onChangeText={setText}
+        onChangeText={changeText}
         error={validationMessage ?? submission.errorMessage}
       />
       {suggestions.length > 0 && (

@@ -6,7 +6,19 @@ import { useColors } from './theme';
 
 /** The text scale limit inside a control whose width is fixed, such as a tab or a badge. */
 export const COMPACT_FONT_SCALE = 1.25;
+/** The limit for buttons, chips, banners and headers, which take their height from the scrolling content. */
+export const CONTROL_FONT_SCALE = 1.5;
 export const MAX_FONT_SCALE = 2;
+
+/** As in the systems' own styles, larger text scales less, so that a long word still fits on one line. */
+const MAX_FONT_SCALES: Record<keyof typeof TYPE_SCALE, number> = {
+  title: COMPACT_FONT_SCALE,
+  section: 1.5,
+  headline: 1.8,
+  body: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+  tag: MAX_FONT_SCALE,
+};
 
 interface SpanProps extends NativeTextProps {
   color?: ColorName;
@@ -33,7 +45,7 @@ export function Text({
   const { fontWeight, ...metrics } = TYPE_SCALE[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         metrics,

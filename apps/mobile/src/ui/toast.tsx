@@ -1,6 +1,7 @@
 import { RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { HEADER_HEIGHT } from './header';
@@ -46,7 +47,7 @@ export function ToastHost(): ReactNode {
     toast?.action?.onPress();
   }
   return (
-    <View style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
+    <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
       <Touchable role="alert" accessibilityHint="Dismisses the message" onPress={hideToast} style={styles.message}>
         <Text weight={500} color="surface">
           {toast.message}
@@ -59,7 +60,7 @@ export function ToastHost(): ReactNode {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,14 +1,16 @@
 import { AppError, type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
 import { useRef, useState } from 'react';
 import { useServices } from '../services/context';
-import { describeError } from './error-messages';
+import { ERROR_MESSAGES } from './error-messages';
 import { showToast } from './toast';
 
 export interface Action<Args extends unknown[]> {
   /** Ignored while an earlier run is in progress, so a double tap saves once. */
   run: (...args: Args) => void;
   isRunning: boolean;
-  /** The last run's failure in the user's words. */
+  /** Why the last run failed. Null after `cancelled`. */
+  errorCode: ErrorCode | null;
+  /** `errorCode` in the user's words. */
   errorMessage: string | null;
 }
 
@@ -25,23 +27,31 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const { monitoring } = useServices();
   const isRunningRef = useRef(false);
-  const [state, setState] = useState<Omit<Action<Args>, 'run'>>({ isRunning: false, errorMessage: null });
+  const [state, setState] = useState<Pick<Action<Args>, 'isRunning' | 'errorCode'>>({
+    isRunning: false,
+    errorCode: null,
+  });
+  const getMessage = (code: ErrorCode): string => messages?.[code] ?? ERROR_MESSAGES[code];
 
   async function runOnce(args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setState({ isRunning: true, errorMessage: null });
-    let errorMessage: string | null = null;
+    setState({ isRunning: true, errorCode: null });
+    let errorCode: ErrorCode | null = null;
     try {
       await runCommand(...args);
     } catch (error) {
       if (!(error instanceof AppError)) monitoring.reportError(error);
-      if (getErrorCode(error) !== 'cancelled') errorMessage = messages?.[getErrorCode(error)] ?? describeError(error);
+      if (getErrorCode(error) !== 'cancelled') errorCode = getErrorCode(error);
     }
     isRunningRef.current = false;
-    setState({ isRunning: false, errorMessage });
-    if (errorMessage && errorDisplay === 'toast') showToast(errorMessage);
+    setState({ isRunning: false, errorCode });
+    if (errorCode && errorDisplay === 'toast') showToast(getMessage(errorCode));
   }
 
-  return { ...state, run: (...args) => void runOnce(args) };
+  return {
+    ...state,
+    errorMessage: state.errorCode && getMessage(state.errorCode),
+    run: (...args) => void runOnce(args),
+  };
 }

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { FONT_ASSETS } from '../../ui/fonts';
+import { SheetExitHost } from '../../ui/sheet-exit';
 import { useColors, useScheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { getStackOptions } from './navigation-options';
@@ -41,6 +42,7 @@ export function RootLayout(): ReactNode {
             </Stack.Protected>
           </Stack>
         </ThemeProvider>
+        <SheetExitHost />
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
