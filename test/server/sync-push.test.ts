@@ -131,6 +131,16 @@ test('rejects a phase of another project', async () => {
   expect(rejections).toMatchObject([{ code: 'invalid_reference' }]);
 });
 
+test('rejects an update to a phase of another project', async () => {
+  const { project, owner } = await createProjectWithMembers(server);
+  const issue = await createIssue(owner, project);
+  const otherPhase = await createPhase(owner, await createProject(owner));
+
+  const rejections = await pushUpdate(owner, 'issues', issue.id, { phase_id: otherPhase.id });
+
+  expect(rejections).toMatchObject([{ code: 'invalid_reference' }]);
+});
+
 test('keeps a photo whose phase was deleted meanwhile', async () => {
   const { project, owner, editor } = await createProjectWithMembers(server);
   const phase = await createPhase(owner, project);

@@ -175,7 +175,7 @@ test('stores a pulled change whose first write failed', async () => {
   expect(await phone.client.database.findRecord('issues', id)).toEqual(await pullRecord(editor, 'issues', id));
 });
 
-test('refreshes an expired access token and goes on', async () => {
+test('refreshes an expired access token and continues', async () => {
   const { project, editor } = await createProjectWithMembers(server);
   const phone = await startPhone(server, editor);
   server.clock.advanceTime(16 * MINUTE_MS);

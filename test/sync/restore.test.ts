@@ -115,7 +115,7 @@ test('two phones that hold the same lost issue restore it once', async () => {
   const member = await restoreServer(owner, phones);
   await Promise.all(phones.map(syncPhone));
 
-  for (const holder of phones) await retryAfterSync(holder);
+  for (const restoringPhone of phones) await retryAfterSync(restoringPhone);
 
   const events = await pullRecords(member, 'issue_events');
   expect(events.map((event) => event.new_value)).toEqual(['Cracked slab', 'in_progress', 'resolved']);

@@ -104,7 +104,7 @@ export class MediaCache {
     }
   }
 
-  /** Concurrent callers share one `createFile` call. Its result is moved into place, so `uri` is never partial. */
+  /** Concurrent callers share one `createFile` call. Its result is moved to `uri`, which is thus never partial. */
   private getCachedFile(uri: string, createFile: () => Promise<string>): Promise<string> {
     const pendingFile =
       this.pendingFiles.get(uri) ?? this.storeFile(uri, createFile).finally(() => this.pendingFiles.delete(uri));

@@ -2,7 +2,7 @@ import { mediaTableSchema } from '@site-inspection/domain/api/media';
 import { AppError } from '@site-inspection/domain/errors';
 import { getFileUri } from './media-paths';
 import { replayEntry } from './replay-entry';
-import { hasFailedPermanently, restartUpload } from './upload-steps';
+import { buildUploadRestart, hasFailedPermanently } from './upload-steps';
 import type { WorkItem } from './work-items';
 import { sortBySequence, type SyncContext } from './workspace-state';
 import { ChangeBatch } from './write-changes';
@@ -23,7 +23,7 @@ export function retryNotSent(context: SyncContext, projectReplacements: IdReplac
     const replacements = new Map(projectReplacements);
     const deletedMediaIds = await listDeletedMediaIds(context);
     const batch = new ChangeBatch(context);
-    for (const upload of [...uploads.values()].filter(hasFailedPermanently)) batch.addWrite(restartUpload(upload));
+    for (const upload of [...uploads.values()].filter(hasFailedPermanently)) batch.addWrite(buildUploadRestart(upload));
     for (const entry of sortBySequence(failedMutations.values())) {
       try {
         if (!deletedMediaIds.has(entry.item_id)) await replayEntry(context, batch, entry, replacements);

@@ -8,7 +8,7 @@ import type { FailedMutation, OutboxEntry } from '../database/tables';
 import { resolveAcknowledgements } from './acknowledgements';
 import { applyMutation } from './record-change';
 import { prepareRemovals } from './removed-records';
-import { restartUpload } from './upload-steps';
+import { buildUploadRestart } from './upload-steps';
 import { waitForBoth } from './wait-for-both';
 import type { SyncContext } from './workspace-state';
 
@@ -106,7 +106,7 @@ function listUploadRestarts({ store }: SyncContext, recordWrites: readonly Recor
   const { uploads } = store.getState();
   return recordWrites.flatMap(({ id, record }) => {
     const upload = uploads.get(id);
-    return upload?.upload_state === 'done' && record?.sha256 === null ? [restartUpload(upload)] : [];
+    return upload?.upload_state === 'done' && record?.sha256 === null ? [buildUploadRestart(upload)] : [];
   });
 }
 

@@ -4,7 +4,7 @@ import type { Fields } from '@site-inspection/domain/field-merge';
 import { diffWriteFields } from '@site-inspection/domain/record-writes';
 import { TABLE_REFERENCES } from '@site-inspection/domain/tables';
 import type { FailedMutation } from '../database/tables';
-import { restartUpload } from './upload-steps';
+import { buildUploadRestart } from './upload-steps';
 import type { SyncContext } from './workspace-state';
 import type { ChangeBatch, MutationOverrides } from './write-changes';
 
@@ -60,7 +60,7 @@ async function replayCreate(
   const upload = store.getState().uploads.get(recordId);
   if (upload) {
     batch.addWrite({ table: 'uploads', id: recordId, record: null });
-    batch.addWrite(restartUpload({ ...upload, id, project_id: String(fields.project_id) }));
+    batch.addWrite(buildUploadRestart({ ...upload, id, project_id: String(fields.project_id) }));
   }
   return id;
 }

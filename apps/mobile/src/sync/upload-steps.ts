@@ -35,7 +35,7 @@ export function updateUpload(context: SyncContext, id: string, fields: Partial<U
   });
 }
 
-export function restartUpload(upload: Upload): RecordWrite {
+export function buildUploadRestart(upload: Upload): RecordWrite {
   return { table: 'uploads', id: upload.id, record: { ...upload, upload_state: 'pending', error_code: null } };
 }
 
