@@ -181,7 +181,9 @@ describe('an issue with a long description and 75 photos, printed in chunks', ()
 
 test("repeats a table's header on each of its pages", async () => {
   const title = 'Roof membrane split at the seam between the second and third vent stacks';
-  const issues = Array.from({ length: 30 }, (_value, index) => buildIssue({ number: index + 1, title }));
+  const issues = Array.from({ length: 30 }, (_value, index) =>
+    buildIssue({ number: index + 1, title, location_label: 'Roof' }),
+  );
 
   const pdf = await printReport(buildModel({ issues }, { include_map: false }));
 

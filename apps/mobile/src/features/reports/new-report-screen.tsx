@@ -22,6 +22,7 @@ import { ErrorText, FormField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useUnsavedInputGuard } from '../../ui/unsaved-input-guard';
 import { useAction } from '../../ui/use-action';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { useTilePack } from '../map/use-tile-pack';
 import { PhaseFilterChips } from '../projects/phase-filter-chips';
 import { useProject } from '../projects/project-context';
@@ -30,6 +31,7 @@ import { PermissionGate } from '../workspaces/permission-gate';
 import { ReportChecklist } from './report-checklist';
 import { ReportFilterRows } from './report-filter-rows';
 import { PhotoSelectionSheet, ReportIncludeRows } from './report-include-rows';
+import { ReportPeriodRows } from './report-period-rows';
 import { useReportDraft } from './use-report-draft';
 import { useReportGeneration } from './use-report-generation';
 import { useReports } from './use-reports';
@@ -92,11 +94,12 @@ function ReportForm({
   });
   const submission = useAction(() => submitReport(), { errorDisplay: 'inline', messages: FAILURE_MESSAGES });
 
-  // Above the keyboard, the banners would leave no room for the field.
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const footer = (
+  // In the footer, the banners would leave no room for the form above a keyboard, on a small phone or with large text.
+  const isNarrow = useIsNarrow();
+  const areBannersHidden = useKeyboardState((state) => state.isVisible) && !isNarrow;
+  const banners = (
     <>
-      {!isKeyboardVisible && model.overLimitPhotoCount > 0 && (
+      {!areBannersHidden && model.overLimitPhotoCount > 0 && (
         <Banner
           icon={TriangleAlert}
           tone="warning"
@@ -106,7 +109,12 @@ function ReportForm({
           onPress={() => setIsChoosingPhotos(true)}
         />
       )}
-      {!isKeyboardVisible && <ReportChecklist content={content} model={model} hasImagery={hasImagery} />}
+      <ReportChecklist content={content} model={model} hasImagery={hasImagery} isBannerHidden={areBannersHidden} />
+    </>
+  );
+  const footer = (
+    <>
+      {!isNarrow && banners}
       <ErrorText message={submission.errorMessage} />
       <Text variant="caption" color="textSecondary" align="center" isTabular>
         {formatCount(model.content.issues.length, 'issue')} · {formatCount(model.content.photos.length, 'photo')} ·
@@ -118,6 +126,7 @@ function ReportForm({
   const phases = content.phases.filter(({ id }) => linkScope?.phase_ids.includes(id) ?? true);
   return (
     <ScrollContent footer={footer}>
+      {isNarrow && banners}
       <FormField control={control} name="title" label="Title" maxLength={MAX_TITLE_LENGTH} />
       <PhaseFilterChips
         phases={phases}
@@ -125,13 +134,14 @@ function ReportForm({
         filter={model.filters}
         onChange={draft.changeFilters}
       />
-      <ReportFilterRows draft={draft} reports={reports} />
+      <ReportFilterRows draft={draft} />
       <ReportIncludeRows draft={draft} hasImagery={hasImagery} onChoosePhotos={() => setIsChoosingPhotos(true)} />
+      <ReportPeriodRows draft={draft} reports={reports} />
       <FormField
         control={control}
         name="summary"
         label="Summary"
-        placeholder="Optional. It follows the cover."
+        placeholder="Optional. Printed after the cover."
         multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
       />

@@ -24,10 +24,12 @@ interface ReportChecklistProps {
   content: ProjectContent;
   model: ReportModel;
   hasImagery: boolean;
+  /** An open sheet stays, because its own search field can be what hides the banner. */
+  isBannerHidden: boolean;
 }
 
 /** Informs, and never blocks generating. */
-export function ReportChecklist({ content, model, hasImagery }: ReportChecklistProps): ReactNode {
+export function ReportChecklist({ content, model, hasImagery, isBannerHidden }: ReportChecklistProps): ReactNode {
   const { projectPath } = useProject();
   const { issues, photos } = model.content;
   const absentPhotos = useAbsentPhotos(photos);
@@ -54,7 +56,7 @@ export function ReportChecklist({ content, model, hasImagery }: ReportChecklistP
   const hasMore = lines.length > 1;
   return (
     <>
-      {firstLine && (
+      {firstLine && !isBannerHidden && (
         <Banner
           icon={ListChecks}
           tone="warning"

@@ -24,7 +24,6 @@ import { showToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
 import { useProject } from '../projects/project-context';
 import { usePermission, useRecord, useWorkspace } from '../workspaces/workspace-context';
-import { ReportUploadBanner } from './report-upload-banner';
 import { type ReportFile, useReportFile } from './use-report-file';
 
 export function ReportScreen(): ReactNode {
@@ -57,7 +56,7 @@ function ReportPreview({ report }: { report: Report }): ReactNode {
 
   const subtitleParts = [
     report.page_count && formatCount(report.page_count, 'page'),
-    report.byte_count && formatByteCount(report.byte_count),
+    report.byte_count === null ? 'not uploaded' : formatByteCount(report.byte_count),
   ];
   return (
     <Screen>
@@ -69,7 +68,6 @@ function ReportPreview({ report }: { report: Report }): ReactNode {
         <ReportPages file={file} />
       </View>
       <Footer>
-        {canManage && <ReportUploadBanner report={report} />}
         {canManage && (
           <Button
             icon={Link}

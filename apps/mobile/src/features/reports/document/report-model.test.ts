@@ -141,6 +141,13 @@ describe('cover photo', () => {
     );
   });
 
+  test("is by default a portrait photo of no issue rather than an issue's landscape photo", () => {
+    const [issue, issuePhoto] = [buildIssue(), buildPhoto()];
+    const issuePhotos = [buildIssuePhoto(issue, issuePhoto)];
+
+    expect(buildModel({ phases, issues: [issue], photos: [issuePhoto, photo], issuePhotos }).coverPhoto).toBe(photo);
+  });
+
   test('is the first photo of the manifest', () => {
     const { manifest } = buildModel({ phases, photos: [buildPhoto(), photo] }, {}, { coverPhotoId: photo.id });
 

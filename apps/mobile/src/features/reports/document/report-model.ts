@@ -100,9 +100,10 @@ function prioritizePhotos(content: ProjectContent): Photo[] {
   return [...new Set([...linkedPhotos, ...[...content.photos].sort((a, b) => b.taken_at - a.taken_at)])];
 }
 
-/** Prefers a landscape photo of no issue, which is the most likely to show the site as a whole. */
+/** A photo of no issue is the most likely to show the site as a whole. A landscape one fills the page's width. */
 function chooseCoverPhoto(photos: readonly Photo[], { issuePhotos }: ProjectContent): Photo | null {
   const linkedIds = new Set(issuePhotos.map((link) => link.photo_id));
-  const landscapePhotos = photos.filter((photo) => photo.width > photo.height);
-  return landscapePhotos.find((photo) => !linkedIds.has(photo.id)) ?? landscapePhotos[0] ?? photos[0] ?? null;
+  const unlinkedPhotos = photos.filter((photo) => !linkedIds.has(photo.id));
+  const candidates = unlinkedPhotos.length > 0 ? unlinkedPhotos : photos;
+  return candidates.find((photo) => photo.width > photo.height) ?? candidates[0] ?? null;
 }

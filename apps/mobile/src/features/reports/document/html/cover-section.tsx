@@ -1,35 +1,28 @@
 /** @jsxImportSource preact */
 import { formatDate } from '@site-inspection/domain/dates';
 import { formatInitials } from '@site-inspection/domain/format-text';
-import type { Photo } from '@site-inspection/domain/records/photo';
-import { CONTENT_WIDTH_PX } from '../page-layout';
-import { fitRow } from '../photo-rows';
 import type { ReportBlock } from '../report-blocks';
 import type { ReportContext, ReportDetails } from '../report-context';
 import { describeFilters, describeOmittedPhotos } from '../report-scope-text';
 import { estimateTextHeightPx, formatFontCss, TEXT_STYLES, type TextStyle } from '../text-layout';
-import { PhotoFrame } from './photo-frame';
-import { type Field, layOutCounts, layOutFields, layOutHeading, layOutParagraph } from './text-blocks';
+import { layOutCoverPhoto } from './cover-photo';
+import { type Field, layOutCounts, layOutHeading, layOutParagraph } from './text-blocks';
 
 const LOGO_HEIGHT_PX = 56;
+const INITIALS_HEIGHT_PX = 40;
 const COMPANY_WIDTH_PX = 320;
 /** The width that the widest logo and the company details leave. */
 const WORKSPACE_NAME_WIDTH_PX = 160;
-const TITLES_PADDING_PX = 92;
-const PHOTO_PADDING_PX = 28;
-const MIN_PHOTO_HEIGHT_PX = 140;
+const TITLES_PADDING_PX = 52;
 const MAX_LARGE_NAME_LENGTH = 26;
 const LARGE_NAME_STYLE: TextStyle = { fontSize: 50, lineHeight: 57, fontWeight: 700 };
 const SMALL_NAME_STYLE: TextStyle = { fontSize: 34, lineHeight: 39, fontWeight: 700 };
 
 export function layOutCover(context: ReportContext): ReportBlock[] {
-  const { coverPhoto } = context.model;
-  const hasPhoto = coverPhoto !== null && context.photoUris.has(coverPhoto.id);
   return [
     layOutLetterhead(context.details),
     layOutTitles(context),
-    ...(hasPhoto ? [layOutCoverPhoto(context, coverPhoto, MIN_PHOTO_HEIGHT_PX)] : []),
-    layOutFields(listFields(context)),
+    ...layOutCoverPhoto(context, listFields(context)),
     layOutCounts(listCounts(context)),
     layOutScope(context),
   ];
@@ -54,7 +47,7 @@ function layOutLetterhead({ workspace }: ReportDetails): ReportBlock {
     </div>
   );
   const estimatedHeightPx = Math.max(
-    LOGO_HEIGHT_PX,
+    workspace.logo_data_uri === null ? INITIALS_HEIGHT_PX : LOGO_HEIGHT_PX,
     estimateTextHeightPx(workspace.name, TEXT_STYLES.headline, WORKSPACE_NAME_WIDTH_PX),
     estimateTextHeightPx(workspace.company_details, TEXT_STYLES.note, COMPANY_WIDTH_PX),
   );
@@ -73,24 +66,6 @@ function layOutTitles({ model, details: { project, title } }: ReportContext): Re
   const textHeightPx =
     estimateTextHeightPx(project.name, nameStyle) + estimateTextHeightPx(title, TEXT_STYLES.subtitle);
   return { element, estimatedHeightPx: TITLES_PADDING_PX + TEXT_STYLES.note.lineHeight + textHeightPx };
-}
-
-/** The photo grows to the height that the text leaves. */
-function layOutCoverPhoto(context: ReportContext, photo: Photo, maxHeight: number): ReportBlock {
-  const { height, cells } = fitRow([photo], { width: CONTENT_WIDTH_PX, maxHeight });
-  const element = (
-    <div className="cover-photo">
-      {cells.map(({ width }) => (
-        <PhotoFrame key={photo.id} context={context} photo={photo} width={width} height={height} />
-      ))}
-    </div>
-  );
-  return {
-    element,
-    estimatedHeightPx: height + PHOTO_PADDING_PX,
-    photos: [photo],
-    enlargeImages: (extraHeightPx) => layOutCoverPhoto(context, photo, height + extraHeightPx),
-  };
 }
 
 function layOutScope(context: ReportContext): ReportBlock {

@@ -54,10 +54,10 @@ const COVER_CSS = `
     font-size: 14px; line-height: 40px; font-weight: 700; text-align: center;
   }
   .company { max-width: 320px; white-space: pre-line; text-align: right; }
-  .cover-titles { padding: 56px 0 28px; }
+  .cover-titles { padding: 26px 0 18px; }
   h1 { padding: 4px 0; letter-spacing: -0.025em; }
   .subtitle { ${formatFontCss(TEXT_STYLES.subtitle)} color: var(--textSecondary); }
-  .cover-photo { padding-bottom: 28px; }`;
+  .cover-photo { display: flex; align-items: flex-end; gap: 20px; padding-bottom: 20px; }`;
 
 const CONTENT_CSS = `
   .issue { padding-top: 8px; }

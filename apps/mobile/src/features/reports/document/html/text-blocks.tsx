@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { CONTENT_WIDTH_PX } from '../page-layout';
 import { PHOTO_GAP_PX } from '../photo-rows';
-import type { ReportBlock } from '../report-blocks';
+import { type ReportBlock, sumHeightsPx } from '../report-blocks';
 import { estimateTextHeightPx, TEXT_STYLES } from '../text-layout';
 
 const HEADING_HEIGHT_PX = 70;
@@ -78,4 +78,9 @@ export function layOutCounts(counts: readonly Field[]): ReportBlock {
     </div>
   );
   return { element, estimatedHeightPx: COUNTS_HEIGHT_PX };
+}
+
+/** Joins text blocks into one that is never split. */
+export function stackBlocks(blocks: readonly ReportBlock[]): ReportBlock {
+  return { element: <>{blocks.map((block) => block.element)}</>, estimatedHeightPx: sumHeightsPx(blocks) };
 }
