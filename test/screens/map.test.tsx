@@ -49,7 +49,7 @@ describe('pins', () => {
   test("a teammate's pin appears on an open map", async () => {
     const { owner, project, projectPath } = await createSite();
     await launchApp({ user: await addMember(owner, 'viewer'), url: `${projectPath}/map` });
-    await findControl('Filter: Open issues, 0');
+    await findText('No issues are pinned yet');
 
     await createIssue(owner, project);
 
@@ -79,7 +79,7 @@ describe('pins', () => {
     expect(screen.queryAllByText(/^(New issue|Issue|Measure)$/)).toEqual([]);
   });
 
-  test('issues on one spot open as a list', async () => {
+  test('issues at one position open as a list', async () => {
     const { owner, project, projectPath } = await createSite();
     await createIssue(owner, project);
     await createIssue(owner, project, { title: 'Leak', risk: 'critical' });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { linkListSchema, type ShareLink } from '@site-inspection/domain/api/links';
 import { screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createLink, createUploadedReport, createVisitor, REPORT_PDF } from '../support/link-factories';
 import { createIssue, createPhase, createPhoto } from '../support/record-factories';
-import { pullRecords, pushMutations, type TestMutation } from '../support/sync-requests';
+import { pullRecords, pushDelete, pushMutations, type TestMutation } from '../support/sync-requests';
 import { getClient, launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
 import { readPreviewedPdf } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
@@ -66,6 +67,21 @@ describe('reports', () => {
     await pressControl('2 issues have no photo');
 
     expect(await findControl('#2 Loose railing')).toBeOnTheScreen();
+  });
+
+  test("a checklist line's items stay open when the keyboard appears", async () => {
+    const { owner, project, projectPath } = await createTwoPhaseSite();
+    await launchApp({ user: owner, url: `${projectPath}/new-report` });
+    for (const name of [/Review/, '2 issues have no photo']) await pressControl(name);
+
+    await jest.mocked(useKeyboardState).withImplementation(
+      () => true,
+      async () => {
+        await createIssue(owner, project, { title: 'Roof leak' });
+
+        expect(await findControl('#3 Roof leak')).toBeOnTheScreen();
+      },
+    );
   });
 
   test("the checklist counts a teammate's photo that is not on this phone", async () => {
@@ -194,6 +210,17 @@ describe('links', () => {
         expires_at: null,
       },
     ]);
+  });
+
+  test('a link to a project without phases shows its future content', async () => {
+    const site = await createSite();
+    await pushDelete(site.owner, 'phases', site.phase.id);
+    await launchApp({ user: site.owner, url: `${site.projectPath}/new-link` });
+
+    await pressControl('Create link');
+
+    await findControl('Share');
+    expect(await fetchLinks(site)).toMatchObject([{ include_null_phase: true }]);
   });
 
   test('offline, the form keeps what was typed', async () => {

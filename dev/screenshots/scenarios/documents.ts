@@ -46,6 +46,8 @@ export default [
       await phone.pressControl('Send invitation');
       await phone.showMail();
       await captureState('invitation');
+      await phone.page.goto(`${phone.server.url}/open/workspaces`);
+      await captureState('open-app-page');
     },
   },
 ] satisfies Scenario[];

@@ -20,6 +20,12 @@ const browseLinkPage: Scenario['run'] = async (phone, captureState) => {
   const url = page.url();
   await page.locator('.map-pin').first().waitFor();
   await captureState('issues');
+  await page.getByText('Risk', { exact: true }).click();
+  await captureState('filter-menu');
+  await page.goto(`${url}/issues?risk=critical&status=resolved#content`);
+  await captureState('no-results');
+  await phone.pressControl('Clear filters');
+  await captureState('issue-cards');
   await page.getByRole('heading', { level: 2 }).first().click();
   await captureState('issue');
   await page.goto(`${url}/photos`);

@@ -45,6 +45,24 @@ export default [
     },
   },
   {
+    name: 'map-viewer-role',
+    role: 'viewer',
+    async run(phone, captureState) {
+      await phone.openProject();
+      await phone.setDevice({ locationPermission: 'denied' });
+      await phone.pressControl('Map');
+      await phone.pressControl(/^Pin 14,/);
+      await captureState('selected');
+      for (const name of [/^Filter:/, 'Saved measurements', /^Area to close off/]) await phone.pressControl(name);
+      await captureState('measurement');
+      for (const name of ['Close', 'Close', 'Mine', 'Show 0 issues']) await phone.pressControl(name);
+      await tapPoints(phone, [[0.05, 0.3]]);
+      await captureState('no-results');
+      await phone.pressControl('Show my position');
+      await captureState('location-denied');
+    },
+  },
+  {
     name: 'map-pack',
     role: 'manager',
     async run(phone, captureState) {
@@ -85,8 +103,8 @@ export default [
       const box = await phone.findControl('Point 1').boundingBox();
       if (!box) throw new Error('the first point has no bounding box');
       await phone.dragFinger([
-        [box.x + 22, box.y + 22],
-        [box.x - 8, box.y + 22],
+        [box.x + 24, box.y + 24],
+        [box.x - 6, box.y + 24],
       ]);
       await captureState('distance');
       await phone.pressControl('Area');

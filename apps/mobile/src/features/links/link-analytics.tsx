@@ -67,8 +67,8 @@ export function LinkAnalytics({ link, now }: { link: LinkDetail; now: number }):
         )}
       </Card>
       <Text variant="caption" color="textSecondary">
-        {peakCount > 0 ? `The busiest day had ${formatCount(peakCount, 'open')}. ` : null}Visitors is the sum of each
-        day’s unique visitors.
+        {peakCount > 0 ? `The busiest day had ${formatCount(peakCount, 'open')}. ` : null}“Visitors” adds up each day’s
+        unique visitors.
       </Text>
     </View>
   );

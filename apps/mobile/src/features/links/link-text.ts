@@ -21,19 +21,17 @@ export function describeLastOpen({ last_opened_at }: ShareLink, now: number): st
 
 export function describePhases(link: ShareLink, phases: readonly Phase[]): string {
   const names = phases.filter(({ id }) => link.phase_ids.includes(id)).map(({ name }) => name);
-  return [...names, ...(link.include_null_phase ? [NO_PHASE_LABEL] : [])].join(', ') || 'None';
+  if (names.length === phases.length && (names.length > 0 || link.include_null_phase)) return 'All phases';
+  return [...names, ...(link.include_null_phase ? [NO_PHASE_LABEL] : [])].join(', ') || 'No phases';
 }
 
 /** "Demolition, Survey · all issues · no measurements" */
 export function describeVisibility(link: ShareLink, phases: readonly Phase[]): string {
   if (link.kind === 'report') return 'One report only';
-  const hasAllPhases = phases.every(({ id }) => link.phase_ids.includes(id));
   const issues = link.issue_ids ? formatCount(link.issue_ids.length, 'issue') : 'all issues';
-  return [
-    hasAllPhases ? 'All phases' : describePhases(link, phases),
-    issues,
-    link.show_measurements ? 'measurements' : 'no measurements',
-  ].join(' · ');
+  return [describePhases(link, phases), issues, link.show_measurements ? 'measurements' : 'no measurements'].join(
+    ' · ',
+  );
 }
 
 /** Names the hidden phases if there are any, because they explain the hidden records. */

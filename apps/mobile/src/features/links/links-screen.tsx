@@ -18,6 +18,7 @@ import { QueryPlaceholder, StaleDataBanner } from '../auth/server-content';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
 import { PermissionGate } from '../workspaces/permission-gate';
+import { LinkListSkeleton } from './link-list-skeleton';
 import { describeLastOpen, describeLinkStatus, describeVisibility } from './link-text';
 import { useLinkList } from './use-link-list';
 
@@ -43,7 +44,7 @@ function LinkList(): ReactNode {
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   const newLink = { icon: Plus, label: 'New link', onPress: () => router.navigate(`${projectPath}/new-link`) };
 
-  if (!data) return <QueryPlaceholder query={query} />;
+  if (!data) return <QueryPlaceholder query={query} skeleton={<LinkListSkeleton />} />;
   if (data.links.length === 0) {
     return (
       <EmptyState

@@ -136,7 +136,7 @@ function LinkForm({ kind, content, reports, report }: LinkFormProps): ReactNode 
   const submitFooter = (
     <>
       {!isOnline && !submission.errorMessage && (
-        <Banner icon={CloudOff} tone="neutral" title="Offline" detail="a link needs signal to be created" />
+        <Banner icon={CloudOff} tone="neutral" title="Offline" detail="a new link needs signal" />
       )}
       {isOnline && report && <ReportUploadBanner report={report} />}
       <ErrorText message={submission.errorMessage} />

@@ -2,6 +2,7 @@ import { RADII } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, FLOATING_SHADOW } from '../../ui/theme';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 
 interface MapBottomBarProps {
   scale: ReactNode;
@@ -12,12 +13,16 @@ interface MapBottomBarProps {
 
 export function MapBottomBar({ scale, buttons, children }: MapBottomBarProps): ReactNode {
   const styles = useStyles();
+  // On a small phone or with large text, the card and the buttons together would cover most of the map.
+  const hasOnlyCard = useIsNarrow() && Boolean(children);
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
-        <View style={[styles.scale, !children && styles.aboveLogo]}>{scale}</View>
-        <View style={styles.buttons}>{buttons}</View>
-      </View>
+      {!hasOnlyCard && (
+        <View style={styles.row}>
+          <View style={[styles.scale, !children && styles.aboveLogo]}>{scale}</View>
+          <View style={styles.buttons}>{buttons}</View>
+        </View>
+      )}
       {children ? <View style={styles.card}>{children}</View> : null}
     </View>
   );

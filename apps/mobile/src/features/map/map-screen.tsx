@@ -41,6 +41,9 @@ import { useMapLayers } from './use-map-layers';
 import { type MapTarget, useMapMarkers } from './use-map-markers';
 import { useOwnPosition } from './use-own-position';
 
+/** While a pin is being placed, photo icons and measurement labels would hide the ground under the crosshair. */
+const ONLY_ISSUES = { photos: [], measurements: [] };
+
 export function MapScreen(): ReactNode {
   const content = useProjectContent();
   return <Screen isEdgeToEdge>{content ? <SiteMap content={content} /> : <MapSkeleton />}</Screen>;
@@ -72,7 +75,11 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
     },
     [playHaptic, projectPath],
   );
-  const markers = useMapMarkers(shownContent, { camera, selectedIssue, onPress: openTarget });
+  const markers = useMapMarkers(isPlacing ? { ...shownContent, ...ONLY_ISSUES } : shownContent, {
+    camera,
+    selectedIssue,
+    onPress: openTarget,
+  });
   const shapes = useMemo(() => shownContent.measurements.map(buildMeasurementShape), [shownContent.measurements]);
 
   function showRecord(record: Issue | Photo | Measurement): void {
@@ -115,7 +122,7 @@ function SiteMap({ content }: { content: ProjectContent }): ReactNode {
   const issueCount = shownContent.issues.length;
   const emptyHint = issueCount === 0 && !selectedIssue && <MapHint text={getEmptyHint(content, canEdit)} />;
   const notice = isPlacing ? (
-    <MapHint text="Move the map until the crosshair is on the spot" />
+    <MapHint text="Drag the map to aim the crosshair" />
   ) : (
     <TilePackNotice issues={content.issues} fallback={emptyHint} onPress={() => setOpenSheet('pack')} />
   );

@@ -17,7 +17,7 @@ import { Button } from '../../ui/button';
 import { ERROR_MESSAGES } from '../../ui/error-messages';
 import { IconButton } from '../../ui/icon-button';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { COMPACT_FONT_SCALE, Span, Text } from '../../ui/text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { ErrorText } from '../../ui/text-field';
 import { createStyleHook } from '../../ui/theme';
 import { useIsNarrow } from '../../ui/use-is-narrow';
@@ -64,7 +64,12 @@ export function MeasurePanel({ kind, editor, onSave, onOpenList }: MeasurePanelP
             style={styles.total}
           >
             {valueText}
-            <Span color="textSecondary" weight={600} style={styles.unit}>{` ${units[kind]}`}</Span>
+            <Text
+              color="textSecondary"
+              weight={600}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.unit}
+            >{` ${units[kind]}`}</Text>
           </Text>
           <IconButton icon={List} label="Saved measurements" onPress={onOpenList} />
         </View>
@@ -124,6 +129,6 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   flexible: { flex: 1 },
   total: { flex: 1, fontSize: 36, lineHeight: 44 },
-  unit: { fontSize: 22 },
+  unit: { fontSize: 22, lineHeight: 44 },
   detail: { minHeight: 20 },
 }));

@@ -131,7 +131,7 @@ function MeasureTool({ content }: { content: ProjectContent }): ReactNode {
 }
 
 function getHint(kind: MeasurementKind, { points, selection }: DrawingEditor): string | null {
-  if (selection) return 'Move the map until the crosshair is on the spot';
+  if (selection) return 'Drag the map to aim the crosshair';
   if (points.length === 0) return kind === 'area' ? 'Tap the first corner of the area' : 'Tap where the line starts';
   if (points.length < MIN_POINT_COUNTS[kind]) return kind === 'area' ? 'Tap the next corner' : 'Tap the next point';
   return points.length === MIN_POINT_COUNTS[kind] ? 'To adjust a point, tap it, or hold and drag' : null;

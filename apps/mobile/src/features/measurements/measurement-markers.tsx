@@ -25,7 +25,7 @@ export function buildLabelMarker(id: string, position: Coordinates, text: string
     content,
     size: { width: text.length * CHARACTER_WIDTH + 20, height: 24 },
     anchor: 'center',
-    zIndex: 3,
+    zIndex: 5,
   };
 }
 

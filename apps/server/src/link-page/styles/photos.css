@@ -40,7 +40,7 @@
 
 .photo-half img,
 .photo-full img {
-  max-height: 52vh;
+  max-height: 64vh;
   object-fit: contain;
 }
 
