@@ -3,11 +3,12 @@ import { projectToPixel, TILE_SIZE } from '@site-inspection/domain/tile-math';
 import { listLinks } from '@site-inspection/server/src/features/links/link-rows';
 import sharp from 'sharp';
 import supertest from 'supertest';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/server/demo/demo-accounts';
 import { loadDemoAssets } from '../../dev/server/demo/demo-assets';
 import { loadDemo } from '../../dev/server/demo/load-demo';
 import { startSuiteServer } from '../support/suite-server';
+import { startTestServer, stopTestServer } from '../support/test-server';
 
 const server = await startSuiteServer();
 const { database } = server.context;
@@ -29,6 +30,16 @@ test('adds nothing on a second load', async () => {
     'Warehouse 4',
     'Yard Maintenance',
   ]);
+});
+
+test('a failed load stores no account', async () => {
+  const emptyServer = await startTestServer();
+  onTestFinished(() => stopTestServer(emptyServer));
+  const images = { ...assets.images, wallCrack: { ...assets.images.wallCrack, path: 'missing.jpg' } };
+
+  await expect(loadDemo(emptyServer.context, { ...assets, images })).rejects.toThrow('missing.jpg');
+
+  expect(await emptyServer.context.database('users')).toEqual([]);
 });
 
 test('uploads a file for every photo', async () => {

@@ -16,6 +16,6 @@ interface DemoAssetOptions {
 
 export async function loadDemoAssets({ dataDirectory, cacheDirectory }: DemoAssetOptions): Promise<DemoAssets> {
   const assets = dataDirectory ? await loadDirectoryAssets(dataDirectory) : await loadDrawnAssets(cacheDirectory);
-  const pictures = [...Object.values(assets.pictures), ...assets.generalPictures];
-  return { ...assets, photoPaths: [...new Set(pictures.map((picture) => picture.path))] };
+  const images = [...Object.values(assets.images), ...assets.generalImages];
+  return { ...assets, photoPaths: [...new Set(images.map((image) => image.path))] };
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { formatTilePath, type Tile } from '@site-inspection/domain/tile-math';
 import { z } from 'zod';
 import type { AssetSet } from './asset-set';
-import { type DemoPicture, FULL_REGION, type ImageRegion } from './demo-pictures';
+import { type DemoImage, FULL_REGION, type ImageRegion } from './demo-images';
 
 const tileJsonSchema = z.object({
   center: z.tuple([z.number(), z.number(), z.number()]),
@@ -31,7 +31,7 @@ export async function loadDirectoryAssets(dataDirectory: string): Promise<AssetS
   const tileJson = await readFile(path.resolve(dataDirectory, 'aerial/tiles.json'), 'utf8');
   const { center, maxzoom, attribution } = tileJsonSchema.parse(JSON.parse(tileJson));
 
-  function getPicture(fileName: string, subjectRegion: ImageRegion = FULL_REGION): DemoPicture {
+  function getImage(fileName: string, subjectRegion: ImageRegion = FULL_REGION): DemoImage {
     return { path: path.resolve(dataDirectory, 'site-photos', `${fileName}.jpg`), subjectRegion };
   }
 
@@ -43,22 +43,22 @@ export async function loadDirectoryAssets(dataDirectory: string): Promise<AssetS
   return {
     siteCenter: { lat: center[1], lng: center[0] },
     tileSource: { info: { source_id: 'demo-directory', attribution, max_zoom: maxzoom }, fetchTile },
-    pictures: {
-      wallCrack: getPicture('concrete-crack-retaining-wall', [0.37, 0.3, 0.64, 0.84]),
-      spalling: getPicture('concrete-spalling-pier-column', [0.33, 0.42, 0.6, 0.88]),
-      collapse: getPicture('pavement-collapsed-asphalt', [0.07, 0.16, 0.78, 0.76]),
-      pothole: getPicture('pavement-pothole-with-water', [0.28, 0.4, 0.74, 0.84]),
-      patch: { ...getPicture('pavement-pothole-with-water'), cropRegion: [0, 0, 0.4, 0.4] },
-      crackedAsphalt: getPicture('pavement-cracked-asphalt', [0.3, 0.2, 0.75, 0.75]),
-      drain: getPicture('drain-displaced-cover', [0.6, 0.15, 0.99, 0.7]),
-      chain: getPicture('rust-chain-links', [0.1, 0.35, 0.6, 0.8]),
-      steelwork: getPicture('rust-steel-truss-walkway', [0.22, 0.1, 0.76, 0.36]),
-      ceiling: getPicture('water-damage-ceiling-tile', [0.32, 0.13, 0.7, 0.56]),
-      gauge: getPicture('pipes-pressure-gauge', [0.18, 0.4, 0.55, 0.8]),
-      containers: getPicture('dock-container-yard'),
+    images: {
+      wallCrack: getImage('concrete-crack-retaining-wall', [0.37, 0.3, 0.64, 0.84]),
+      spalling: getImage('concrete-spalling-pier-column', [0.33, 0.42, 0.6, 0.88]),
+      collapse: getImage('pavement-collapsed-asphalt', [0.07, 0.16, 0.78, 0.76]),
+      pothole: getImage('pavement-pothole-with-water', [0.28, 0.4, 0.74, 0.84]),
+      patch: { ...getImage('pavement-pothole-with-water'), cropRegion: [0, 0, 0.4, 0.4] },
+      crackedAsphalt: getImage('pavement-cracked-asphalt', [0.3, 0.2, 0.75, 0.75]),
+      drain: getImage('drain-displaced-cover', [0.6, 0.15, 0.99, 0.7]),
+      chain: getImage('rust-chain-links', [0.1, 0.35, 0.6, 0.8]),
+      steelwork: getImage('rust-steel-truss-walkway', [0.22, 0.1, 0.76, 0.36]),
+      ceiling: getImage('water-damage-ceiling-tile', [0.32, 0.13, 0.7, 0.56]),
+      gauge: getImage('pipes-pressure-gauge', [0.18, 0.4, 0.55, 0.8]),
+      containers: getImage('dock-container-yard'),
     },
-    generalPictures: GENERAL_PHOTOS.map(([fileName, caption, locationLabel]) => ({
-      ...getPicture(fileName),
+    generalImages: GENERAL_PHOTOS.map(([fileName, caption, locationLabel]) => ({
+      ...getImage(fileName),
       caption,
       locationLabel,
     })),

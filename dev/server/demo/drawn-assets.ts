@@ -4,7 +4,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { computeMetresPerPixel } from '@site-inspection/domain/tile-math';
 import type { AssetSet } from './asset-set';
-import type { CaptionedPicture, DemoPicture, ImageRegion, Subject } from './demo-pictures';
+import type { CaptionedImage, DemoImage, ImageRegion, Subject } from './demo-images';
 import { createTileCutter } from './tile-cutter';
 import { drawCrackedWall, drawSpalledColumn, drawStainedCeiling } from './scenes/masonry';
 import {
@@ -45,7 +45,7 @@ export async function loadDrawnAssets(cacheDirectory: string): Promise<AssetSet>
   }
 
   const sitePath = registerScene(drawPortSite(SITE.sizePx, computeMetresPerPixel(SITE.center.lat, SITE.zoom)));
-  const pictures: Record<Subject, DemoPicture> = {
+  const images: Record<Subject, DemoImage> = {
     wallCrack: { path: registerScene(drawCrackedWall()), subjectRegion: [0.4, 0.3, 0.72, 0.9] },
     spalling: { path: registerScene(drawSpalledColumn()), subjectRegion: [0.25, 0.26, 0.67, 0.72] },
     collapse: { path: registerScene(drawCollapsedApron()), subjectRegion: [0.18, 0.2, 0.82, 0.84] },
@@ -67,9 +67,9 @@ export async function loadDrawnAssets(cacheDirectory: string): Promise<AssetSet>
       info: { source_id: path.parse(sitePath).name, attribution: 'Imagery: demo drawing', max_zoom: SITE.zoom },
       fetchTile: createTileCutter({ ...SITE, path: sitePath }),
     },
-    pictures,
-    generalPictures: GENERAL_VIEWS.map(([subject, cropRegion, caption, locationLabel]): CaptionedPicture => ({
-      ...pictures[subject],
+    images,
+    generalImages: GENERAL_VIEWS.map(([subject, cropRegion, caption, locationLabel]): CaptionedImage => ({
+      ...images[subject],
       cropRegion,
       caption,
       locationLabel,

@@ -22,7 +22,11 @@ const COMPANY_DETAILS =
 /** Creates the demo's accounts, workspace, projects and links. Does nothing if the owner's account exists. */
 export async function loadDemo(context: ServerContext, assets: DemoAssets): Promise<void> {
   if (await context.database<UserRow>('users').where({ email: DEMO_ACCOUNTS.owner.email }).first()) return;
+  // One transaction, so that an interrupted load is repeated at the next start.
+  await context.database.transaction((database) => writeDemo({ ...context, database }, assets));
+}
 
+async function writeDemo(context: ServerContext, assets: DemoAssets): Promise<void> {
   const members = await createTeam(context);
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'site-inspection-demo-'));
   try {

@@ -1,7 +1,7 @@
 import type { Role } from '@site-inspection/domain/permissions';
 import type { IssueStatus, Risk } from '@site-inspection/domain/records/issue';
 import type { MeasurementKind } from '@site-inspection/domain/records/measurement';
-import type { Subject } from './demo-pictures';
+import type { Subject } from './demo-images';
 
 /** Metres from the site center. */
 export type SiteOffset = [east: number, north: number];
@@ -44,7 +44,7 @@ export interface PhaseDefinition {
   /** Numbered across the project, oldest first. */
   issues: IssueDefinition[];
   measurements?: MeasurementDefinition[];
-  /** The phase gets one of the assets' general pictures for each entry. */
+  /** The phase gets one of the assets' general images for each entry. */
   generalPhotoAgesDays?: number[];
 }
 

@@ -3,7 +3,7 @@ import { getLocalDate } from '@site-inspection/domain/dates';
 import { deriveIssuePhotoId, deriveMarkupId } from '@site-inspection/domain/derived-ids';
 import type { GeoPoint } from '@site-inspection/domain/fields';
 import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
-import { cropToSubject } from './demo-pictures';
+import { cropToSubject } from './demo-images';
 import type { Edit } from './demo-writer';
 import { convertOffset, getVisitTime, type PhaseScope } from './phase-scope';
 import type { IssueDefinition, MeasurementDefinition, SiteOffset } from './project-definition';
@@ -48,8 +48,8 @@ async function writeIssuePhotos(
   for (const [index, photo] of issue.photos.entries()) {
     const time = getVisitTime(scope, photo.ageDays ?? issue.ageDays, number * MINUTES_PER_ISSUE + index);
     const edit = { role: issue.author, time };
-    const picture = {
-      ...scope.assets.pictures[photo.subject],
+    const image = {
+      ...scope.assets.images[photo.subject],
       caption: photo.caption,
       locationLabel: issue.locationLabel,
     };
@@ -57,13 +57,13 @@ async function writeIssuePhotos(
     const photoId = await writePhoto(
       scope,
       edit,
-      photo.isCloseUp ? cropToSubject(picture) : picture,
+      photo.isCloseUp ? cropToSubject(image) : image,
       photo.hasGps === false ? null : offset,
     );
     const link = { issue_id: issueId, photo_id: photoId, comparison_stage: photo.stage };
     await scope.writer.createRecord(edit, 'issue_photos', link, deriveIssuePhotoId(issueId, photoId));
     if (photo.markup) {
-      const shapes = buildMarkupShapes(photo.markup, picture.subjectRegion);
+      const shapes = buildMarkupShapes(photo.markup, image.subjectRegion);
       await scope.writer.createRecord(edit, 'markups', { photo_id: photoId, shapes }, deriveMarkupId(photoId));
     }
   }

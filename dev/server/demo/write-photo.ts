@@ -2,7 +2,7 @@ import { OVERLAY_COLORS } from '@site-inspection/design/tokens';
 import { getUtcOffsetMinutes } from '@site-inspection/domain/dates';
 import type { Shape } from '@site-inspection/domain/records/markup';
 import sharp from 'sharp';
-import { type CaptionedPicture, FULL_REGION, type ImageRegion } from './demo-pictures';
+import { type CaptionedImage, FULL_REGION, type ImageRegion } from './demo-images';
 import type { Edit } from './demo-writer';
 import { convertOffset, type PhaseScope } from './phase-scope';
 import type { PhotoDefinition, SiteOffset } from './project-definition';
@@ -11,13 +11,13 @@ import type { PhotoDefinition, SiteOffset } from './project-definition';
 export async function writePhoto(
   scope: PhaseScope,
   edit: Edit,
-  picture: CaptionedPicture,
+  image: CaptionedImage,
   offset: SiteOffset | null,
 ): Promise<string> {
-  const source = await sharp(picture.path).metadata();
-  const [left, top, right, bottom] = picture.cropRegion ?? FULL_REGION;
+  const source = await sharp(image.path).metadata();
+  const [left, top, right, bottom] = image.cropRegion ?? FULL_REGION;
   const size = { width: Math.floor((right - left) * source.width), height: Math.floor((bottom - top) * source.height) };
-  const jpeg = await sharp(picture.path)
+  const jpeg = await sharp(image.path)
     .extract({ left: Math.floor(left * source.width), top: Math.floor(top * source.height), ...size })
     .jpeg({ quality: 85 })
     .toBuffer();
@@ -25,8 +25,8 @@ export async function writePhoto(
     ...scope.parentIds,
     ...size,
     ...(offset && { ...convertOffset(scope, offset), accuracy_m: 4, heading: 285 }),
-    caption: picture.caption,
-    location_label: picture.locationLabel,
+    caption: image.caption,
+    location_label: image.locationLabel,
     taken_at: edit.time,
     utc_offset_minutes: getUtcOffsetMinutes(edit.time),
   });
@@ -34,7 +34,7 @@ export async function writePhoto(
   return photoId;
 }
 
-/** Outlines the region, and points at it from a label in the top corner that has more room. */
+/** Outlines the region, and points at it from a label in the top corner that has more space. */
 export function buildMarkupShapes(
   { outline, text }: NonNullable<PhotoDefinition['markup']>,
   [left, top, right, bottom]: ImageRegion,

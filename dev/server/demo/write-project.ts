@@ -1,4 +1,4 @@
-import type { CaptionedPicture } from './demo-pictures';
+import type { CaptionedImage } from './demo-images';
 import type { Edit } from './demo-writer';
 import { convertOffset, type DemoScope, getVisitTime, type PhaseScope } from './phase-scope';
 import type { IssueDefinition, ProjectDefinition } from './project-definition';
@@ -32,8 +32,8 @@ export async function writeProject(scope: DemoScope, project: ProjectDefinition)
   issues.sort((a, b) => b.issue.ageDays - a.issue.ageDays);
   for (const [index, { phaseScope, issue }] of issues.entries()) await writeIssue(phaseScope, issue, index + 1);
   for (const [index, { phaseScope, ageDays }] of generalPhotos.entries()) {
-    const picture = scope.assets.generalPictures[index];
-    if (picture) await writeGeneralPhoto(phaseScope, picture, ageDays, index);
+    const image = scope.assets.generalImages[index];
+    if (image) await writeGeneralPhoto(phaseScope, image, ageDays, index);
   }
   return projectId;
 }
@@ -41,10 +41,10 @@ export async function writeProject(scope: DemoScope, project: ProjectDefinition)
 /** `index` spreads the photos over the visit and over the apron. */
 async function writeGeneralPhoto(
   scope: PhaseScope,
-  picture: CaptionedPicture,
+  image: CaptionedImage,
   ageDays: number,
   index: number,
 ): Promise<void> {
   const edit: Edit = { role: index % 2 === 0 ? 'owner' : 'editor', time: getVisitTime(scope, ageDays, 40 + index * 7) };
-  await writePhoto(scope, edit, picture, [-45 + (index % 4) * 34, -40 + index * 19]);
+  await writePhoto(scope, edit, image, [-45 + (index % 4) * 34, -40 + index * 19]);
 }

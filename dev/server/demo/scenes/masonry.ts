@@ -8,7 +8,7 @@ import {
   drawTexture,
   fillPath,
   LANDSCAPE,
-  pickColor,
+  selectRandomColor,
   type Point,
   PORTRAIT,
   repeatShape,
@@ -26,7 +26,7 @@ export function drawCrackedWall(): Scene {
     const y = row * 60 + random(-1.5, 1.5);
     return (
       drawRect(x + 2, y + 4, 157, 49, '#2a211b', 'rx="4" fill-opacity=".6"') +
-      drawRect(x, y, 157, 49, pickColor(random, BRICK_COLORS), 'rx="4"')
+      drawRect(x, y, 157, 49, selectRandomColor(random, BRICK_COLORS), 'rx="4"')
     );
   });
   const crack: Point[] = [

@@ -6,7 +6,7 @@ import {
   drawTexture,
   fillPath,
   LANDSCAPE,
-  pickColor,
+  selectRandomColor,
   type Random,
   repeatShape,
   type Scene,
@@ -78,7 +78,7 @@ function drawContainerBlock(random: Random, left: number, top: number, columnCou
     const y = top + Math.floor(index / columnCount) * 12.9;
     return (
       drawShadow(x, y, CONTAINER_WIDTH_M, CONTAINER_LENGTH_M, random(1, 4)) +
-      drawRect(x, y, CONTAINER_WIDTH_M, CONTAINER_LENGTH_M, pickColor(random, CONTAINER_COLORS))
+      drawRect(x, y, CONTAINER_WIDTH_M, CONTAINER_LENGTH_M, selectRandomColor(random, CONTAINER_COLORS))
     );
   });
 }
@@ -87,7 +87,7 @@ function drawTruck(random: Random, x: number, y: number): string {
   return (
     drawShadow(x, y, CONTAINER_WIDTH_M, 15, 1.3) +
     drawRect(x, y, CONTAINER_WIDTH_M, 2.4, '#ecebe6', 'rx=".5"') +
-    drawRect(x, y + 3, CONTAINER_WIDTH_M, CONTAINER_LENGTH_M, pickColor(random, CONTAINER_COLORS))
+    drawRect(x, y + 3, CONTAINER_WIDTH_M, CONTAINER_LENGTH_M, selectRandomColor(random, CONTAINER_COLORS))
   );
 }
 

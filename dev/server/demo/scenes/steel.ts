@@ -7,7 +7,7 @@ import {
   drawTexture,
   fillPath,
   LANDSCAPE,
-  pickColor,
+  selectRandomColor,
   repeatShape,
   type Scene,
   strokePath,
@@ -95,7 +95,7 @@ export function drawContainerStacks(): Scene {
   const random = createRandom(11);
   const stacks = [4, 3, 4, 2].map((tierCount, column) =>
     repeatShape(tierCount, (tier) => {
-      const color = pickColor(random, CONTAINER_COLORS);
+      const color = selectRandomColor(random, CONTAINER_COLORS);
       return `<g transform="translate(${column * 322} ${610 - tier * 126})">${drawRect(-4, 0, 322, 127, '#15171a')}${drawRect(0, 0, 314, 122, color)}
         ${strokePath('M12 61H304', '#000', 106, 'stroke-opacity=".28" stroke-dasharray="4 9"')}${strokePath('M18 61H304', '#fff', 106, 'stroke-opacity=".16" stroke-dasharray="2 11"')}
         ${repeatShape(7, () => drawRect(random(0, 300), 4, random(3, 14), random(30, 115), 'url(#streak)'))}${drawRect(8, 7, 298, 14, 'url(#shade)')}

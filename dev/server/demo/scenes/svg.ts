@@ -28,7 +28,7 @@ export function repeatShape(count: number, drawShape: (index: number) => string)
   return Array.from({ length: count }, (_value, index) => drawShape(index)).join('');
 }
 
-export function pickColor(random: Random, colors: readonly string[]): string {
+export function selectRandomColor(random: Random, colors: readonly string[]): string {
   return colors[Math.floor(random(0, colors.length))] ?? 'none';
 }
 
