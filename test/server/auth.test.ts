@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@site-inspection/domain/clock';
 import supertest from 'supertest';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { getOutcome } from '../support/outcomes';
 import { startSuiteServer } from '../support/suite-server';
 import { signUpUser, TEST_PASSWORD } from '../support/test-users';
 
@@ -23,6 +24,18 @@ test('rejects a second account for the same address', async () => {
     .send({ email: email.toUpperCase(), password: TEST_PASSWORD, display_name: 'Jo' });
 
   expect(response.body).toMatchObject({ error: { code: 'email_taken' } });
+});
+
+test('sign-up stops revealing a registered address after 600 requests from one IP address', async () => {
+  const { email } = await signUpUser(server);
+  const requestSignUp = (): supertest.Test =>
+    http.post('/auth/sign-up').send({ email, password: TEST_PASSWORD, display_name: 'Jo' });
+  await server.context.database('rate_limits').whereLike('key', 'auth-by-ip%').update({ points: 599 });
+  onTestFinished(async () => void (await server.context.database('rate_limits').delete()));
+
+  const outcomes = [await getOutcome(requestSignUp()), await getOutcome(requestSignUp())];
+
+  expect(outcomes).toEqual(['email_taken', 'rate_limited']);
 });
 
 test('answers a wrong password and an unknown address alike', async () => {

@@ -1,10 +1,10 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { createProject } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecords, pushMutations, pushUpdate, type TestMutation } from '../support/sync-requests';
 import { addMember, createInvitation, setPlan } from '../support/team-factories';
-import { createOwner, createUniqueEmail } from '../support/test-users';
+import { createOwner, createUniqueEmail, type TestMember } from '../support/test-users';
 
 const PROJECT_CREATE: TestMutation = {
   table: 'projects',
@@ -109,16 +109,32 @@ test('parallel restores stop at the project limit', async () => {
   expect(rejections.flat()).toMatchObject([{ code: 'project_limit' }]);
 });
 
-test('after Pro ends, only creation past the limit is rejected', async () => {
-  const owner = await createOwner(server);
-  await setPlan(server, owner, 'pro');
-  const [project] = await Promise.all([createProject(owner), createProject(owner), createProject(owner)]);
+describe('after Pro ends with three projects', () => {
+  async function createExpiredWorkspace(): Promise<{ owner: TestMember; projectId: string }> {
+    const owner = await createOwner(server);
+    await setPlan(server, owner, 'pro');
+    const [project] = await Promise.all([createProject(owner), createProject(owner), createProject(owner)]);
+    await setPlan(server, owner, 'free');
+    return { owner, projectId: project.id };
+  }
 
-  await setPlan(server, owner, 'free');
+  test('a new project is rejected', async () => {
+    const { owner } = await createExpiredWorkspace();
 
-  expect(await pushMutations(owner, [PROJECT_CREATE])).toMatchObject([{ code: 'project_limit' }]);
-  expect(await pushUpdate(owner, 'projects', project.id, { name: 'Edited' })).toEqual([]);
-  expect(await pullRecords(owner, 'projects')).toHaveLength(3);
+    expect(await pushMutations(owner, [PROJECT_CREATE])).toMatchObject([{ code: 'project_limit' }]);
+  });
+
+  test('a project stays editable', async () => {
+    const { owner, projectId } = await createExpiredWorkspace();
+
+    expect(await pushUpdate(owner, 'projects', projectId, { name: 'Edited' })).toEqual([]);
+  });
+
+  test('all three stay readable', async () => {
+    const { owner } = await createExpiredWorkspace();
+
+    expect(await pullRecords(owner, 'projects')).toHaveLength(3);
+  });
 });
 
 test('a viewer reads the limits and what counts toward them', async () => {

@@ -2,9 +2,9 @@ import type { RateLimit } from '../../http/rate-limits';
 
 // A limit by e-mail address counts alike whether or not the address has an account.
 
-/** By client IP address. A whole site office can share one. */
-export const ADDRESS_LIMIT: RateLimit = { name: 'auth-by-address', maxCount: 600, windowSeconds: 15 * 60 };
-export const MAIL_BY_ADDRESS_LIMIT: RateLimit = { name: 'mail-by-address', maxCount: 100, windowSeconds: 15 * 60 };
+/** A whole site office can share one IP address. */
+export const AUTH_BY_IP_LIMIT: RateLimit = { name: 'auth-by-ip', maxCount: 600, windowSeconds: 15 * 60 };
+export const MAIL_BY_IP_LIMIT: RateLimit = { name: 'mail-by-ip', maxCount: 100, windowSeconds: 15 * 60 };
 
 export const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in-by-email', maxCount: 10, windowSeconds: 15 * 60 };
 export const CONFIRMATION_LIMIT: RateLimit = { name: 'password-by-user', maxCount: 10, windowSeconds: 15 * 60 };

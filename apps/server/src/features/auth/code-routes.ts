@@ -9,7 +9,7 @@ import type { Request } from 'express';
 import type { ServerContext } from '../../context';
 import { consumeRateLimit, getClientAddress } from '../../http/rate-limits';
 import { definePublicRoute, defineUserRoute } from '../../http/route';
-import { ADDRESS_LIMIT, CODE_ATTEMPT_LIMITS, MAIL_BY_ADDRESS_LIMIT, MAIL_BY_EMAIL_LIMIT } from './auth-limits';
+import { AUTH_BY_IP_LIMIT, CODE_ATTEMPT_LIMITS, MAIL_BY_IP_LIMIT, MAIL_BY_EMAIL_LIMIT } from './auth-limits';
 import { CODE_MAIL_JOB } from './code-mail-job';
 import { redeemProof } from './redeem-proof';
 import { getUserRow } from './users';
@@ -45,7 +45,7 @@ export const CODE_ROUTES = [
     body: redeemCodeRequestSchema,
     response: redemptionSchema,
     async handleRequest({ context, request, body: { email, code, refresh_token } }) {
-      await consumeRateLimit(context, ADDRESS_LIMIT, getClientAddress(request));
+      await consumeRateLimit(context, AUTH_BY_IP_LIMIT, getClientAddress(request));
       for (const limit of CODE_ATTEMPT_LIMITS) await consumeRateLimit(context, limit, email);
       return redeemProof(context, { email, code }, refresh_token);
     },
@@ -57,7 +57,7 @@ export const CODE_ROUTES = [
     body: redeemLinkRequestSchema,
     response: redemptionSchema,
     async handleRequest({ context, request, body: { token, refresh_token } }) {
-      await consumeRateLimit(context, ADDRESS_LIMIT, getClientAddress(request));
+      await consumeRateLimit(context, AUTH_BY_IP_LIMIT, getClientAddress(request));
       return redeemProof(context, { token }, refresh_token);
     },
   }),
@@ -69,7 +69,7 @@ async function requestCode(
   email: string,
   purpose: CodePurpose,
 ): Promise<void> {
-  await consumeRateLimit(context, MAIL_BY_ADDRESS_LIMIT, getClientAddress(request));
+  await consumeRateLimit(context, MAIL_BY_IP_LIMIT, getClientAddress(request));
   await consumeRateLimit(context, MAIL_BY_EMAIL_LIMIT, email);
   await context.jobs.enqueueJob(CODE_MAIL_JOB, { email, purpose });
 }

@@ -6,7 +6,7 @@ import {
 } from '@site-inspection/domain/api/auth';
 import { consumeRateLimit, getClientAddress, resetRateLimit } from '../../http/rate-limits';
 import { definePublicRoute } from '../../http/route';
-import { ADDRESS_LIMIT, SIGN_IN_LIMIT } from './auth-limits';
+import { AUTH_BY_IP_LIMIT, SIGN_IN_LIMIT } from './auth-limits';
 import { createPasswordSession, deleteSession, refreshSession } from './sessions';
 import { createUser, verifyCredentials } from './users';
 
@@ -18,7 +18,7 @@ export const AUTH_ROUTES = [
     body: signUpRequestSchema,
     response: sessionSchema,
     async handleRequest({ context, request, body }) {
-      await consumeRateLimit(context, ADDRESS_LIMIT, getClientAddress(request));
+      await consumeRateLimit(context, AUTH_BY_IP_LIMIT, getClientAddress(request));
       return createPasswordSession(context, await createUser(context, body));
     },
   }),
@@ -29,7 +29,7 @@ export const AUTH_ROUTES = [
     body: signInRequestSchema,
     response: sessionSchema,
     async handleRequest({ context, request, body }) {
-      await consumeRateLimit(context, ADDRESS_LIMIT, getClientAddress(request));
+      await consumeRateLimit(context, AUTH_BY_IP_LIMIT, getClientAddress(request));
       await consumeRateLimit(context, SIGN_IN_LIMIT, body.email);
       const user = await verifyCredentials(context, body);
       await resetRateLimit(context, SIGN_IN_LIMIT, body.email);
