@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.siteinspectionphoto';
+/** This path also resolves from dev/phone, which reuses this config. */
+const ASSET_DIRECTORY = '../../apps/mobile/assets';
+const BRAND_COLOR = '#1557E0';
 const CAMERA_REASON = 'Site Inspection Photo uses the camera to photograph site conditions.';
 const LOCATION_REASON =
   'Site Inspection Photo records where each photo is taken and shows your position on the site map.';
@@ -18,10 +21,11 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  // These paths also resolve from dev/phone, which reuses this config.
-  icon: '../../apps/mobile/assets/icon.png',
+  primaryColor: BRAND_COLOR,
+  icon: `${ASSET_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
+    icon: { light: `${ASSET_DIRECTORY}/icon.png`, dark: `${ASSET_DIRECTORY}/dark-icon.png` },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription:
@@ -30,7 +34,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: '../../apps/mobile/assets/adaptive-icon.png', backgroundColor: '#1557E0' },
+    adaptiveIcon: {
+      foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
+      monochromeImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
+      backgroundColor: BRAND_COLOR,
+    },
     // Without it, Android removes the position from an imported photo.
     permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
@@ -58,7 +66,7 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: '../../apps/mobile/assets/splash-icon.png',
+        image: `${ASSET_DIRECTORY}/splash-icon.png`,
         imageWidth: 120,
         backgroundColor: '#F4F5F7',
         dark: { backgroundColor: '#0C1118' },

@@ -50,7 +50,7 @@ export function createPreviewApp(): ComponentType {
     share: previewShareService,
     wakeLock: { acquireLock: () => Promise.resolve(), releaseLock: () => Promise.resolve() },
     locale: { regionCode: null, usesFeet: false },
-    legalUrls: { terms: process.env.EXPO_PUBLIC_TERMS_URL, privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_URL },
+    legalUrls: { terms: 'https://example.com/terms', privacyPolicy: 'https://example.com/privacy' },
     MapView: PreviewMapView,
     DatePicker: PreviewDatePicker,
     playHaptic: () => undefined,
