@@ -185,7 +185,7 @@ test('"Download report" saves the PDF', async () => {
     page.getByRole('link', { name: 'Download report' }).click(),
   ]);
 
-  expect(download.suggestedFilename()).toBe('Weekly walk.pdf');
+  expect(download.suggestedFilename()).toBe('Weekly walk - Dock Repair.pdf');
 });
 
 describe('without JavaScript', () => {

@@ -98,7 +98,11 @@ export function MeasurePanel({ kind, editor, onSave, onOpenList }: MeasurePanelP
       )}
       {editor.selection ? (
         <View style={styles.row}>
-          <Button label="Remove point" variant="danger" onPress={editor.selection.removePoint} />
+          <Button
+            label={isNarrow ? 'Remove' : 'Remove point'}
+            variant="danger"
+            onPress={editor.selection.removePoint}
+          />
           <Button label="Move here" onPress={editor.selection.moveToCrosshair} style={styles.flexible} />
         </View>
       ) : (

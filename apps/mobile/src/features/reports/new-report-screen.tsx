@@ -17,7 +17,7 @@ import { Header } from '../../ui/header';
 import { ListSkeleton, ProgressBar } from '../../ui/progress';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useUnsavedInputGuard } from '../../ui/unsaved-input-guard';
@@ -94,29 +94,32 @@ function ReportForm({
   });
   const submission = useAction(() => submitReport(), { errorDisplay: 'inline', messages: FAILURE_MESSAGES });
 
-  // In the footer, the banners would leave no room for the form above a keyboard, on a small phone or with large text.
+  // Banners in the footer would leave no room for the form: above the keyboard, on a small phone or with large text.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isNarrow = useIsNarrow();
-  const areBannersHidden = useKeyboardState((state) => state.isVisible) && !isNarrow;
-  const banners = (
+  const checklist = (
+    <ReportChecklist
+      content={content}
+      model={model}
+      hasImagery={hasImagery}
+      isBannerHidden={isKeyboardVisible && !isNarrow}
+    />
+  );
+  const footer = (
     <>
-      {!areBannersHidden && model.overLimitPhotoCount > 0 && (
+      {!isKeyboardVisible && model.overLimitPhotoCount > 0 && (
         <Banner
           icon={TriangleAlert}
           tone="warning"
           title={`${formatCount(model.overLimitPhotoCount, 'photo')} over the limit of ${MAX_REPORT_PHOTO_COUNT}`}
-          detail="photos of issues come first"
+          detail={isNarrow ? undefined : 'photos of issues come first'}
           actionLabel="Choose"
           onPress={() => setIsChoosingPhotos(true)}
         />
       )}
-      <ReportChecklist content={content} model={model} hasImagery={hasImagery} isBannerHidden={areBannersHidden} />
-    </>
-  );
-  const footer = (
-    <>
-      {!isNarrow && banners}
+      {!isNarrow && checklist}
       <ErrorText message={submission.errorMessage} />
-      <Text variant="caption" color="textSecondary" align="center" isTabular>
+      <Text variant="caption" color="textSecondary" align="center" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {formatCount(model.content.issues.length, 'issue')} · {formatCount(model.content.photos.length, 'photo')} ·
         about {formatByteCount(model.estimatedByteCount)}
       </Text>
@@ -126,7 +129,7 @@ function ReportForm({
   const phases = content.phases.filter(({ id }) => linkScope?.phase_ids.includes(id) ?? true);
   return (
     <ScrollContent footer={footer}>
-      {isNarrow && banners}
+      {isNarrow && checklist}
       <FormField control={control} name="title" label="Title" maxLength={MAX_TITLE_LENGTH} />
       <PhaseFilterChips
         phases={phases}
