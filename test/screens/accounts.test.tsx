@@ -4,7 +4,7 @@ import supertest from 'supertest';
 import { pullRecords } from '../support/sync-requests';
 import { createOwner, createUniqueEmail, signUpUser, TEST_PASSWORD, type TestUser } from '../support/test-users';
 import { launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
-import { createProjectOnScreen, signInOnScreen } from './support/flows';
+import { createProjectOnScreen, signInOnScreen, signUpOnScreen } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { addMember, createSite, receiveMailCode, receiveMailText, server } from './support/server';
 
@@ -12,6 +12,13 @@ const NEW_PASSWORD = 'a new long password';
 
 async function requestSignInStatus({ email }: TestUser, password: string): Promise<number> {
   return (await supertest(server.url).post('/auth/sign-in').send({ email, password })).status;
+}
+
+async function resetPasswordOnScreen({ email }: TestUser): Promise<void> {
+  await fillField('6-digit code', await receiveMailCode(email));
+  await fillField('New password', NEW_PASSWORD);
+  await pressControl('Save password');
+  await findText('Password saved.');
 }
 
 async function signOutWithUnsentProject(app: TestApp, projectName: string): Promise<void> {
@@ -33,6 +40,30 @@ test('a wrong password shows an inline error', async () => {
   await signInOnScreen(email, 'wrong password');
 
   expect(await findText('That e-mail and password don’t match.')).toBeVisible();
+});
+
+test('a failed mail request does not hide the next sign-in error', async () => {
+  const app = await launchApp();
+  setOnline(app, false);
+  await fillField('E-mail', createUniqueEmail());
+  await pressControl('E-mail me a sign-in link');
+  await findText(/^No connection/);
+  setOnline(app, true);
+
+  await signInOnScreen(createUniqueEmail());
+
+  expect(await findText('That e-mail and password don’t match.')).toBeVisible();
+});
+
+test('signing up with a registered address leads to Sign in with that address', async () => {
+  const { email } = await signUpUser(server);
+  await launchApp();
+  await signUpOnScreen(email);
+
+  await pressControl('Sign in instead');
+
+  await findControl('Forgot it?');
+  expect(screen.getByDisplayValue(email)).toBeVisible();
 });
 
 test('a mailed link signs a new user in and asks for their name', async () => {
@@ -64,11 +95,8 @@ test('a mailed code resets the password', async () => {
 
   await fillField('E-mail', user.email);
   await pressControl('Forgot it?');
-  await fillField('6-digit code', await receiveMailCode(user.email));
-  await fillField('New password', NEW_PASSWORD);
-  await pressControl('Save password');
+  await resetPasswordOnScreen(user);
 
-  await findText('Password saved.');
   expect(await requestSignInStatus(user, NEW_PASSWORD)).toBe(200);
 });
 
@@ -94,6 +122,17 @@ test('changing the password needs the current one', async () => {
   expect(await findText('That isn’t your current password.')).toBeVisible();
 });
 
+test('a signed-in user resets a forgotten password with a mailed code', async () => {
+  const user = await signUpUser(server);
+  await launchApp({ user, url: '/account' });
+
+  await pressControl('Change password');
+  await pressControl('Forgot it?');
+  await resetPasswordOnScreen(user);
+
+  expect(await requestSignInStatus(user, NEW_PASSWORD)).toBe(200);
+});
+
 test('work done offline with an expired session syncs after signing in again', async () => {
   const owner = await createOwner(server);
   const app = await launchApp({ user: owner });
@@ -108,6 +147,18 @@ test('work done offline with an expired session syncs after signing in again', a
   await signInOnScreen(owner.email);
 
   expect(await findText('All changes saved')).toBeVisible();
+});
+
+test('a screen that needs the server loads after signing in again from it', async () => {
+  const owner = await createOwner(server);
+  await launchApp({ user: owner, url: '/workspaces' });
+  await supertest(server.url).post('/auth/sign-out').send(owner.session);
+
+  await pressControl('Members');
+  await pressControl('Sign in again');
+  await signInOnScreen(owner.email);
+
+  expect(await findText('1 member')).toBeVisible();
 });
 
 test('unsent work survives signing out and in again', async () => {
@@ -134,7 +185,7 @@ test("a teammate who signs in on the same phone sees none of another account's u
   expect(screen.queryByText(/Pump House|pending/)).toBeNull();
 });
 
-test('deleting the account ends it on the server', async () => {
+test('a deleted account can no longer sign in', async () => {
   const editor = await addMember((await createSite()).owner, 'editor');
   await launchApp({ user: editor, url: '/account' });
 
@@ -146,7 +197,7 @@ test('deleting the account ends it on the server', async () => {
   expect(await requestSignInStatus(editor, TEST_PASSWORD)).toBe(401);
 });
 
-test('an Owner must hand over their workspace before deleting the account', async () => {
+test('an Owner must transfer their workspace before deleting the account', async () => {
   await launchApp({ user: await createOwner(server), url: '/account' });
 
   await pressControl('Delete account');

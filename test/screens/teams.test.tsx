@@ -39,6 +39,18 @@ describe('members', () => {
     expect(await findText('Dock Repair')).toBeVisible();
   });
 
+  test('Projects shows an invitation to another workspace', async () => {
+    const [inviter, invitee] = await Promise.all([createOwner(server), createOwner(server)]);
+    await inviter.http
+      .post(`/workspaces/${inviter.workspaceId}/invitations`)
+      .send({ email: invitee.email, role: 'editor' })
+      .expect(200);
+
+    await launchApp({ user: invitee });
+
+    expect(await findText('1 invitation waiting')).toBeVisible();
+  });
+
   test('a Manager sees the members but cannot change them', async () => {
     const owner = await createOwner(server);
     await launchApp({ user: await addMember(owner, 'manager'), url: '/members' });
@@ -49,7 +61,7 @@ describe('members', () => {
   });
 
   test.each([
-    { taps: ['Change role', 'Viewer'], expected: { role: 'viewer' } },
+    { taps: ['Viewer'], expected: { role: 'viewer' } },
     { taps: ['Make Owner', 'Transfer ownership'], expected: { role: 'owner' } },
     { taps: ['Remove from workspace', 'Remove'], expected: { status: 'removed' } },
   ])('the Owner taps $taps on a member', async ({ taps, expected }) => {
@@ -136,6 +148,17 @@ describe('workspaces', () => {
     expect(await findText('Dock Repair')).toBeVisible();
   });
 
+  test('a member of several workspaces chooses one after the first sign-in', async () => {
+    const owner = await createOwner(server);
+    await setPlan(owner, 'pro');
+    await owner.http.post('/workspaces').send({ name: 'South Yard' }).expect(200);
+    await launchApp({ user: owner });
+
+    await pressControl('South Yard');
+
+    expect(await findControl('Workspace: South Yard')).toBeVisible();
+  });
+
   test('a chosen logo syncs with the workspace', async () => {
     const owner = await createOwner(server);
     const { services } = await launchApp({ user: owner, url: '/workspace-settings' });
@@ -181,7 +204,7 @@ describe('plan', () => {
     expect(await findText('3 of 3')).toBeVisible();
   });
 
-  test("a Manager sees the Owner's name in place of the buy buttons", async () => {
+  test("a Manager sees the Owner's name instead of the buy buttons", async () => {
     await launchApp({ user: await addMember(await createOwner(server), 'manager'), url: '/plan' });
 
     await findText('Ask Mia Kim');

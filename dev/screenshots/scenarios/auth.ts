@@ -27,6 +27,8 @@ export default [
       await phone.waitForText('Too many attempts');
       await captureState('too-many-attempts');
       await phone.pressControl('Forgot it?');
+      await phone.waitForText('Check your e-mail');
+      await captureState('link-sent');
       await phone.fillField('6-digit code', '000000');
       await phone.waitForText('isn’t right');
       await captureState('wrong-code');
@@ -52,8 +54,12 @@ export default [
       await phone.pressControl('Create account');
       await captureState('errors');
       await phone.fillField('Your name', 'Lee Novak');
-      await phone.fillField('E-mail', 'lee@example.com');
+      await phone.fillField('E-mail', 'owner@example.com');
       await phone.fillField('Password', DEMO_PASSWORD);
+      await phone.pressControl('Create account');
+      await phone.waitForText('already has an account');
+      await captureState('address-taken');
+      await phone.fillField('E-mail', 'lee@example.com');
       await phone.pressControl('Create account');
       await phone.waitForText('1 invitation waiting');
       await captureState('address-not-verified');
@@ -74,6 +80,8 @@ export default [
       await phone.pressControl('New project');
       await phone.fillField('Project name', 'Pump House');
       await captureState('new-project');
+      await phone.fillField('Description', 'Replace the two duty pumps.');
+      await captureState('new-project-phases');
       await phone.pressControl('Close');
       await captureState('discard-changes');
     },
@@ -95,6 +103,8 @@ export default [
       await phone.waitForText('Sign in again to sync');
       await phone.setDevice({ connection: 'none' });
       await captureState('session-expired');
+      await phone.pressControl(/^Sign in again/);
+      await captureState('sign-in-again');
     },
   },
 ] satisfies Scenario[];

@@ -27,6 +27,8 @@ export default [
       await phone.pressControl(/^Demolition/);
       await captureState('phase');
       await phone.pressControl('Close');
+      await phone.findControl('Delete project').scrollIntoViewIfNeeded();
+      await captureState('actions');
       await phone.pressControl('Export project');
       await captureState('export');
       await phone.pressControl('Close');
@@ -39,6 +41,10 @@ export default [
     role: 'editor',
     async run(phone, captureState) {
       await phone.openProject();
+      await phone.pressControl('More');
+      await phone.pressControl('Project details');
+      await captureState('project-details');
+      await phone.pressControl('Close');
       await phone.setDevice({ connection: 'none' });
       await phone.pressControl('Open camera');
       for (const name of ['Take photo', 'Take photo', 'Take photo', 'Done', /^3 pending/])
@@ -55,6 +61,8 @@ export default [
       await captureState('not-sent');
       await phone.pressControl('New photo');
       await captureState('not-sent-choices');
+      for (const name of ['Close', 'More']) await phone.pressControl(name);
+      await captureState('not-sent-menu');
       await phone.pressControl('Close');
 
       await membership.clone().update({ role: 'editor' });

@@ -10,7 +10,6 @@ async function reachProjectLimit(phone: PreviewPhone): Promise<void> {
   await phone.waitForText('Free plan');
   await phone.pressControl('Back');
   await phone.pressControl('New project');
-  await phone.waitForText('Active links');
 }
 
 export default [
@@ -20,7 +19,10 @@ export default [
     async run(phone, captureState) {
       await phone.pressControl(/^Workspace:/);
       await captureState('workspaces');
+      const releaseRequests = await phone.holdRequests('**/workspaces/*/members');
       await phone.pressControl('Members');
+      await captureState('loading');
+      await releaseRequests();
       await phone.pressControl('Invite');
       await phone.fillField('E-mail', 'lee@example.com');
       await captureState('invite');
@@ -28,16 +30,15 @@ export default [
       await phone.waitForText('invited just now');
       await captureState('pending');
       await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
-      for (const [action, stateName] of [
-        ['Change role', 'role-picker'],
-        ['Make Owner', 'transfer'],
-        ['Remove from workspace', 'remove'],
-      ] as const) {
-        await phone.pressControl(/^Ana Ruiz/);
-        await phone.pressControl(action);
-        await captureState(stateName);
-        await phone.pressControl('Close');
-      }
+      await phone.pressControl(/^Ana Ruiz/);
+      await captureState('role-picker');
+      await phone.pressControl('Make Owner');
+      await captureState('transfer');
+      await phone.pressControl('Cancel');
+      await phone.pressControl('Remove from workspace');
+      await captureState('remove');
+      await phone.pressControl('Cancel');
+      await phone.pressControl('Close');
       await phone.pressControl('Back');
       await phone.pressControl('Workspace settings');
       await captureState('workspace-settings');
@@ -46,11 +47,33 @@ export default [
     },
   },
   {
+    name: 'workspaces-viewer',
+    role: 'viewer',
+    async run(phone, captureState) {
+      await phone.pressControl(/^Workspace:/);
+      await captureState('list');
+      await phone.pressControl('Leave workspace');
+      await captureState('leave');
+      await phone.page.goto('/members');
+      await phone.waitForText('Not available for your role');
+      await captureState('not-available');
+      await phone.page.goto('/projects/deleted/gallery');
+      await phone.waitForText('This project was deleted');
+      await captureState('project-deleted');
+    },
+  },
+  {
     name: 'plan',
     role: 'owner',
     async run(phone, captureState) {
+      const releaseStatus = await phone.holdRequests('**/workspaces/*/plan');
       await reachProjectLimit(phone);
+      await captureState('loading');
+      await releaseStatus();
+      await phone.waitForText('Active links');
       await captureState('limit-reached');
+      await phone.findControl('Privacy policy').scrollIntoViewIfNeeded();
+      await captureState('offer');
       await phone.setDevice({ purchaseAnswer: 'purchases_unavailable' });
       await phone.pressControl(/a month$/);
       await phone.waitForText('aren’t available');
@@ -72,6 +95,7 @@ export default [
     role: 'manager',
     async run(phone, captureState) {
       await reachProjectLimit(phone);
+      await phone.waitForText('Active links');
       await captureState('limit-reached');
       await phone.pressControl('Back');
       await phone.setDevice({ connection: 'none' });

@@ -56,6 +56,9 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: 4,
     borderRadius: RADII.field - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(12, 17, 24, 0.14)' },
+  selected: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 0.5px ${colors.fieldBorder}, 0 1px 2px rgba(12, 17, 24, 0.14)`,
+  },
   label: { fontSize: 14 },
 }));

@@ -114,7 +114,12 @@ export function SheetPanel({
 const useStyles = createStyleHook((colors) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   flexible: { flex: 1 },
-  panel: { ...SHEET_STYLES.corners, flexShrink: 1, backgroundColor: colors.surface },
+  panel: {
+    ...SHEET_STYLES.corners,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

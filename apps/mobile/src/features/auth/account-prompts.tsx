@@ -14,10 +14,7 @@ export function AccountPrompts(): ReactNode {
   const isPasswordDue = useHasLasted(prompts.needsPassword, PROMPT_DELAY_MS);
   const isNameDue = useHasLasted(prompts.needsName && !prompts.needsPassword, PROMPT_DELAY_MS);
 
-  if (isPasswordDue)
-    return (
-      <PasswordSheet needsCurrentPassword={false} onClose={() => setPrompts({ ...prompts, needsPassword: false })} />
-    );
+  if (isPasswordDue) return <PasswordSheet onClose={() => setPrompts({ ...prompts, needsPassword: false })} />;
   if (isNameDue) return <NameSheet onClose={() => setPrompts({ ...prompts, needsName: false })} />;
   return null;
 }

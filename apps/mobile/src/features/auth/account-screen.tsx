@@ -18,9 +18,9 @@ import { openSyncStatus } from '../sync-status/sync-banner';
 import { useUnsentCounts } from '../sync-status/use-unsent-work';
 import { useAccountCommands } from './account-commands';
 import { useAccount } from './account-context';
+import { ChangePasswordSheet } from './change-password-sheet';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { NameSheet } from './name-sheet';
-import { PasswordSheet } from './password-sheet';
 import { useAccountRefresh } from './use-account-refresh';
 import { VerifyEmailBanner } from './verify-email-banner';
 
@@ -63,7 +63,7 @@ export function AccountScreen(): ReactNode {
         <LegalLinks />
       </ScrollContent>
       {openSheet === 'name' && <NameSheet initialValue={user.display_name} onClose={closeSheet} />}
-      {openSheet === 'password' && <PasswordSheet needsCurrentPassword={user.has_password} onClose={closeSheet} />}
+      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
       {openSheet === 'delete' && <DeleteAccountSheet unsentCount={unsentCount} onClose={closeSheet} />}
       {openSheet === 'sign-out' && (
         <ConfirmSheet

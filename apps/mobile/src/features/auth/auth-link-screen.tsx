@@ -34,6 +34,11 @@ export function AuthLinkScreen(): ReactNode {
     );
   }
 
+  function retryToken(): Promise<void> {
+    setResult(null);
+    return redeemToken();
+  }
+
   const handleToken = useEffectEvent(redeemToken);
   const handleRedeemed = useEffectEvent(leaveScreen);
   useEffect(() => void handleToken(), [token]);
@@ -57,7 +62,7 @@ export function AuthLinkScreen(): ReactNode {
           <Button label={isSignedIn ? 'Back to the app' : 'Back to sign in'} onPress={leaveScreen} />
         </EmptyState>
       )}
-      {!isWaiting && !isLinkUnusable && <ErrorState code={result} onRetry={redeemToken} />}
+      {!isWaiting && !isLinkUnusable && <ErrorState code={result} onRetry={retryToken} />}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { COLORS, RADII } from '@site-inspection/design/tokens';
-import { MAX_EMAIL_LENGTH } from '@site-inspection/domain/limits';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
@@ -10,15 +9,6 @@ import { Screen, ScrollContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 
 const MIN_HEIGHT_FOR_LOGO = 700;
-
-export const EMAIL_INPUT_PROPS = {
-  label: 'E-mail',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  maxLength: MAX_EMAIL_LENGTH,
-} as const;
 
 interface AuthPageProps {
   title: string;

@@ -3,28 +3,45 @@ import {
   AUTH_CODE_LIFETIME_MINUTES,
   redeemCodeRequestSchema,
 } from '@site-inspection/domain/api/auth';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Button, TextButton } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
+import { useRuntime } from '../shell/runtime-context';
 import { useAuthRequests } from './auth-requests';
 
 const codeSchema = redeemCodeRequestSchema.shape.code;
 
 interface CodeSheetProps {
   email: string;
+  /** The server mails nothing to an address with no account, and does not say so. */
+  requiresAccount?: boolean;
   /** Mails a new code. */
   onResend: () => Promise<void>;
   onClose: () => void;
 }
 
 /** Takes the code of a sign-in, reset or verification e-mail. The last digit submits it. */
-export function CodeSheet({ email, onResend, onClose }: CodeSheetProps): ReactNode {
+export function CodeSheet({ email, requiresAccount = false, onResend, onClose }: CodeSheetProps): ReactNode {
   const { redeemCode } = useAuthRequests();
+  const { sessions } = useRuntime();
   const [code, setCode] = useState('');
   const [hint, setHint] = useState(`It works for ${AUTH_CODE_LIFETIME_MINUTES} minutes.`);
-  const request = useAction((sendRequest: () => Promise<void>) => sendRequest(), { errorDisplay: 'inline' });
+  const request = useAction((sendRequest: () => Promise<void>) => sendRequest(), {
+    errorDisplay: 'inline',
+    messages: { rate_limited: 'Too many attempts. Open the link in the latest e-mail, or try again later.' },
+  });
+
+  // Opening the e-mail's link replaces the session of a signed-in user, and invalidates the code.
+  const handleNewSession = useEffectEvent(onClose);
+  useEffect(
+    () =>
+      sessions.store.subscribe(({ session }, previous) => {
+        if (previous.session && session?.refresh_token !== previous.session.refresh_token) handleNewSession();
+      }),
+    [sessions],
+  );
 
   function submitCode(text: string): void {
     setCode(text);
@@ -44,7 +61,12 @@ export function CodeSheet({ email, onResend, onClose }: CodeSheetProps): ReactNo
   return (
     <Sheet
       title="Check your e-mail"
-      message={`Open the link that we sent to ${email}, or enter its code here.`}
+      message={
+        requiresAccount
+          ? `If ${email} has an account, we sent it a link. Open it, or enter its code here.`
+          : `Open the link that we sent to ${email}, or enter its code here.`
+      }
+      ignoresOutsideTap
       onClose={onClose}
       footer={
         <Button

@@ -3,7 +3,7 @@ import { changePasswordRequestSchema } from '@site-inspection/domain/api/auth';
 import { MIN_PASSWORD_LENGTH } from '@site-inspection/domain/limits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../ui/button';
+import { Button, TextButton } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
@@ -12,15 +12,20 @@ import { useAccountCommands } from './account-commands';
 
 export const WRONG_PASSWORD_MESSAGES = { invalid_credentials: 'That isn’t your current password.' };
 
-export function PasswordSheet({
-  needsCurrentPassword,
-  onClose,
-}: {
-  needsCurrentPassword: boolean;
+const EXPIRED_RESET_MESSAGES = {
+  invalid_credentials: 'Your code has expired. Close this, then choose “Change password” in Account.',
+};
+
+interface PasswordSheetProps {
+  /** Mails a reset code. Absent if the sheet does not ask for the current password. */
+  onForgotPassword?: () => Promise<void>;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function PasswordSheet({ onForgotPassword, onClose }: PasswordSheetProps): ReactNode {
   const { changePassword } = useAccountCommands();
-  const { control, handleSubmit, setFocus } = useForm({
+  const needsCurrentPassword = onForgotPassword !== undefined;
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(changePasswordRequestSchema),
     defaultValues: { current_password: needsCurrentPassword ? '' : undefined, new_password: '' },
   });
@@ -29,26 +34,30 @@ export function PasswordSheet({
     onClose();
     showToast('Password saved.');
   });
-  const submission = useAction(() => savePassword(), { errorDisplay: 'inline', messages: WRONG_PASSWORD_MESSAGES });
+  const request = useAction((sendRequest: () => Promise<unknown>) => sendRequest(), {
+    errorDisplay: 'inline',
+    messages: needsCurrentPassword ? WRONG_PASSWORD_MESSAGES : EXPIRED_RESET_MESSAGES,
+  });
+  const submitForm = (): void => request.run(savePassword);
 
   return (
     <Sheet
       title={needsCurrentPassword ? 'Change password' : 'Set a new password'}
       message="Your other devices will have to sign in again."
+      hasUnsavedInput={formState.dirtyFields.new_password}
       onClose={onClose}
-      footer={<Button label="Save password" isBusy={submission.isRunning} onPress={submission.run} />}
+      footer={<Button label="Save password" isBusy={request.isRunning} onPress={submitForm} />}
     >
       {needsCurrentPassword && (
         <FormField
           control={control}
           name="current_password"
           label="Current password"
+          labelAction={<TextButton label="Forgot it?" onPress={() => request.run(onForgotPassword)} />}
           autoFocus
           secureTextEntry
           autoComplete="current-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('new_password')}
+          onNext={() => setFocus('new_password')}
         />
       )}
       <FormField
@@ -60,9 +69,9 @@ export function PasswordSheet({
         secureTextEntry
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={submission.run}
+        onSubmitEditing={submitForm}
       />
-      <ErrorText message={submission.errorMessage} />
+      <ErrorText message={request.errorMessage} />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export function getServerCacheKey(userId: string): string {
 /** Keeps the responses behind members, invitations, plans and links, so that their screens work offline. */
 export function ServerCacheProvider({ children }: { children: ReactNode }): ReactNode {
   const { storage } = useServices();
-  const { connection } = useRuntime();
+  const { connection, sessions } = useRuntime();
   const { user } = useAccount();
   const [client] = useState(
     () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always', gcTime: Infinity } } }),
@@ -38,6 +38,13 @@ export function ServerCacheProvider({ children }: { children: ReactNode }): Reac
     () => connection.subscribe((connectionType) => connectionType !== 'none' && void client.invalidateQueries()),
     [connection, client],
   );
+  useEffect(
+    () =>
+      sessions.store.subscribe((state, previous) => {
+        if (previous.isExpired && !state.isExpired && state.session) void client.invalidateQueries();
+      }),
+    [sessions, client],
+  );
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
@@ -54,7 +61,7 @@ export interface ServerQuery<Result> {
   refetch: () => Promise<unknown>;
 }
 
-/** Fetches `GET path` on mount, on foreground, on reconnect and after each server command. */
+/** Fetches `GET path` on mount, on foreground, on reconnect, after signing in again and after each server command. */
 export function useServerQuery<Result>(
   path: string,
   responseSchema: z.ZodType<Result>,

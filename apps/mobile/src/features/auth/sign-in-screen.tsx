@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema, signInRequestSchema } from '@site-inspection/domain/api/auth';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,33 +9,49 @@ import { Button, TextButton } from '../../ui/button';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
 import { useRuntime } from '../shell/runtime-context';
-import { AuthPage, EMAIL_INPUT_PROPS } from './auth-page';
+import { AuthPage } from './auth-page';
 import { type SignInPurpose, useAuthRequests } from './auth-requests';
 import { CodeSheet } from './code-sheet';
+import { EmailField } from './email-field';
+
+const PASSWORD_MESSAGES = { rate_limited: 'Too many attempts. Wait 15 minutes, or get a sign-in link by e-mail.' };
+
+type SignInMethod = 'password' | SignInPurpose;
 
 export function SignInScreen(): ReactNode {
+  const params = useLocalSearchParams<{ email?: string }>();
   const { signIn, requestCode } = useAuthRequests();
   const expiredUser = useStore(useRuntime().sessions.store, ({ session, isExpired }) =>
     isExpired ? session?.user : undefined,
   );
+  const [lastMethod, setLastMethod] = useState<SignInMethod>('password');
   const [sentCode, setSentCode] = useState<{ purpose: SignInPurpose; email: string } | null>(null);
   const { control, handleSubmit, trigger, getValues, setFocus, clearErrors } = useForm({
     resolver: zodResolver(signInRequestSchema),
-    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+    values: { email: params.email ?? expiredUser?.email ?? '', password: '' },
   });
 
-  const submission = useAction(() => handleSubmit(signIn)(), { errorDisplay: 'inline' });
-  const mailing = useAction(
-    async (purpose: SignInPurpose) => {
-      clearErrors('password');
-      if (!(await trigger('email', { shouldFocus: true }))) return;
-      const email = emailSchema.parse(getValues('email'));
-      await requestCode(purpose, email);
-      setSentCode({ purpose, email });
+  async function sendCode(purpose: SignInPurpose): Promise<void> {
+    clearErrors('password');
+    if (!(await trigger('email', { shouldFocus: true }))) return;
+    const email = emailSchema.parse(getValues('email'));
+    await requestCode(purpose, email);
+    setSentCode({ purpose, email });
+  }
+
+  const submission = useAction(
+    (method: SignInMethod) => {
+      setLastMethod(method);
+      return method === 'password' ? handleSubmit(signIn)() : sendCode(method);
     },
-    { errorDisplay: 'inline' },
+    { errorDisplay: 'inline', messages: lastMethod === 'password' ? PASSWORD_MESSAGES : undefined },
   );
 
+  function openSignUp(): void {
+    router.navigate({ pathname: '/sign-up', params: { email: getValues('email') } });
+  }
+
+  const isPasswordWrong = submission.errorCode === 'invalid_credentials';
   return (
     <AuthPage
       title={expiredUser ? 'Sign in again' : 'Sign in'}
@@ -45,42 +61,37 @@ export function SignInScreen(): ReactNode {
           : 'Photos, issues and measurements from every site visit, in one place.'
       }
       hasBackButton={expiredUser !== undefined}
-      alternative={
-        expiredUser
-          ? undefined
-          : { question: 'New here?', label: 'Create an account', onPress: () => router.navigate('/sign-up') }
-      }
+      alternative={expiredUser ? undefined : { question: 'New here?', label: 'Create an account', onPress: openSignUp }}
     >
-      <FormField
-        {...EMAIL_INPUT_PROPS}
-        control={control}
-        name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={control} name="email" textContentType="username" onNext={() => setFocus('password')} />
       <FormField
         control={control}
         name="password"
         label="Password"
-        labelAction={<TextButton label="Forgot it?" onPress={() => mailing.run('reset_password')} />}
+        labelAction={<TextButton label="Forgot it?" onPress={() => submission.run('reset_password')} />}
+        error={isPasswordWrong ? submission.errorMessage : null}
         secureTextEntry
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={submission.run}
+        onSubmitEditing={() => submission.run('password')}
       />
-      <ErrorText message={mailing.errorMessage ?? submission.errorMessage} />
-      <Button label="Sign in" isBusy={submission.isRunning} onPress={submission.run} />
+      {!isPasswordWrong && <ErrorText message={submission.errorMessage} />}
+      <Button
+        label="Sign in"
+        isBusy={submission.isRunning && lastMethod === 'password'}
+        onPress={() => submission.run('password')}
+      />
       <Button
         label="E-mail me a sign-in link"
         icon={Mail}
         variant="secondary"
-        isBusy={mailing.isRunning}
-        onPress={() => mailing.run('sign_in')}
+        isBusy={submission.isRunning && lastMethod !== 'password'}
+        onPress={() => submission.run('sign_in')}
       />
       {sentCode && (
         <CodeSheet
           email={sentCode.email}
+          requiresAccount={sentCode.purpose === 'reset_password'}
           onResend={() => requestCode(sentCode.purpose, sentCode.email)}
           onClose={() => setSentCode(null)}
         />

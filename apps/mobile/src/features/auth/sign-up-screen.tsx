@@ -1,29 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signUpRequestSchema } from '@site-inspection/domain/api/auth';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '@site-inspection/domain/limits';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../ui/button';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
-import { AuthPage, EMAIL_INPUT_PROPS } from './auth-page';
+import { AuthPage } from './auth-page';
 import { useAuthRequests } from './auth-requests';
+import { EmailField } from './email-field';
 
 export function SignUpScreen(): ReactNode {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { signUp } = useAuthRequests();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(signUpRequestSchema),
-    defaultValues: { display_name: '', email: '', password: '' },
+    defaultValues: { display_name: '', email, password: '' },
   });
   const submission = useAction(() => handleSubmit(signUp)(), { errorDisplay: 'inline' });
 
+  function openSignIn(): void {
+    router.dismissTo({ pathname: '/sign-in', params: { email: getValues('email') } });
+  }
+
+  const isEmailTaken = submission.errorCode === 'email_taken';
   return (
     <AuthPage
       title="Create an account"
       subtitle="Your name appears on your photos and reports."
       hasBackButton
-      alternative={{ question: 'Have an account?', label: 'Sign in', onPress: () => router.dismissTo('/sign-in') }}
+      alternative={{ question: 'Have an account?', label: 'Sign in', onPress: openSignIn }}
     >
       <FormField
         control={control}
@@ -32,18 +39,16 @@ export function SignUpScreen(): ReactNode {
         autoComplete="name"
         autoCapitalize="words"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        onNext={() => setFocus('email')}
       />
-      <FormField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={control}
         name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        textContentType="username"
+        error={isEmailTaken ? submission.errorMessage : null}
+        onNext={() => setFocus('password')}
       />
+      {isEmailTaken && <Button label="Sign in instead" variant="secondary" onPress={openSignIn} />}
       <FormField
         control={control}
         name="password"
@@ -54,7 +59,7 @@ export function SignUpScreen(): ReactNode {
         returnKeyType="go"
         onSubmitEditing={submission.run}
       />
-      <ErrorText message={submission.errorMessage} />
+      {!isEmailTaken && <ErrorText message={submission.errorMessage} />}
       <Button label="Create account" isBusy={submission.isRunning} onPress={submission.run} />
     </AuthPage>
   );

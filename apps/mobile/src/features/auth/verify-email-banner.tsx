@@ -11,7 +11,7 @@ export function VerifyEmailBanner({ title = 'E-mail not confirmed' }: { title?: 
   const { user } = useAccount();
   const { requestVerification } = useAccountCommands();
   const [isCodeSent, setIsCodeSent] = useState(false);
-  const mailing = useAction(async () => {
+  const codeRequest = useAction(async () => {
     await requestVerification();
     setIsCodeSent(true);
   });
@@ -24,8 +24,8 @@ export function VerifyEmailBanner({ title = 'E-mail not confirmed' }: { title?: 
         tone="warning"
         title={title}
         detail="confirm your address to join a team"
-        actionLabel="Confirm"
-        onPress={mailing.run}
+        actionLabel={codeRequest.isRunning ? 'Sending…' : 'Confirm'}
+        onPress={codeRequest.run}
       />
       {isCodeSent && (
         <CodeSheet email={user.email} onResend={requestVerification} onClose={() => setIsCodeSent(false)} />

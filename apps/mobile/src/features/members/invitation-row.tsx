@@ -20,7 +20,10 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const now = useCurrentTime();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const path = `/invitations/${invitation.id}`;
-  const cancellation = useAction(() => sendCommand({ method: 'delete', path, responseSchema: z.void() }));
+  const cancellation = useAction(async () => {
+    await sendCommand({ method: 'delete', path, responseSchema: z.void() });
+    showToast(`Invitation to ${invitation.email} cancelled.`);
+  });
   const resending = useAction(async () => {
     await sendCommand({ method: 'post', path: `${path}/resend`, responseSchema: z.void() });
     showToast(`Invitation sent again to ${invitation.email}.`);

@@ -6,10 +6,10 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
-import { ErrorText, FormField } from '../../ui/text-field';
+import { ErrorText } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
-import { EMAIL_INPUT_PROPS } from '../auth/auth-page';
+import { EmailField } from '../auth/email-field';
 import { useServerCommand } from '../auth/server-cache';
 import { runWithinPlan } from '../plan/open-plan';
 import { useWorkspace } from '../workspaces/workspace-context';
@@ -45,7 +45,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
       onClose={onClose}
       footer={<Button label="Send invitation" isBusy={submission.isRunning} onPress={submission.run} />}
     >
-      <FormField {...EMAIL_INPUT_PROPS} control={control} name="email" autoFocus autoComplete="off" />
+      <EmailField control={control} name="email" autoFocus autoComplete="off" />
       <Section title="Role" footnote={ROLE_OPTIONS.find((option) => option.value === role)?.description}>
         <SegmentedControl options={ROLE_OPTIONS} value={role} onChange={setRole} />
       </Section>

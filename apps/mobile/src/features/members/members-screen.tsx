@@ -39,7 +39,7 @@ function MemberList(): ReactNode {
   useEffect(() => void refetch(), [refetch, syncedMembers]);
   const refreshControl = useRefreshControl(refetch);
   const [isInviting, setIsInviting] = useState(false);
-  const invitation = useAction(async (usedCount: number) => {
+  const capacityCheck = useAction(async (usedCount: number) => {
     await runWithinPlan(() => assertPlanCapacity(workspace.plan, 'members', usedCount));
     setIsInviting(true);
   });
@@ -51,7 +51,11 @@ function MemberList(): ReactNode {
       refreshControl={refreshControl}
       footer={
         canManage && (
-          <Button icon={UserPlus} label="Invite" onPress={() => invitation.run(members.length + invitations.length)} />
+          <Button
+            icon={UserPlus}
+            label="Invite"
+            onPress={() => capacityCheck.run(members.length + invitations.length)}
+          />
         )
       }
     >
@@ -73,8 +77,8 @@ function MemberList(): ReactNode {
       {invitations.length > 0 && (
         <Section title="Invited">
           <RowGroup>
-            {invitations.map((pending) => (
-              <InvitationRow key={pending.id} invitation={pending} />
+            {invitations.map((invitation) => (
+              <InvitationRow key={invitation.id} invitation={invitation} />
             ))}
           </RowGroup>
         </Section>

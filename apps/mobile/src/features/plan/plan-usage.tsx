@@ -4,7 +4,7 @@ import type { LimitedResource } from '@site-inspection/domain/plan-limits';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/card';
-import { ProgressBar } from '../../ui/progress';
+import { ProgressBar, Skeleton } from '../../ui/progress';
 import { Text } from '../../ui/text';
 
 const RESOURCES: [LimitedResource, string][] = [
@@ -26,19 +26,39 @@ export function PlanUsage({ status }: { status: PlanStatus }): ReactNode {
       {RESOURCES.map(([resource, label]) => {
         const usedCount = status.usage[resource];
         const limit = status.limits[resource];
+        const isExceeded = limit !== null && usedCount > limit;
         return (
           <View key={resource} style={styles.resource}>
             <View style={styles.labels}>
               <Text>{label}</Text>
-              <Text weight={600} isTabular>
+              <Text weight={600} color={isExceeded ? 'danger' : 'text'} isTabular>
                 {limit === null ? `${usedCount} · no limit` : `${usedCount} of ${limit}`}
               </Text>
             </View>
-            {limit !== null && <ProgressBar label={label} fraction={usedCount / limit} />}
+            {limit !== null && (
+              <ProgressBar label={label} fraction={usedCount / limit} color={isExceeded ? 'danger' : 'accent'} />
+            )}
           </View>
         );
       })}
     </Card>
+  );
+}
+
+export function PlanUsageSkeleton(): ReactNode {
+  return (
+    <View accessible aria-label="Loading" aria-busy>
+      <Card style={styles.card}>
+        <Skeleton width="35%" height={22} />
+        <Skeleton width="70%" height={14} />
+        {RESOURCES.map(([resource]) => (
+          <View key={resource} style={styles.resource}>
+            <Skeleton width="40%" height={18} />
+            <Skeleton height={6} />
+          </View>
+        ))}
+      </Card>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ErrorState } from '../../ui/error-state';
 import { ProgressBar } from '../../ui/progress';
@@ -14,10 +14,15 @@ export function FirstDownload(): ReactNode {
   const { pullProgress, syncErrorCode } = useStore(client.store);
   if (syncErrorCode) return <ErrorState code={syncErrorCode} onRetry={client.syncNow} />;
   return (
-    <View style={{ flex: 1, gap: 12, overflow: 'hidden', paddingHorizontal: SCREEN_MARGIN }}>
-      <Text color="textSecondary" isTabular>
-        Downloading for offline use · {Math.round(pullProgress * 100)}%
-      </Text>
+    <View style={styles.content}>
+      <View style={styles.labels}>
+        <Text color="textSecondary" style={styles.flexible}>
+          Downloading for offline use
+        </Text>
+        <Text weight={600} isTabular>
+          {Math.round(pullProgress * 100)}%
+        </Text>
+      </View>
       <ProgressBar label="Downloading projects" fraction={pullProgress} />
       <View>
         <ProjectCardSkeleton />
@@ -26,3 +31,9 @@ export function FirstDownload(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 12, overflow: 'hidden', paddingHorizontal: SCREEN_MARGIN },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  flexible: { flex: 1 },
+});

@@ -83,9 +83,7 @@ function NewProjectForm(): ReactNode {
           control={control}
           name="name"
           autoFocus
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('address')}
+          onNext={() => setFocus('address')}
         />
         <FormField {...PROJECT_TEXT_FIELDS.address} control={control} name="address" placeholder="Optional" />
         <SiteCenterField value={center} address={address} onChange={setCenter} />
@@ -100,7 +98,7 @@ function NewProjectForm(): ReactNode {
               />
             ))}
           </ChipGroup>
-          <PhaseList phases={phases} onChange={setPhases} />
+          <PhaseList phases={phases} isDraft onChange={setPhases} />
         </Section>
         <FormField {...PROJECT_TEXT_FIELDS.client_name} control={control} name="client_name" placeholder="Optional" />
         <FormField {...PROJECT_TEXT_FIELDS.description} control={control} name="description" placeholder="Optional" />

@@ -18,28 +18,33 @@ interface PhaseFormSheetProps {
   onSave: (phase: PhaseDraft) => unknown;
   /** Absent for a new phase. */
   onDelete?: () => unknown;
+  confirmsDeletion: boolean;
   onClose: () => void;
 }
 
-export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSheetProps): ReactNode {
+export function PhaseFormSheet({ phase, onSave, onDelete, confirmsDeletion, onClose }: PhaseFormSheetProps): ReactNode {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(phaseDraftSchema),
-    defaultValues: phase,
+    // A field that the user has not edited follows a teammate's change, so that saving does not revert it.
+    values: phase,
+    resetOptions: { keepDirtyValues: true },
   });
   const { value: startDate, onChange: setStartDate } = useController({ control, name: 'start_date' }).field;
   const { value: endDate, onChange: setEndDate } = useController({ control, name: 'end_date' }).field;
   const [isDeleting, setIsDeleting] = useState(false);
 
-  async function closeAfter(change: unknown): Promise<void> {
+  async function closeAfterChange(change: unknown): Promise<void> {
     await change;
     onClose();
   }
-  const submission = useAction(() => handleSubmit((draft) => closeAfter(onSave(draft)))(), { errorDisplay: 'inline' });
+  const submission = useAction(() => handleSubmit((draft) => closeAfterChange(onSave(draft)))(), {
+    errorDisplay: 'inline',
+  });
 
   return (
     <Sheet
       title={onDelete ? 'Edit phase' : 'New phase'}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={Object.keys(formState.dirtyFields).length > 0}
       onClose={onClose}
       footer={<Button label="Save phase" onPress={submission.run} />}
     >
@@ -55,7 +60,14 @@ export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSh
       <RowGroup>
         <DateRow label="Starts" value={startDate} onSelect={setStartDate} />
         <DateRow label="Ends" value={endDate} onSelect={setEndDate} />
-        {onDelete && <ListRow icon={Trash} label="Delete phase" isDestructive onPress={() => setIsDeleting(true)} />}
+        {onDelete && (
+          <ListRow
+            icon={Trash}
+            label="Delete phase"
+            isDestructive
+            onPress={() => (confirmsDeletion ? setIsDeleting(true) : void closeAfterChange(onDelete()))}
+          />
+        )}
       </RowGroup>
       <ErrorText message={formState.errors.end_date?.message ?? submission.errorMessage} />
       {isDeleting && onDelete && (
@@ -63,7 +75,7 @@ export function PhaseFormSheet({ phase, onSave, onDelete, onClose }: PhaseFormSh
           title={`Delete “${phase.name}”?`}
           message="Its photos, issues and measurements are kept, under “No phase”."
           confirmLabel="Delete"
-          onConfirm={() => closeAfter(onDelete())}
+          onConfirm={() => closeAfterChange(onDelete())}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { formatDate } from '@site-inspection/domain/dates';
 import type { Phase } from '@site-inspection/domain/records/project';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,17 +15,20 @@ import { PhaseFormSheet } from './phase-form-sheet';
 
 interface PhaseListProps {
   phases: readonly PhaseDraft[];
+  /** The project does not exist yet, so deleting a phase needs no confirmation. */
+  isDraft?: boolean;
   /** Receives the whole list, in order, after each edit. */
   onChange: (phases: PhaseDraft[]) => unknown;
 }
 
 /** Adds, renames, dates, reorders and deletes phases. */
-export function PhaseList({ phases, onChange }: PhaseListProps): ReactNode {
+export function PhaseList({ phases, isDraft = false, onChange }: PhaseListProps): ReactNode {
   const { createUuid } = useServices();
   const [editedPhase, setEditedPhase] = useState<PhaseDraft | null>(null);
-  const isNew = !phases.some(({ id }) => id === editedPhase?.id);
+  const listedPhase = phases.find(({ id }) => id === editedPhase?.id);
+  const isNew = listedPhase === undefined;
 
-  const moveUp = useAction(async (phase: PhaseDraft) => {
+  const reordering = useAction(async (phase: PhaseDraft) => {
     const otherPhases = phases.filter((other) => other !== phase);
     otherPhases.splice(phases.indexOf(phase) - 1, 0, phase);
     await onChange(otherPhases);
@@ -37,6 +41,7 @@ export function PhaseList({ phases, onChange }: PhaseListProps): ReactNode {
           <View key={phase.id} style={styles.row}>
             <View style={styles.flexible}>
               <ListRow
+                icon={Pencil}
                 label={phase.name}
                 description={describeDates(phase)}
                 trailing={null}
@@ -44,7 +49,7 @@ export function PhaseList({ phases, onChange }: PhaseListProps): ReactNode {
               />
             </View>
             {index > 0 && (
-              <IconButton icon={ArrowUp} label={`Move ${phase.name} up`} onPress={() => moveUp.run(phase)} />
+              <IconButton icon={ArrowUp} label={`Move ${phase.name} up`} onPress={() => reordering.run(phase)} />
             )}
           </View>
         ))}
@@ -57,7 +62,8 @@ export function PhaseList({ phases, onChange }: PhaseListProps): ReactNode {
       </RowGroup>
       {editedPhase && (
         <PhaseFormSheet
-          phase={editedPhase}
+          phase={listedPhase ?? editedPhase}
+          confirmsDeletion={!isDraft}
           onSave={(saved) =>
             onChange(isNew ? [...phases, saved] : phases.map((phase) => (phase.id === saved.id ? saved : phase)))
           }

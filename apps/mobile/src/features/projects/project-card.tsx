@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useCurrentTime } from '../../ui/use-current-time';
+import { useIsNarrow } from '../../ui/use-is-narrow';
 import { RiskBar } from '../issues/risk-bar';
 import { PhotoImage } from '../photos/photo-image';
 import { getGalleryPath } from './last-project';
@@ -19,6 +20,7 @@ const COVER_HEIGHT = 124;
 export function ProjectCard({ project, coverPhotos, openRisks, updatedAt }: ProjectSummary): ReactNode {
   const styles = useStyles();
   const now = useCurrentTime();
+  const isNarrow = useIsNarrow();
   const [mainPhoto, ...sidePhotos] = coverPhotos;
   return (
     <Touchable onPress={() => router.navigate(getGalleryPath(project.id))} style={styles.card}>
@@ -35,15 +37,15 @@ export function ProjectCard({ project, coverPhotos, openRisks, updatedAt }: Proj
         </View>
       )}
       <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <Text variant="headline" numberOfLines={2} style={styles.flexible}>
+        <View style={!isNarrow && styles.titleRow}>
+          <Text variant="headline" numberOfLines={2} style={!isNarrow && styles.flexible}>
             {project.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatRelativeTime(updatedAt, now)}
+            {project.archived ? 'Archived' : formatRelativeTime(updatedAt, now)}
           </Text>
         </View>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={isNarrow ? 2 : 1}>
           {project.address || formatCoordinates({ lat: project.center_lat, lng: project.center_lng })}
         </Text>
         <View style={styles.issueRow}>

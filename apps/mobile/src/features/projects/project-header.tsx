@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -14,6 +15,7 @@ import { openSyncStatus, SyncBanner } from '../sync-status/sync-banner';
 import { useUnsentCounts } from '../sync-status/use-unsent-work';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { useProject } from './project-context';
+import { ProjectDetailsSheet } from './project-details-sheet';
 
 interface ProjectHeaderProps {
   /** Shows the search button. */
@@ -26,25 +28,24 @@ interface ProjectHeaderProps {
 export function ProjectHeader({ onSearch, actions = [] }: ProjectHeaderProps): ReactNode {
   const { project, projectPath } = useProject();
   const canManage = usePermission('manage_projects');
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'details' | null>(null);
   return (
     <>
       <Header title={project.name} subtitle={<ProjectStatus />}>
         {onSearch && <IconButton icon={Search} label="Search" onPress={onSearch} />}
-        <IconButton icon={Ellipsis} label="More" onPress={() => setIsMenuOpen(true)} />
+        <IconButton icon={Ellipsis} label="More" onPress={() => setOpenSheet('menu')} />
       </Header>
       <SyncBanner />
-      {isMenuOpen && (
+      {openSheet === 'details' && <ProjectDetailsSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'menu' && (
         <ActionSheet
           title={project.name}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={() => setOpenSheet(null)}
           actions={[
             ...actions,
-            canManage && {
-              label: 'Project settings',
-              icon: Settings,
-              onPress: () => router.push(`${projectPath}/settings`),
-            },
+            canManage
+              ? { label: 'Project settings', icon: Settings, onPress: () => router.push(`${projectPath}/settings`) }
+              : { label: 'Project details', icon: Info, onPress: () => setOpenSheet('details') },
             { label: 'Sync status', icon: RefreshCw, onPress: openSyncStatus },
           ]}
         />

@@ -1,34 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import { createTextMatcher } from '@site-inspection/domain/text-search';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Building from 'lucide-react-native/icons/building-2';
-import HardHat from 'lucide-react-native/icons/hard-hat';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
-import { EmptyState } from '../../ui/empty-state';
 import { HEADER_HEIGHT } from '../../ui/header';
-import { FLOATING_BUTTON_CLEARANCE, IconButton } from '../../ui/icon-button';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
 import { Text } from '../../ui/text';
-import { useRefreshControl } from '../../ui/use-refresh-control';
 import { AccountButton } from '../auth/account-button';
 import { SyncBanner } from '../sync-status/sync-banner';
-import { usePermission, useRecords, useWorkspace } from '../workspaces/workspace-context';
+import { InvitationBanner } from '../workspaces/invitation-banner';
+import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { FirstDownload } from './first-download';
 import { useReopenLastProject } from './last-project';
-import { ProjectCard, ProjectCardSkeleton } from './project-card';
-import { useOpenNewProject } from './project-commands';
-import { type ProjectSummary, useProjectSummaries } from './project-summaries';
+import { ProjectList } from './project-list';
+import { useProjectSummaries } from './project-summaries';
 
 export function ProjectsScreen(): ReactNode {
   const { client, workspace } = useWorkspace();
@@ -43,7 +35,9 @@ export function ProjectsScreen(): ReactNode {
   const isMatch = createTextMatcher(query ?? '');
   // A search also finds archived projects.
   const visibleSummaries = summaries?.filter(({ project }) =>
-    query ? isMatch(`${project.name} ${project.address} ${project.client_name}`) : project.archived === isArchiveShown,
+    query?.trim()
+      ? isMatch(`${project.name} ${project.address} ${project.client_name}`)
+      : project.archived === isArchiveShown,
   );
 
   return (
@@ -84,71 +78,13 @@ export function ProjectsScreen(): ReactNode {
         )}
       </View>
       <SyncBanner />
-      {hasCompletedPull ? <ProjectList summaries={visibleSummaries} query={query} /> : <FirstDownload />}
-    </Screen>
-  );
-}
-
-function ProjectList({
-  summaries,
-  query,
-}: {
-  summaries: ProjectSummary[] | undefined;
-  query: string | null;
-}): ReactNode {
-  const insets = useSafeAreaInsets();
-  const canManage = usePermission('manage_projects');
-  const refreshControl = useRefreshControl(useWorkspace().client.syncNow);
-  const openNewProject = useOpenNewProject();
-
-  if (!summaries)
-    return (
-      <View style={styles.margins}>
-        <ProjectCardSkeleton />
-      </View>
-    );
-  if (summaries.length === 0 && query) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No projects found"
-        message={`No name, address or client matches “${query}”.`}
-      />
-    );
-  }
-  if (summaries.length === 0) {
-    const message = canManage
-      ? 'A project holds the photos, issues and reports of one site.'
-      : 'Projects appear here as soon as a Manager creates them.';
-    return (
-      <EmptyState icon={HardHat} title="No projects yet" message={message}>
-        {canManage && <Button icon={Plus} label="New project" onPress={openNewProject} />}
-      </EmptyState>
-    );
-  }
-  return (
-    <>
-      <FlashList
-        data={summaries}
-        keyExtractor={({ project }) => project.id}
-        renderItem={({ item }) => <ProjectCard {...item} />}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...styles.margins, paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
-      />
-      {canManage && query === null && (
-        <Button
-          shape="floating"
-          icon={Plus}
-          label="New project"
-          onPress={openNewProject}
-          style={[styles.floating, { bottom: insets.bottom + 12 }]}
-        />
+      <InvitationBanner />
+      {hasCompletedPull ? (
+        <ProjectList summaries={visibleSummaries} query={query} hasArchive={hasArchive} />
+      ) : (
+        <FirstDownload />
       )}
-    </>
+    </Screen>
   );
 }
 
@@ -160,8 +96,6 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  titleBar: { justifyContent: 'space-between', paddingBottom: 8 },
+  titleBar: { flexWrap: 'wrap', justifyContent: 'space-between', paddingBottom: 8 },
   workspace: { flex: 1, flexDirection: 'row' },
-  margins: { paddingHorizontal: SCREEN_MARGIN },
-  floating: { position: 'absolute', right: SCREEN_MARGIN },
 });

@@ -1,5 +1,3 @@
-import { MEDIA_TYPES } from '@site-inspection/domain/api/media';
-import { sanitizeFileName } from '@site-inspection/domain/file-names';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Gem from 'lucide-react-native/icons/gem';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -8,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useLiveQuery } from '../../database/use-live-query';
 import { useServices } from '../../services/context';
-import type { Services } from '../../services/services';
 import { ActionSheet } from '../../ui/action-sheet';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ERROR_MESSAGES } from '../../ui/error-messages';
@@ -18,6 +15,7 @@ import { usePreference } from '../auth/account-context';
 import { openPlan } from '../plan/open-plan';
 import { SELECTED_WORKSPACE_PREFERENCE } from '../workspaces/selected-workspace';
 import { describeItem } from './item-text';
+import { shareItem } from './share-unsent';
 import type { UnsentItem } from './use-unsent-work';
 
 interface NotSentSheetProps extends UnsentItem {
@@ -86,24 +84,4 @@ export function NotSentSheet({ client, item, onRetry }: NotSentSheetProps): Reac
       />
     )
   );
-}
-
-/** Shares a new photo's or report's file, and anything else as a text file with the values that the user entered. */
-async function shareItem({ files, share }: Services, { client, item }: UnsentItem): Promise<void> {
-  const name = sanitizeFileName(describeItem(item));
-  const mediaUri = item.operation === 'create' ? await client.media.findOwnFileUri(item.id) : null;
-  if (item.upload && mediaUri) {
-    const extension = item.upload.table_name === 'photos' ? 'jpg' : 'pdf';
-    return share.shareFiles([{ uri: mediaUri, fileName: `${name}.${extension}` }], MEDIA_TYPES[item.upload.table_name]);
-  }
-  const fields = item.entries.flatMap((entry) => Object.entries(entry.mutation.fields));
-  const lines = fields
-    .filter(([column, value]) => !column.endsWith('_id') && value !== null && value !== '')
-    .map(
-      ([column, value]) =>
-        `${column.replaceAll('_', ' ')}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
-    );
-  const uri = `${files.cacheDirectory}not-sent.txt`;
-  await files.writeBytes(uri, new TextEncoder().encode([describeItem(item), ...lines].join('\n')));
-  return share.shareFiles([{ uri, fileName: `${name}.txt` }], 'text/plain');
 }

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../ui/progress';
 import { useCurrentTime } from '../../ui/use-current-time';
 import { useAccount } from '../auth/account-context';
 import { useIsOnline } from '../shell/runtime-context';
-import { ItemPicture } from './item-picture';
+import { ItemThumbnail } from './item-thumbnail';
 import { describeItem, describeProgress } from './item-text';
 import type { UnsentItem } from './use-unsent-work';
 
@@ -35,7 +35,7 @@ export function PendingRow({ client, item }: UnsentItem): ReactNode {
   );
   return (
     <ListRow
-      leading={<ItemPicture client={client} item={item} />}
+      leading={<ItemThumbnail client={client} item={item} />}
       label={describeItem(item)}
       description={describeProgress(item, conditions)}
       trailing={progressBar}

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import LogIn from 'lucide-react-native/icons/log-in';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner';
 import { useHasLasted } from '../../ui/use-has-lasted';
-import { useIsOnline, useRuntime } from '../shell/runtime-context';
+import { SessionExpiredBanner, useIsSessionExpired } from '../auth/session-expired';
+import { useIsOnline } from '../shell/runtime-context';
 import { useUnsentCounts } from './use-unsent-work';
 
 /** An edit that syncs within this time does not make the banner appear and the content jump. */
@@ -46,15 +45,6 @@ export function SyncBanner(): ReactNode {
       )}
     </View>
   );
-}
-
-export function useIsSessionExpired(): boolean {
-  return useStore(useRuntime().sessions.store, (state) => state.isExpired);
-}
-
-export function SessionExpiredBanner(): ReactNode {
-  const title = useIsOnline() ? 'Sign in again to sync' : 'Sign in again when online';
-  return <Banner icon={LogIn} tone="warning" title={title} onPress={() => router.push('/sign-in')} />;
 }
 
 export function openSyncStatus(): void {

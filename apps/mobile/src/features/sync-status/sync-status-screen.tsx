@@ -1,12 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { GroupedRow } from '../../ui/card';
 import { ERROR_MESSAGES } from '../../ui/error-messages';
@@ -17,14 +13,14 @@ import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { type Action, useAction } from '../../ui/use-action';
 import { useAccount } from '../auth/account-context';
-import { useIsOnline } from '../shell/runtime-context';
-import { ItemPicture } from './item-picture';
+import { ItemThumbnail } from './item-thumbnail';
 import { describeItem } from './item-text';
+import { NotSentActions } from './not-sent-actions';
 import { NotSentSheet } from './not-sent-sheet';
 import { PendingRow } from './pending-row';
 import { StorageSettings } from './storage-settings';
-import { SessionExpiredBanner, useIsSessionExpired } from './sync-banner';
-import { type UnsentItem, useUnsentItems, useWorkspaceSum } from './use-unsent-work';
+import { SyncSummary } from './sync-summary';
+import { type UnsentItem, useUnsentItems } from './use-unsent-work';
 
 type Row =
   | { type: 'heading'; key: string; title: string; actionLabel: string; action: Action<[]> }
@@ -35,7 +31,11 @@ export function SyncStatusScreen(): ReactNode {
   const { account } = useAccount();
   const { pending, notSent } = useUnsentItems();
   const [selection, setSelection] = useState<{ unsent: UnsentItem; openCount: number } | null>(null);
-  const pendingRetry = useAction(() => account.syncAll());
+  const pendingRetry = useAction(async () => {
+    await account.syncAll();
+    const errorCode = pending.map(({ client }) => client.store.getState().syncErrorCode).find(Boolean);
+    if (errorCode) showToast(ERROR_MESSAGES[errorCode]);
+  });
   const notSentRetry = useAction(async () => {
     const clients = [...new Set(notSent.map(({ client }) => client))];
     await Promise.all(clients.map((client) => client.retryNotSent()));
@@ -73,7 +73,7 @@ export function SyncStatusScreen(): ReactNode {
           <PendingRow {...unsent} />
         ) : (
           <ListRow
-            leading={<ItemPicture {...unsent} />}
+            leading={<ItemThumbnail {...unsent} />}
             label={describeItem(unsent.item)}
             description={ERROR_MESSAGES[unsent.item.errorCode ?? 'internal_error']}
             onPress={openSheet}
@@ -85,7 +85,7 @@ export function SyncStatusScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title="Sync status" />
+      <Header title="Sync status">{notSent.length > 0 && <NotSentActions items={notSent} />}</Header>
       <FlashList
         data={rows}
         renderItem={renderRow}
@@ -118,34 +118,6 @@ function buildSection(
       isLast: index === items.length - 1,
     })),
   ];
-}
-
-function SyncSummary({ hasPending, hasNotSent }: { hasPending: boolean; hasNotSent: boolean }): ReactNode {
-  const isOnline = useIsOnline();
-  const isExpired = useIsSessionExpired();
-  const failingCount = useWorkspaceSum(({ syncErrorCode }) =>
-    Number(syncErrorCode !== null && syncErrorCode !== 'not_a_member'),
-  );
-  if (isExpired) return <SessionExpiredBanner />;
-  if (!isOnline)
-    return (
-      <Banner
-        icon={CloudOff}
-        title="Offline"
-        detail="your work is saved on this phone, and syncs when you have signal"
-      />
-    );
-  if (failingCount > 0)
-    return (
-      <Banner
-        icon={CloudOff}
-        tone="warning"
-        title="The server isn’t answering"
-        detail="your work is saved on this phone"
-      />
-    );
-  if (hasPending) return <Banner icon={CloudUpload} title="Syncing" detail="you can keep working" />;
-  return !hasNotSent && <Banner icon={CloudCheck} tone="success" title="All changes saved" />;
 }
 
 const styles = StyleSheet.create({

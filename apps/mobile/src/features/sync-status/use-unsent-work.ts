@@ -22,8 +22,8 @@ const itemsByState = new WeakMap<WorkspaceState, ItemLists<WorkItem>>();
 /** Counts the user's unsent work in all of their workspaces. */
 export function useUnsentCounts(): { pendingCount: number; notSentCount: number } {
   return {
-    pendingCount: useWorkspaceSum((state) => listItems(state).pending.length),
-    notSentCount: useWorkspaceSum((state) => listItems(state).notSent.length),
+    pendingCount: useWorkspaceSum((state) => listUnsentItems(state).pending.length),
+    notSentCount: useWorkspaceSum((state) => listUnsentItems(state).notSent.length),
   };
 }
 
@@ -35,7 +35,7 @@ export function useUnsentItems(): ItemLists<UnsentItem> {
   useSyncExternalStore(subscribe, () => selectStates(workspaces));
   function collectItems(listName: keyof ItemLists<WorkItem>): UnsentItem[] {
     return workspaces.flatMap(({ client }) =>
-      listItems(client.store.getState())[listName].map((item) => ({ client, item })),
+      listUnsentItems(client.store.getState())[listName].map((item) => ({ client, item })),
     );
   }
   return { pending: collectItems('pending'), notSent: collectItems('notSent') };
@@ -66,7 +66,7 @@ function useWorkspaceStores(): {
   );
 }
 
-function listItems(state: WorkspaceState): ItemLists<WorkItem> {
+export function listUnsentItems(state: WorkspaceState): ItemLists<WorkItem> {
   const lists = itemsByState.get(state) ?? { pending: listPendingItems(state), notSent: listNotSentItems(state) };
   itemsByState.set(state, lists);
   return lists;

@@ -1,12 +1,13 @@
 import type { ReceivedInvitationList } from '@site-inspection/domain/api/members';
 import { type WorkspaceSummary, workspaceSummarySchema } from '@site-inspection/domain/api/workspaces';
 import { ROLE_LABELS } from '@site-inspection/domain/labels';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Text } from '../../ui/text';
 import { useAction } from '../../ui/use-action';
 import { useServerCommand } from '../auth/server-cache';
@@ -22,7 +23,7 @@ export function InvitationCard({ invitation, onJoined }: InvitationCardProps): R
   const acceptance = useAction(async () =>
     onJoined(await sendCommand({ method: 'post', path: `${path}/accept`, responseSchema: workspaceSummarySchema })),
   );
-  const refusal = useAction(() => sendCommand({ method: 'post', path: `${path}/decline`, responseSchema: z.void() }));
+  const [isDeclining, setIsDeclining] = useState(false);
   return (
     <Card>
       <View style={styles.row}>
@@ -35,15 +36,18 @@ export function InvitationCard({ invitation, onJoined }: InvitationCardProps): R
         </View>
       </View>
       <View style={styles.row}>
-        <Button
-          label="Decline"
-          variant="secondary"
-          isBusy={refusal.isRunning}
-          onPress={refusal.run}
-          style={styles.flexible}
-        />
+        <Button label="Decline" variant="secondary" onPress={() => setIsDeclining(true)} style={styles.flexible} />
         <Button label="Accept" isBusy={acceptance.isRunning} onPress={acceptance.run} style={styles.flexible} />
       </View>
+      {isDeclining && (
+        <ConfirmSheet
+          title={`Decline “${invitation.workspace_name}”?`}
+          message={`To join later, you’ll need a new invitation from ${invitation.owner_name}.`}
+          confirmLabel="Decline invitation"
+          onConfirm={() => sendCommand({ method: 'post', path: `${path}/decline`, responseSchema: z.void() })}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
     </Card>
   );
 }

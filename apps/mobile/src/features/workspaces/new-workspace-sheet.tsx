@@ -22,7 +22,7 @@ export function NewWorkspaceSheet({ onCreated, onClose }: NewWorkspaceSheetProps
   /** Pro on a workspace that the user owns lifts the limit, so Plan must show that one. */
   async function selectOwnedWorkspace(): Promise<void> {
     await account.refreshWorkspaces();
-    setSelectedId(account.listWorkspaces().find(({ role }) => role === 'owner')?.id ?? null);
+    setSelectedId(account.listWorkspaces().find(({ role, isMember }) => isMember && role === 'owner')?.id ?? null);
   }
 
   async function createWorkspace(name: string): Promise<void> {

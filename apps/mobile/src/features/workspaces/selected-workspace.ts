@@ -6,10 +6,11 @@ import { useAccount, usePreference } from '../auth/account-context';
 
 export const SELECTED_WORKSPACE_PREFERENCE = definePreference('selected-workspace', z.string().nullable(), null);
 
-/** Returns the workspace that the user chose last, else their first, or null if they belong to none. */
+/** Returns the workspace that the user chose last, or else their only one. Null means that they have yet to choose. */
 export function useSelectedWorkspace(): OpenWorkspace | null {
   const { account } = useAccount();
   const [selectedId] = usePreference(SELECTED_WORKSPACE_PREFERENCE);
   const workspaces = useStore(account.store, (state) => state.workspaces)?.filter((workspace) => workspace.isMember);
-  return workspaces?.find((workspace) => workspace.id === selectedId) ?? workspaces?.[0] ?? null;
+  const onlyWorkspace = workspaces?.length === 1 ? workspaces[0] : undefined;
+  return workspaces?.find((workspace) => workspace.id === selectedId) ?? onlyWorkspace ?? null;
 }

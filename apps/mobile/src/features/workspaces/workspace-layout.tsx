@@ -5,10 +5,10 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useLiveQuery } from '../../database/use-live-query';
 import { useServices } from '../../services/context';
 import type { OpenWorkspace } from '../../sync/account-client';
-import { useAccount } from '../auth/account-context';
+import { useAccount, usePreference } from '../auth/account-context';
 import { useInterruptedPurchases } from '../plan/use-interrupted-purchases';
 import { getStackOptions } from '../shell/navigation-options';
-import { useSelectedWorkspace } from './selected-workspace';
+import { SELECTED_WORKSPACE_PREFERENCE, useSelectedWorkspace } from './selected-workspace';
 import { type CurrentWorkspace, WorkspaceContext } from './workspace-context';
 
 export function WorkspaceLayout(): ReactNode {
@@ -22,12 +22,16 @@ function WorkspaceStack({ selected }: { selected: OpenWorkspace }): ReactNode {
   const workspaces = useLiveQuery(selected.client.database, 'workspaces');
   const memberships = useLiveQuery(selected.client.database, 'memberships');
 
+  // Stored, so that joining a second workspace on another device does not close this one.
+  const [, setSelectedId] = usePreference(SELECTED_WORKSPACE_PREFERENCE);
+  useEffect(() => setSelectedId(selected.id), [setSelectedId, selected.id]);
+
   useEffect(() => {
     monitoring.setWorkspaceId(selected.id);
     return () => monitoring.setWorkspaceId(null);
   }, [monitoring, selected.id]);
 
-  // Until the first pull delivers the synced rows, the summary from the workspace list stands in for them.
+  // Until the first pull delivers the synced rows, the summary from the workspace list replaces them.
   const value = useMemo((): CurrentWorkspace => {
     const { id, name, plan, created_at, role, client } = selected;
     const membershipsByUserId = new Map(memberships?.map((membership) => [membership.user_id, membership]));

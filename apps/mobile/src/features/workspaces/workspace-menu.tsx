@@ -1,3 +1,4 @@
+import { formatCount } from '@site-inspection/domain/format-text';
 import { hasPermission } from '@site-inspection/domain/permissions';
 import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -6,17 +7,20 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
+import { useStore } from 'zustand';
 import type { OpenWorkspace } from '../../sync/account-client';
 import { RowGroup, Section } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
 import { useAccount } from '../auth/account-context';
+import { listUnsentItems } from '../sync-status/use-unsent-work';
 
 /** What the user's role lets them manage in the selected workspace. */
 export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): ReactNode {
   const { account } = useAccount();
   const [isLeaving, setIsLeaving] = useState(false);
   const isOwner = hasPermission(workspace.role, 'manage_workspace');
+  const pendingCount = useStore(workspace.client.store, (state) => listUnsentItems(state).pending.length);
 
   async function leaveWorkspace(): Promise<void> {
     await workspace.client.syncNow();
@@ -29,6 +33,8 @@ export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): Reac
     await account.refreshWorkspaces();
   }
 
+  const pendingWarning =
+    pendingCount > 0 ? `The team doesn’t have ${formatCount(pendingCount, 'pending item')} from this phone yet. ` : '';
   return (
     <Section title={`Manage ${workspace.name}`}>
       <RowGroup>
@@ -51,7 +57,7 @@ export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): Reac
       {isLeaving && (
         <ConfirmSheet
           title={`Leave “${workspace.name}”?`}
-          message="Its projects will be removed from this phone. Your photos and issues stay with the team. To return, you’ll need a new invitation."
+          message={`${pendingWarning}Its projects will be removed from this phone. What you have sent stays with the team. To return, you’ll need a new invitation.`}
           confirmLabel="Leave"
           onConfirm={leaveWorkspace}
           onClose={() => setIsLeaving(false)}

@@ -1,5 +1,4 @@
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
-import { receivedInvitationListSchema } from '@site-inspection/domain/api/members';
 import { formatCount } from '@site-inspection/domain/format-text';
 import { ROLE_LABELS } from '@site-inspection/domain/labels';
 import Building from 'lucide-react-native/icons/building-2';
@@ -21,7 +20,6 @@ import { Text } from '../../ui/text';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { AccountButton } from '../auth/account-button';
 import { useAccount } from '../auth/account-context';
-import { useServerQuery } from '../auth/server-cache';
 import { useAccountRefresh } from '../auth/use-account-refresh';
 import { VerifyEmailBanner } from '../auth/verify-email-banner';
 import { SyncBanner } from '../sync-status/sync-banner';
@@ -29,6 +27,7 @@ import { InvitationCard } from './invitation-card';
 import { NewWorkspaceSheet } from './new-workspace-sheet';
 import { useSelectedWorkspace } from './selected-workspace';
 import { useOpenWorkspace } from './use-open-workspace';
+import { useReceivedInvitations } from './use-received-invitations';
 import { WorkspaceMenu } from './workspace-menu';
 
 export function WorkspacesScreen(): ReactNode {
@@ -36,13 +35,17 @@ export function WorkspacesScreen(): ReactNode {
   const { workspaces, listErrorCode } = useStore(account.store);
   const selected = useSelectedWorkspace();
   const openWorkspace = useOpenWorkspace();
-  const { data: received, refetch } = useServerQuery('/invitations', receivedInvitationListSchema);
+  const { data: received, refetch } = useReceivedInvitations();
   const refreshControl = useRefreshControl(() => Promise.all([account.refreshWorkspaces(), refetch()]));
   const [isCreating, setIsCreating] = useState(false);
   useAccountRefresh();
   useEffect(() => void refetch(), [refetch, user.email_verified]);
 
-  const hasInvitation = Boolean(received?.invitations.length);
+  const joinedWorkspaces = workspaces?.filter(({ isMember }) => isMember) ?? [];
+  const hasInvitation = received !== undefined && received.invitations.length + received.hidden_count > 0;
+  const nextStep = hasInvitation
+    ? 'Answer your invitation, or start your own.'
+    : `To join one, ask its Owner to invite ${user.email}.`;
   return (
     <Screen>
       {selected ? (
@@ -66,36 +69,36 @@ export function WorkspacesScreen(): ReactNode {
         {!workspaces && listErrorCode && (
           <ErrorState code={listErrorCode} onRetry={() => account.refreshWorkspaces()} />
         )}
-        {workspaces && !selected && (
-          <EmptyState
-            icon={Building}
-            title="Create or join a workspace"
-            message={`A workspace holds a team’s projects. To join one, ask its Owner to invite ${user.email}.`}
-          >
-            <Button
-              icon={Plus}
-              label="New workspace"
-              variant={hasInvitation ? 'secondary' : 'primary'}
-              onPress={() => setIsCreating(true)}
-            />
-          </EmptyState>
+        {workspaces && joinedWorkspaces.length === 0 && (
+          <View style={styles.emptyState}>
+            <EmptyState
+              icon={Building}
+              title="Create or join a workspace"
+              message={`A workspace holds a team’s projects. ${nextStep}`}
+            >
+              <Button
+                icon={Plus}
+                label="New workspace"
+                variant={hasInvitation ? 'secondary' : 'primary'}
+                onPress={() => setIsCreating(true)}
+              />
+            </EmptyState>
+          </View>
         )}
-        {selected && (
+        {joinedWorkspaces.length > 0 && (
           <RowGroup>
-            {workspaces
-              ?.filter(({ isMember }) => isMember)
-              .map((workspace) => (
-                <ListRow
-                  key={workspace.id}
-                  role="radio"
-                  aria-checked={workspace === selected}
-                  leading={<Avatar kind="workspace" name={workspace.name} size={40} />}
-                  label={workspace.name}
-                  description={`${ROLE_LABELS[workspace.role]} · ${workspace.plan === 'pro' ? 'Pro' : 'Free'} plan`}
-                  trailing={workspace === selected ? <Icon icon={Check} color="accent" /> : null}
-                  onPress={() => void openWorkspace(workspace)}
-                />
-              ))}
+            {joinedWorkspaces.map((workspace) => (
+              <ListRow
+                key={workspace.id}
+                role="radio"
+                aria-checked={workspace === selected}
+                leading={<Avatar kind="workspace" name={workspace.name} size={40} />}
+                label={workspace.name}
+                description={`${ROLE_LABELS[workspace.role]} · ${workspace.plan === 'pro' ? 'Pro' : 'Free'} plan`}
+                trailing={workspace === selected ? <Icon icon={Check} color="accent" /> : null}
+                onPress={() => void openWorkspace(workspace)}
+              />
+            ))}
             <ListRow icon={Plus} label="New workspace" trailing={null} onPress={() => setIsCreating(true)} />
           </RowGroup>
         )}
@@ -107,6 +110,7 @@ export function WorkspacesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  emptyState: { flexGrow: 1, marginHorizontal: -SCREEN_MARGIN },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ import type { UnsentItem } from './use-unsent-work';
 const ICONS = { projects: HardHat, photos: ImageIcon, issues: Flag, measurements: Ruler, reports: FileText };
 
 /** Reads the upload's own file, because the record of a photo in "Not sent" no longer exists. */
-export function ItemPicture({ client, item }: UnsentItem): ReactNode {
+export function ItemThumbnail({ client, item }: UnsentItem): ReactNode {
   const styles = useStyles();
   if (item.upload?.table_name === 'photos')
     return (
@@ -23,18 +23,18 @@ export function ItemPicture({ client, item }: UnsentItem): ReactNode {
         source={getFileUri(client, item.upload.local_path)}
         recyclingKey={item.id}
         cachePolicy="none"
-        style={styles.picture}
+        style={styles.thumbnail}
       />
     );
   return (
-    <View style={styles.picture}>
+    <View style={styles.thumbnail}>
       <Icon icon={ICONS[item.table]} color="textSecondary" />
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  picture: {
+  thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
     width: 44,
