@@ -202,6 +202,14 @@ describe('store', () => {
     await expect(nativeStoreClient.requestPurchase('pro_monthly', 'workspace-1')).rejects.toMatchObject({ code });
   });
 
+  test('a repeated purchase receives the transaction that iOS has already emitted', async () => {
+    mockPurchaseResult();
+
+    await nativeStoreClient.requestPurchase('pro_monthly', 'workspace-1');
+
+    expect(Iap.purchaseUpdatedListener).toHaveBeenCalledWith(expect.any(Function), { dedupeTransactionIOS: false });
+  });
+
   test('a deferred payment has no transaction', async () => {
     mockPurchaseResult('deferred-payment');
 

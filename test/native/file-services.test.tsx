@@ -2,11 +2,13 @@ import { nativeDocumentService } from '@site-inspection/mobile/src/native/docume
 import { createNativeFileService } from '@site-inspection/mobile/src/native/files';
 import { nativePrintService } from '@site-inspection/mobile/src/native/print';
 import { createNativeShareService } from '@site-inspection/mobile/src/native/share';
-import { nativeTransferService } from '@site-inspection/mobile/src/native/transfers';
+import { createNativeTransferService } from '@site-inspection/mobile/src/native/transfers';
+import axios, { type AxiosAdapter } from 'axios';
 import { Asset } from 'expo-asset';
 import { digest } from 'expo-crypto';
-import { Directory, File, UploadType } from 'expo-file-system';
+import { Directory, DownloadTask, File, UploadType } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 // jest-expo gives expo-file-system the library's own in-memory file system.
@@ -15,6 +17,13 @@ jest.mock('expo-print');
 jest.mock('react-native-pdf-renderer', () => jest.fn());
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
+interface PartList {
+  getParts: () => unknown[];
+}
+
+const NativeFormData = jest.requireActual<{ default: new () => PartList }>(
+  'react-native/Libraries/Network/FormData',
+).default;
 const files = createNativeFileService();
 const fileUri = `${files.cacheDirectory}report.pdf`;
 const request = {
@@ -50,10 +59,22 @@ describe('files', () => {
 });
 
 describe('transfers', () => {
-  test('an upload is multipart with the part `file`', async () => {
+  const sendRequest = jest.fn<ReturnType<AxiosAdapter>, Parameters<AxiosAdapter>>((config) =>
+    Promise.resolve({ status: 413, statusText: '', data: '{}', headers: {}, config }),
+  );
+  const transfers = createNativeTransferService(
+    axios.create({ adapter: sendRequest, env: { FormData: NativeFormData } }),
+  );
+
+  function mockDownload(downloadAsync: () => Promise<File>): void {
+    jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockImplementation(downloadAsync);
+  }
+
+  test('an upload on iOS is a multipart task with the part `file`', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 200, body: '{}', headers: {} });
 
-    await nativeTransferService.uploadFile({ ...request, mimeType: 'application/pdf' });
+    await transfers.uploadFile({ ...request, mimeType: 'application/pdf' });
 
     expect(upload).toHaveBeenCalledWith(
       request.url,
@@ -61,19 +82,47 @@ describe('transfers', () => {
     );
   });
 
-  test.each(['response has status 401', 'response has status: 401'])(
-    'the download error "%s" becomes a status',
-    async (message) => {
-      jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(`Unable to download a file: ${message}`));
+  test('an upload on Android streams the part `file` with no timeout', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
 
-      expect(await nativeTransferService.downloadFile(request)).toEqual({ status: 401 });
-    },
-  );
+    await transfers.uploadFile({ ...request, mimeType: 'application/pdf' });
+
+    const config = sendRequest.mock.lastCall?.[0];
+    expect(config?.timeout).toBe(0);
+    expect((config?.data as PartList).getParts()).toMatchObject([
+      { fieldName: 'file', uri: fileUri, type: 'application/pdf' },
+    ]);
+  });
+
+  test('an upload on Android resolves to the status and the unparsed body', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    expect(await transfers.uploadFile({ ...request, mimeType: 'application/pdf' })).toEqual({
+      status: 413,
+      body: '{}',
+    });
+  });
+
+  test.each(['HTTP 401', 'server returned HTTP 401'])('the download error "%s" becomes a status', async (message) => {
+    mockDownload(() => Promise.reject(new Error(`Unable to download a file: ${message}`)));
+
+    expect(await transfers.downloadFile(request)).toEqual({ status: 401 });
+  });
 
   test('a download with no response rejects', async () => {
-    jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('offline'));
+    mockDownload(() => Promise.reject(new Error('offline')));
 
-    await expect(nativeTransferService.downloadFile(request)).rejects.toThrow('offline');
+    await expect(transfers.downloadFile(request)).rejects.toThrow('offline');
+  });
+
+  test('an aborted download rejects although its task never settles', async () => {
+    mockDownload(() => new Promise(() => undefined));
+    const controller = new AbortController();
+    const download = transfers.downloadFile({ ...request, signal: controller.signal });
+
+    controller.abort();
+
+    await expect(download).rejects.toThrow('signal aborted the download');
   });
 });
 
@@ -85,10 +134,19 @@ describe('sharing', () => {
     await share.shareFiles([sharedFile], 'application/pdf');
 
     expect(Share.open).toHaveBeenCalledWith({
-      urls: [`${files.cacheDirectory}shared/0/Walk.pdf`],
+      url: `${files.cacheDirectory}shared/0/Walk.pdf`,
       type: 'application/pdf',
       failOnCancel: false,
     });
+  });
+
+  test('shares several files with the same name together', async () => {
+    await share.shareFiles([sharedFile, sharedFile], 'application/pdf');
+
+    expect(jest.mocked(Share.open).mock.lastCall?.[0].urls).toEqual([
+      `${files.cacheDirectory}shared/0/Walk.pdf`,
+      `${files.cacheDirectory}shared/1/Walk.pdf`,
+    ]);
   });
 
   test('saving twice keeps both files', async () => {

@@ -22,11 +22,12 @@ import { nativePrintService } from './print';
 import { nativeSecureStorage } from './secure-storage';
 import { createNativeShareService } from './share';
 import { nativeStoreClient } from './store-client';
-import { nativeTransferService } from './transfers';
+import { createNativeTransferService } from './transfers';
 
 export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): Services {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   const files = createNativeFileService();
+  const network = createNativeNetworkService(apiUrl);
   const monitoring = createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN);
   return {
     clock: systemClock,
@@ -34,9 +35,9 @@ export function createNativeServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     createDatabaseAdapter: createSqliteAdapter,
     secureStorage: nativeSecureStorage,
     storage: AsyncStorage,
-    network: createNativeNetworkService(apiUrl),
+    network,
     files,
-    transfers: nativeTransferService,
+    transfers: createNativeTransferService(network.http),
     images: createNativeImageService(files),
     monitoring,
     camera: nativeCameraService,

@@ -10,8 +10,11 @@ export function createNativeImageService(files: FileService): ImageService {
   return {
     resizeImage,
     async compressPhoto(sourceUri, options) {
-      const sourceMetadata = await readMetadata(await files.readBytes(sourceUri));
-      const uri = await runCompressor(files, sourceUri, options);
+      const sourceBytes = await files.readBytes(sourceUri);
+      const sourceMetadata = await readMetadata(sourceBytes);
+      // On iOS, the compressor cannot rotate a 10-bit HEIC file, and stretches it to the upright size instead.
+      const canUseCompressor = sourceMetadata.isUpright || isJpeg(sourceBytes);
+      const uri = canUseCompressor ? await runCompressor(files, sourceUri, options) : null;
       if (uri) {
         const metadata = await readMetadata(await files.readBytes(uri));
         if (metadata.size && isMetadataIntact(metadata, sourceMetadata)) return { uri, ...metadata.size };
@@ -43,11 +46,15 @@ async function runCompressor(files: FileService, sourceUri: string, options: Res
   return uri.replace(/^file:\/+/, 'file:///');
 }
 
+function isJpeg(bytes: Uint8Array): boolean {
+  return bytes[0] === 0xff && bytes[1] === 0xd8;
+}
+
 function getFileName(uri: string): string {
   return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
-/** The compressor turns the pixels upright, then copies the source's tags and ignores a failure to do so. */
+/** The compressor rotates the pixels upright, then copies the source's tags and ignores a failure to do so. */
 function isMetadataIntact(output: FileMetadata, source: FileMetadata): boolean {
   const hasLostTime = source.time !== null && output.time === null;
   const hasLostPosition = source.position.lat !== null && output.position.lat === null;

@@ -17,7 +17,9 @@ export function createNativeShareService(files: FileService): ShareService {
         await files.copyFile(uri, copyUri);
         urls.push(copyUri);
       }
-      await Share.open({ urls, type: mimeType, failOnCancel: false });
+      // With `urls`, Android offers only the apps that accept several files.
+      const content = urls.length === 1 ? { url: urls[0] } : { urls };
+      await Share.open({ ...content, type: mimeType, failOnCancel: false });
     },
     async saveFile({ uri, fileName }, mimeType) {
       const directory = await pickDirectory();

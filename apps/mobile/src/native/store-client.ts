@@ -92,7 +92,11 @@ async function runPurchaseFlow(sku: string, workspaceId: string): Promise<Purcha
   const subscriptions: { remove: () => void }[] = [];
   try {
     return await new Promise((resolve, reject) => {
-      subscriptions.push(purchaseUpdatedListener(resolve), purchaseErrorListener(reject));
+      // Buying again after a failed verification returns the same transaction, which iOS would otherwise suppress.
+      subscriptions.push(
+        purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+        purchaseErrorListener(reject),
+      );
       requestPurchase({ type: 'subs', request }).catch(reject);
     });
   } finally {

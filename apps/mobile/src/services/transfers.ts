@@ -8,10 +8,19 @@ export interface TransferRequest {
   onProgress: (transferredByteCount: number, totalByteCount: number) => void;
 }
 
+export interface UploadRequest extends TransferRequest {
+  mimeType: string;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
 /** Both methods resolve for every HTTP status, and reject on a network failure or when `signal` aborts. */
 export interface TransferService {
   /** Sends a multipart POST whose only part is named `file`. */
-  uploadFile: (request: TransferRequest & { mimeType: string }) => Promise<{ status: number; body: string }>;
+  uploadFile: (request: UploadRequest) => Promise<UploadResponse>;
   /** Writes the body of a 2xx response to `fileUri`, whose directory must exist. */
   downloadFile: (request: TransferRequest) => Promise<{ status: number }>;
 }
