@@ -9,10 +9,12 @@ import { previewFileService } from './files';
 import { writeImage } from './images';
 
 const PICTURE_SIZE = { width: 1200, height: 1600 };
+const MAX_ZOOM_FACTOR = 8;
 
 export const previewCameraService: CameraService = { ...createFakePermission(device, 'cameraPermission'), Viewfinder };
 
-function Viewfinder({ ref, zoomFactor, onError }: ViewfinderProps): ReactNode {
+function Viewfinder({ ref, zoom, onError }: ViewfinderProps): ReactNode {
+  const zoomFactor = MAX_ZOOM_FACTOR ** zoom;
   const [imageUrl = '', ...laterUrls] = useStore(cameraFeed).imageUrls;
   useImperativeHandle(ref, () => ({
     async takePicture(metadata) {

@@ -1,7 +1,8 @@
 import type { Clock } from '@site-inspection/domain/clock';
 import type { DevicePermission, PermissionState } from '@site-inspection/mobile/src/services/device';
-import type { LocationService, PositionFix } from '@site-inspection/mobile/src/services/location';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { HeadingSensorProps, LocationService, PositionFix } from '@site-inspection/mobile/src/services/location';
+import { useEffect } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 const FIX_INTERVAL_MS = 5000;
 
@@ -48,6 +49,12 @@ export function createFakePermission(
 
 /** Every address except "nowhere" is found at the device's position. */
 export function createFakeLocationService(device: FakeDevice, clock: Clock): LocationService {
+  function HeadingSensor({ onChange }: HeadingSensorProps): null {
+    const heading = useStore(device, (state) => state.heading);
+    useEffect(() => onChange(heading), [onChange, heading]);
+    return null;
+  }
+
   return {
     ...createFakePermission(device, 'locationPermission'),
     watchPosition(listener) {
@@ -63,10 +70,7 @@ export function createFakeLocationService(device: FakeDevice, clock: Clock): Loc
         unsubscribe();
       });
     },
-    watchHeading(listener) {
-      listener(device.getState().heading);
-      return Promise.resolve(device.subscribe(({ heading }) => listener(heading)));
-    },
+    HeadingSensor,
     findAddress(address) {
       const { position } = device.getState();
       return Promise.resolve(position && address !== 'nowhere' ? { lat: position.lat, lng: position.lng } : null);

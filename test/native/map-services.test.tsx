@@ -4,12 +4,12 @@ import { NativeMapView } from '@site-inspection/mobile/src/native/map';
 import type { MapHandle, MapMarker, MapViewProps } from '@site-inspection/mobile/src/services/map';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { createRef } from 'react';
-import type { ReactNode } from 'react';
+import { createRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker, Polygon, UrlTile } from 'react-native-maps';
 
 const mockMethods = { animateToRegion: jest.fn(), redraw: jest.fn() };
+const mockRotationSensor = { get: jest.fn() };
 
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual<typeof import('react')>('react');
@@ -25,6 +25,12 @@ jest.mock('react-native-maps', () => {
   const names = ['default', 'Marker', 'Polygon', 'Polyline', 'UrlTile'];
   return { __esModule: true, ...Object.fromEntries(names.map((name) => [name, createMockComponent()])) };
 });
+jest.mock('react-native-reanimated', () => ({
+  IOSReferenceFrame: {},
+  SensorType: {},
+  useAnimatedSensor: () => ({ sensor: mockRotationSensor }),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-file-system', () => ({
   Paths: { document: 'file:///documents/' },
   File: jest.fn((directoryUri: string, name: string) => ({
@@ -38,6 +44,7 @@ jest.mock('expo-location', () => ({
   geocodeAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(() => Promise.resolve({ remove: jest.fn() })),
   watchPositionAsync: jest.fn(),
 }));
 
@@ -216,4 +223,45 @@ test.each([
   await nativeLocationService.watchPosition(jest.fn());
 
   expect(jest.mocked(Location.watchPositionAsync).mock.lastCall?.[0].mayShowUserSettingsDialog).toBe(expectedValue);
+});
+
+test("on Android, a fix is current even if the phone's clock is ahead of the satellites'", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const listener = jest.fn();
+  await nativeLocationService.watchPosition(listener);
+  const location = { coords: { latitude: 60, longitude: 10, accuracy: 4 }, timestamp: Date.now() - 300_000 };
+
+  jest.mocked(Location.watchPositionAsync).mock.lastCall?.[1](location as Location.LocationObject);
+
+  platform.restore();
+  expect(listener).toHaveBeenCalledWith({ ...CENTER, accuracyM: 4, time: expect.closeTo(Date.now(), -5) });
+});
+
+describe('heading', () => {
+  /** Landscape, with the top edge to magnetic north and the camera to magnetic east. */
+  const LANDSCAPE_ATTITUDE = { yaw: Platform.OS === 'ios' ? -Math.PI / 2 : 0, pitch: 0, roll: -Math.PI / 2 };
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function listHeadings(attitude: object, compassReading: { magHeading: number; trueHeading: number }): number[] {
+    const headings: number[] = [];
+    mockRotationSensor.get.mockReturnValue(attitude);
+    render(<nativeLocationService.HeadingSensor onChange={(heading) => headings.push(heading)} onError={jest.fn()} />);
+    jest.mocked(Location.watchHeadingAsync).mock.lastCall?.[0]({ ...compassReading, accuracy: 3 });
+    jest.advanceTimersByTime(200);
+    return headings;
+  }
+
+  test("is the camera's direction from true north, also with a negative trueHeading", () => {
+    expect(listHeadings(LANDSCAPE_ATTITUDE, { magHeading: 0, trueHeading: -14 })).toEqual([expect.closeTo(76)]);
+  });
+
+  test('is not reported while the declination is unknown', () => {
+    expect(listHeadings(LANDSCAPE_ATTITUDE, { magHeading: 0, trueHeading: -1 })).toEqual([]);
+  });
+
+  test('is not reported by a phone with no rotation sensor', () => {
+    expect(listHeadings({ yaw: 0, pitch: 0, roll: 0 }, { magHeading: 0, trueHeading: 5 })).toEqual([]);
+  });
 });

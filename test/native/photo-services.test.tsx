@@ -51,7 +51,7 @@ describe('camera', () => {
     const size = Platform.select({ android: { width: 4032, height: 3024 }, default: { width: 3024, height: 4032 } });
     takePictureAsync.mockResolvedValue({ uri: 'file:///shot.jpg', format: 'jpg', ...size, exif: { Orientation: 6 } });
     const ref = createRef<CameraHandle>();
-    render(<nativeCameraService.Viewfinder ref={ref} flash="off" zoomFactor={1} onError={jest.fn()} />);
+    render(<nativeCameraService.Viewfinder ref={ref} flash="off" zoom={0} onError={jest.fn()} />);
     return ref.current?.takePicture(metadata);
   }
 
@@ -102,12 +102,13 @@ describe('camera', () => {
   });
 
   test.each([
-    { zoomFactor: 1, zoom: 0 },
-    { zoomFactor: 2, zoom: Platform.select({ android: 0.25, default: 0.145 }) },
-  ])('converts zoomFactor $zoomFactor to zoom $zoom', ({ zoomFactor, zoom }) => {
-    render(<nativeCameraService.Viewfinder ref={null} flash="on" zoomFactor={zoomFactor} onError={jest.fn()} />);
+    { zoom: 0, expectedValue: 0 },
+    { zoom: 0.4, expectedValue: Platform.select({ android: 0.287, default: 0.172 }) },
+    { zoom: 1, expectedValue: Platform.select({ android: 1, default: 0.43 }) },
+  ])('passes zoom $zoom as $expectedValue', ({ zoom, expectedValue }) => {
+    render(<nativeCameraService.Viewfinder ref={null} flash="on" zoom={zoom} onError={jest.fn()} />);
 
-    expect(getCameraView().props.zoom).toBeCloseTo(zoom, 3);
+    expect(getCameraView().props.zoom).toBeCloseTo(expectedValue, 3);
   });
 });
 
@@ -159,6 +160,19 @@ describe('images', () => {
     expect(await readMetadata(await files.readBytes(uri))).toMatchObject(METADATA);
   });
 
+  test.each([
+    { lat: 48.8925, lng: 2.2364 },
+    { lat: 43.0735, lng: -89.3838 },
+    { lat: -33.8568, lng: 151.2153 },
+    { lat: -34.611, lng: -58.363 },
+  ])('the embedded position $lat, $lng keeps its signs', async ({ lat, lng }) => {
+    await embedMetadata(files, sourceUri, { time: null, position: { ...NO_POSITION, lat, lng } });
+
+    const { position } = await readMetadata(await files.readBytes(sourceUri));
+
+    expect(position).toMatchObject({ lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) });
+  });
+
   test('replaces a compressed file that lost its EXIF data', async () => {
     await files.writeBytes(compressedUri, await createJpeg());
 
@@ -176,7 +190,21 @@ describe('images', () => {
     expect(await images.compressPhoto(sourceUri, options)).toMatchObject({ uri: resizedUri });
   });
 
-  test('keeps a file of unknown size from the compressor', async () => {
+  test('does not let the compressor rotate a file that is not a JPEG', async () => {
+    await files.writeBytes(
+      sourceUri,
+      await sharp(await createJpeg())
+        .withMetadata({ orientation: 6 })
+        .webp()
+        .toBuffer(),
+    );
+
+    await images.compressPhoto(sourceUri, options);
+
+    expect(mockCompress).not.toHaveBeenCalled();
+  });
+
+  test('does not run the compressor on a file of unknown size', async () => {
     mockGetImageMetaData.mockResolvedValue({ ImageWidth: 0, ImageHeight: 0 });
 
     await images.compressPhoto(sourceUri, options);

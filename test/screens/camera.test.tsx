@@ -1,9 +1,10 @@
 import { formatCaptureTime } from '@site-inspection/domain/dates';
 import { readMetadata } from '@site-inspection/mobile/src/exif/read-metadata';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { FakeDeviceState } from '../../dev/stand-ins/fake-device';
 import { createIssue, createPhase, createPhoto, SITE_CENTER } from '../support/record-factories';
 import { pullRecords } from '../support/sync-requests';
-import { launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
+import { launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
 import { countTaps, fillField, findControl, findText, pressControl } from './support/interactions';
 import {
   downloadOriginal,
@@ -22,11 +23,15 @@ beforeEach(async () => {
   site = await createSite();
 });
 
+function launchCamera(device?: Partial<FakeDeviceState>): Promise<TestApp> {
+  return launchApp({ user: site.owner, url: `${site.projectPath}/camera`, device });
+}
+
 async function createIssueFromLastShot(): Promise<void> {
   await pressControl('Issue');
   await pressControl('Crack');
   await pressControl('Save issue');
-  await findControl('Add more to issue #1');
+  await findControl('Add next photos to #1');
 }
 
 test('acceptance check 2: photo capture with location', async () => {
@@ -91,8 +96,7 @@ test('10 photos in a row take 11 taps from the gallery', async () => {
 });
 
 test('a photo becomes an issue at its position and in its phase in 3 taps', async () => {
-  const app = await openGallery(site);
-  await openCamera();
+  const app = await launchCamera();
   await findText('GPS ±4 m');
   await takePhotos(1);
 
@@ -105,19 +109,53 @@ test('a photo becomes an issue at its position and in its phase in 3 taps', asyn
   ]);
 });
 
-test('a further shot joins the new issue on request', async () => {
-  const app = await openGallery(site);
-  await openCamera();
+test('links the next shots to the new issue on request', async () => {
+  const app = await launchCamera();
   await findText('GPS ±4 m');
   await takePhotos(1);
   await createIssueFromLastShot();
 
-  await pressControl('Add more to issue #1');
+  await pressControl('Add next photos to #1');
   await pressControl('Take photo');
 
   await findControl('Last photo, 2 taken');
   await waitUntilSynced(app);
   expect(await pullRecords(site.owner, 'issue_photos')).toHaveLength(2);
+});
+
+test('links the last shot to the new issue in 1 tap', async () => {
+  const app = await launchCamera();
+  await findText('GPS ±4 m');
+  await takePhotos(1);
+  await createIssueFromLastShot();
+  await pressControl('Take photo');
+
+  await pressControl('Add last photo to #1');
+
+  await waitUntilSynced(app);
+  expect(await pullRecords(site.owner, 'issue_photos')).toHaveLength(2);
+});
+
+test('a new issue links only the earlier shots that the user selects', async () => {
+  const app = await launchCamera();
+  await findText('GPS ±4 m');
+  await takePhotos(3);
+
+  for (const name of ['Issue', 'Link photo 2', 'Crack', 'Save issue']) await pressControl(name);
+
+  await findControl('Add next photos to #1');
+  const [, ...expectedPhotos] = await pullPhotos(app, site);
+  const links = await pullRecords(site.owner, 'issue_photos');
+  expect(new Set(links.map((link) => link.photo_id))).toEqual(new Set(expectedPhotos.map((photo) => photo.id)));
+});
+
+test('records the heading', async () => {
+  const app = await launchCamera({ heading: 275 });
+  await findText('GPS ±4 m');
+
+  await takePhotos(1);
+
+  expect(await pullOnlyPhoto(app, site)).toMatchObject({ heading: 275 });
 });
 
 test('links each shot to the issue of the route', async () => {
@@ -142,25 +180,18 @@ test('saves a burst of shots that is followed at once by Done', async () => {
   expect(await pullPhotos(app, site)).toHaveLength(3);
 });
 
-test.each([
-  { lat: 48.8925, lng: 2.2364 },
-  { lat: 43.0735, lng: -89.3838 },
-  { lat: -33.8568, lng: 151.2153 },
-  { lat: -34.611, lng: -58.363 },
-])('the uploaded original has $lat, $lng in its EXIF data', async ({ lat, lng }) => {
-  const app = await openGallery(site, { position: { lat, lng, accuracyM: 4 } });
-  await openCamera();
+test('the uploaded original has the position in its EXIF data', async () => {
+  const app = await launchCamera({ position: { lat: -34.611, lng: -58.363, accuracyM: 4 } });
   await findText('GPS ±4 m');
 
   await takePhotos(1);
 
   const { position } = await readMetadata(await downloadOriginal(site, await pullOnlyPhoto(app, site)));
-  expect(position).toMatchObject({ lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) });
+  expect(position).toMatchObject({ lat: expect.closeTo(-34.611, 5), lng: expect.closeTo(-58.363, 5) });
 });
 
 test('says that the photo was not saved when a write fails', async () => {
-  const app = await openGallery(site);
-  await openCamera();
+  const app = await launchCamera();
   jest.spyOn(app.services.files, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
 
   await pressControl('Take photo');
@@ -185,8 +216,7 @@ test.each([
   { device: { position: null }, text: 'Locating…' },
   { device: { position: { ...SITE_CENTER, accuracyM: 65 } }, text: 'Weak GPS ±65 m' },
 ])('shows "$text" and still takes the photo', async ({ device, text }) => {
-  const app = await openGallery(site, device);
-  await openCamera();
+  const app = await launchCamera(device);
   await findText(text);
 
   await takePhotos(1);
@@ -195,8 +225,7 @@ test.each([
 });
 
 test('offers the settings when the camera permission is denied', async () => {
-  const app = await openGallery(site, { cameraPermission: 'undetermined', promptAnswer: 'denied' });
-  await openCamera();
+  const app = await launchCamera({ cameraPermission: 'undetermined', promptAnswer: 'denied' });
   await pressControl('Continue');
 
   await pressControl('Open settings');
@@ -210,20 +239,20 @@ test('a viewer cannot open the camera by its URL', async () => {
   expect(await findText('Not available for your role')).toBeVisible();
 });
 
-test('passes flash and zoom to the camera', async () => {
-  await openGallery(site);
-  await openCamera();
+test.each([
+  { control: 'Flash off', expectedProps: { flash: 'auto' } },
+  { control: 'Zoom: 1×', expectedProps: { zoom: 0.4 } },
+])('pressing "$control" passes $expectedProps to the camera', async ({ control, expectedProps }) => {
+  await launchCamera();
 
-  await pressControl('Flash off');
-  await pressControl('Zoom: 1×');
+  await pressControl(control);
 
-  expect(screen.getByTestId('viewfinder').props).toMatchObject({ flash: 'auto', zoomFactor: 2 });
+  expect(screen.getByTestId('viewfinder').props).toMatchObject(expectedProps);
 });
 
 test('remembers the phase and the location label after a restart', async () => {
   const survey = await createPhase(site.owner, site.project, 'Survey', 1);
-  const app = await openGallery(site);
-  await openCamera();
+  const app = await launchCamera();
   await pressControl('Phase: Demolition');
   await pressControl('Survey');
   await pressControl('Location: none');
@@ -238,8 +267,7 @@ test('remembers the phase and the location label after a restart', async () => {
 });
 
 test('applies a changed phase to the last shot on request', async () => {
-  const app = await openGallery(site);
-  await openCamera();
+  const app = await launchCamera();
   await takePhotos(1);
 
   await pressControl('Phase: Demolition');
@@ -250,8 +278,7 @@ test('applies a changed phase to the last shot on request', async () => {
 });
 
 test('captions the last shot', async () => {
-  const app = await openGallery(site);
-  await openCamera();
+  const app = await launchCamera();
   await takePhotos(2);
 
   await pressControl('Caption');

@@ -1,12 +1,13 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
 import { createIssue, createPhoto, linkPhoto } from '../support/record-factories';
-import { pullRecords, pushDelete } from '../support/sync-requests';
+import { pullRecords, pushDelete, pushUpdate } from '../support/sync-requests';
 import { createJpeg } from '../support/test-images';
 import { getClient, launchApp, waitUntilSynced } from './support/app';
+import { takePhotoOnScreen } from './support/flows';
 import { createTwoPhotos, deleteQuayWall, selectAllPhotos } from './support/gallery';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { importFiles, listHeadings, openGallery, pullOnlyPhoto, pullPhotos } from './support/photos';
@@ -76,10 +77,32 @@ describe('grid', () => {
     const app = await openGallery(site);
     await selectAllPhotos();
 
-    await pressControl('Move');
+    await pressControl('Phase');
     await pressControl('No phase');
 
     expect(await pullPhotos(app, site)).toMatchObject([{ phase_id: null }, { phase_id: null }]);
+  });
+
+  test('sets the location of a selection', async () => {
+    await createTwoPhotos(site);
+    const app = await openGallery(site);
+    await selectAllPhotos();
+
+    await pressControl('Location');
+    await fillField('Location', ' Berth 2 ');
+    await pressControl('Save');
+
+    expect(await pullPhotos(app, site)).toMatchObject([{ location_label: 'Berth 2' }, { location_label: 'Berth 2' }]);
+  });
+
+  test('a filter for another phase does not hide a new photo', async () => {
+    await createTwoPhotos(site);
+    await openGallery(site);
+    await pressControl('Survey');
+
+    await takePhotoOnScreen();
+
+    expect(await findText('Today')).toBeOnTheScreen();
   });
 
   test('links a selection to an issue', async () => {
@@ -88,7 +111,7 @@ describe('grid', () => {
     const app = await openGallery(site);
     await selectAllPhotos();
 
-    await pressControl('Link issue');
+    await pressControl('Issue');
     await pressControl('#1 Cracked slab');
 
     await findControl(/^Photo, Fender.*Issue 1/);
@@ -176,13 +199,25 @@ describe('Photo detail', () => {
     expect(scrollViews.map((view) => String(view.props.keyboardShouldPersistTaps))).toEqual(['handled']);
   });
 
+  test("saving an unchanged caption keeps a teammate's edit", async () => {
+    const photo = await createPhoto(site.owner, site.project);
+    const app = await launchApp({ user: site.owner, url: `${site.projectPath}/photo/${photo.id}` });
+    await pressControl('Add a caption');
+    await pushUpdate(site.owner, 'photos', photo.id, { caption: 'Fender' });
+    await findText('Fender');
+
+    await pressControl('Save');
+
+    expect(await pullOnlyPhoto(app, site)).toMatchObject({ caption: 'Fender' });
+  });
+
   test('a viewer can only share', async () => {
     const { fender } = await createTwoPhotos(site);
     await launchApp({ user: await addMember(site.owner, 'viewer'), url: `${site.projectPath}/photo/${fender.id}` });
 
     await findControl('Share');
 
-    expect(screen.queryByText(/^(Draw|Link issue|Delete)$/)).toBeNull();
+    expect(screen.queryByText(/^(Draw|Issue|Delete)$/)).toBeNull();
     expect(screen.getByLabelText('Phase: Survey')).toBeDisabled();
   });
 
@@ -223,7 +258,7 @@ describe('Photo detail', () => {
     await openGallery(site);
     await pressControl(/^Photo, Fender/);
 
-    for (const name of ['Link issue', 'New issue', 'Place pin here', 'Crack', 'Save issue']) await pressControl(name);
+    for (const name of ['Issue', 'New issue', 'Place pin here', 'Crack', 'Save issue']) await pressControl(name);
 
     expect(await findControl('Unlink issue 1')).toBeVisible();
   });
@@ -256,15 +291,18 @@ describe('delete', () => {
     const { quayWall } = await createTwoPhotos(site);
     await linkPhoto(site.owner, await createIssue(site.owner, site.project), quayWall);
     const app = await openGallery(site);
+    await getClient(app).media.getPhotoUri(quayWall, 'thumbnail');
+    for (const name of [/^Photo, Quay wall/, 'Delete']) await pressControl(name);
+    const confirmButton = await findControl('Delete photo');
 
-    await deleteQuayWall();
+    jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+    fireEvent.press(confirmButton);
+    act(() => jest.advanceTimersByTime(5500));
+    jest.useRealTimers();
 
-    await waitFor(async () => expect(await pullRecords(site.owner, 'photos')).toHaveLength(1), {
-      timeout: 30_000,
-      interval: 250,
-    });
+    expect(await pullPhotos(app, site)).toHaveLength(1);
     expect(await pullRecords(site.owner, 'issue_photos')).toEqual([]);
-    expect(await getClient(app).media.isPhotoOnPhone(quayWall, 'thumbnail')).toBe(false);
+    await waitFor(async () => expect(await getClient(app).media.isPhotoOnPhone(quayWall, 'thumbnail')).toBe(false));
     await site.owner.http.get(String(quayWall.media_url)).expect(404);
   });
 });

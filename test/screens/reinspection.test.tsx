@@ -1,10 +1,11 @@
-import type { Issue } from '@site-inspection/domain/records/issue';
+import type { Issue, IssueStatus } from '@site-inspection/domain/records/issue';
 import { screen } from '@testing-library/react-native';
 import { createIssue, createUploadedPhoto, linkPhoto, SITE_CENTER } from '../support/record-factories';
 import { pullRecords, pushUpdate } from '../support/sync-requests';
+import type { TestMember } from '../support/test-users';
 import { launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
 import { countTaps, findControl, findText, pressControl } from './support/interactions';
-import { createSite, type TestSite } from './support/server';
+import { addMember, createSite, type TestSite } from './support/server';
 
 /** Creates "Issue 1", "Issue 2" and so on, each 11 m further north of the phone. The farthest is created first. */
 async function createSiteWithIssues(issueCount: number): Promise<TestSite & { issues: Issue[]; url: string }> {
@@ -18,23 +19,27 @@ async function createSiteWithIssues(issueCount: number): Promise<TestSite & { is
   return { ...site, issues, url: `${site.projectPath}/issues` };
 }
 
-async function judgeIssue(verdict: 'Fixed' | 'Not fixed'): Promise<void> {
+async function pushStatuses(member: TestMember, issues: readonly Issue[], statuses: IssueStatus[]): Promise<void> {
+  for (const { id } of issues) {
+    for (const [index, status] of statuses.entries())
+      await pushUpdate(member, 'issues', id, { status }, { from_status: statuses[index - 1] ?? 'open' });
+  }
+}
+
+async function submitVerdict(verdict: 'Fixed' | 'Not fixed'): Promise<void> {
   await pressControl('Take photo');
   await pressControl(verdict);
 }
 
 test('10 issues are re-inspected offline in at most 22 taps, and the history is right after sync', async () => {
   const { owner, issues, url } = await createSiteWithIssues(10);
-  for (const { id } of issues.slice(0, 2)) {
-    await pushUpdate(owner, 'issues', id, { status: 'in_progress' }, { from_status: 'open' });
-    await pushUpdate(owner, 'issues', id, { status: 'resolved' }, { from_status: 'in_progress' });
-  }
+  await pushStatuses(owner, issues.slice(0, 2), ['in_progress', 'resolved']);
   const app = await launchApp({ user: owner, url });
   setOnline(app, false);
 
   const tapCount = await countTaps(async () => {
     await pressControl('Re-inspect');
-    for (let index = 0; index < 10; index += 1) await judgeIssue(index % 2 === 0 ? 'Fixed' : 'Not fixed');
+    for (let index = 0; index < 10; index += 1) await submitVerdict(index % 2 === 0 ? 'Fixed' : 'Not fixed');
     await pressControl('Done');
   });
   setOnline(app, true);
@@ -55,7 +60,7 @@ test('10 issues are re-inspected offline in at most 22 taps, and the history is 
   ]);
 });
 
-test('the walk starts at the issue nearest to the phone, with its distance and direction', async () => {
+test('a re-inspection starts at the issue nearest to the phone, with its distance and direction', async () => {
   const { owner, url } = await createSiteWithIssues(3);
   await launchApp({
     user: owner,
@@ -69,7 +74,7 @@ test('the walk starts at the issue nearest to the phone, with its distance and d
   expect(screen.getByRole('heading', { name: 'Issue 3' })).toBeVisible();
 });
 
-test('the earlier photo lies over the viewfinder with the chosen opacity', async () => {
+test('the earlier photo overlays the viewfinder with the chosen opacity', async () => {
   const { owner, project, projectPath } = await createSite();
   await linkPhoto(owner, await createIssue(owner, project), await createUploadedPhoto(owner, project));
   await launchApp({ user: owner, url: `${projectPath}/issues` });
@@ -86,7 +91,7 @@ test('the earlier and the new photo become a before and after pair', async () =>
   const app = await launchApp({ user: owner, url: `${projectPath}/issues` });
 
   await pressControl('Re-inspect');
-  await judgeIssue('Fixed');
+  await submitVerdict('Fixed');
   await waitUntilSynced(app);
 
   expect(await pullRecords(owner, 'issue_photos')).toMatchObject([
@@ -95,7 +100,7 @@ test('the earlier and the new photo become a before and after pair', async () =>
   ]);
 });
 
-test('a walk resumes at its verdict after a restart', async () => {
+test('a re-inspection resumes at its verdict after a restart', async () => {
   const { owner, url } = await createSiteWithIssues(3);
   const app = await launchApp({ user: owner, url });
   await pressControl('Re-inspect');
@@ -106,7 +111,7 @@ test('a walk resumes at its verdict after a restart', async () => {
   await restartApp(app, url);
   await pressControl('Re-inspect');
 
-  await findText('2 of 3');
+  await findText(/^2 of 3/);
   expect(await findControl('Fixed')).toBeVisible();
 });
 
@@ -114,12 +119,42 @@ test('Back corrects a verdict', async () => {
   const { owner, url } = await createSiteWithIssues(2);
   const app = await launchApp({ user: owner, url });
   await pressControl('Re-inspect');
-  await judgeIssue('Fixed');
-  await findText('2 of 2');
+  await submitVerdict('Fixed');
+  await findText(/^2 of 2/);
 
   await pressControl('Back');
   await pressControl('Not fixed');
   await waitUntilSynced(app);
 
   expect(await pullRecords(owner, 'issues')).toMatchObject([{ status: 'open' }, { status: 'open' }]);
+});
+
+test('leaves out closed issues', async () => {
+  const { owner, issues, url } = await createSiteWithIssues(2);
+  await pushStatuses(owner, issues.slice(0, 1), ['in_progress', 'resolved', 'closed']);
+  await launchApp({ user: owner, url });
+
+  await pressControl('Re-inspect');
+
+  expect(await findText('1 of 1 · Open')).toBeVisible();
+});
+
+test('tells an editor that "Not fixed" cannot reopen a closed issue', async () => {
+  const { owner, issues, url } = await createSiteWithIssues(1);
+  await pushStatuses(owner, issues, ['in_progress', 'resolved', 'closed']);
+  await launchApp({ user: await addMember(owner, 'editor'), url });
+  await pressControl('Re-inspect');
+
+  await submitVerdict('Not fixed');
+
+  expect(await findText('#1 stays closed. Ask a Manager or the Owner to reopen it.')).toBeVisible();
+});
+
+test('"Finish now" counts the remaining issues as skipped', async () => {
+  const { owner, url } = await createSiteWithIssues(3);
+  await launchApp({ user: owner, url });
+
+  for (const name of ['Re-inspect', 'Skip', 'Close', 'Finish now']) await pressControl(name);
+
+  expect(await screen.findByLabelText('Skipped: 3')).toBeVisible();
 });

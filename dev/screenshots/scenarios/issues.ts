@@ -32,13 +32,16 @@ export default [
       await captureState('menu');
       await phone.pressControl('Select issues');
       await phone.waitForText('Select all');
-      await phone.pressControl(/^#14 /);
+      for (const name of ['Mine', /^#14 /]) await phone.pressControl(name);
       await captureState('selecting');
       await phone.pressControl('Close');
       await phone.pressControl('Overview');
       await captureState('overview');
       await phone.pressControl(/^Overdue:/);
       await captureState('overdue');
+      await phone.pressControl(/^#14 /);
+      await captureState('overdue-detail');
+      await phone.pressControl('Back');
       await phone.pressControl('Status');
       await phone.pressControl('Closed');
       await captureState('filter');
@@ -77,6 +80,7 @@ export default [
     role: 'viewer',
     async run(phone, captureState) {
       await openIssues(phone);
+      await captureState('list');
       await openIssue(phone, 7);
       await captureState('detail');
       await scrollToHeading(phone, 'Photos');

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { captureSkeleton } from '../capture-skeleton';
 import type { PreviewPhone } from '../preview-phone';
 import type { Scenario } from '../scenario';
 
@@ -11,7 +12,7 @@ async function takePhoto(phone: PreviewPhone, shotCount: number): Promise<void> 
   await phone.findControl(`Last photo, ${shotCount} taken`).waitFor();
 }
 
-async function spreadFingers({ page }: PreviewPhone, x: number, y: number): Promise<void> {
+async function pinchToZoom({ page }: PreviewPhone, x: number, y: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (radius: number): { id: number; x: number; y: number }[] => [
     { id: 0, x: x - radius, y },
@@ -28,7 +29,11 @@ export default [
     name: 'gallery',
     role: 'editor',
     async run(phone, captureState) {
-      await phone.openProject();
+      await captureSkeleton(
+        phone,
+        () => phone.openProject(),
+        () => captureState('loading'),
+      );
       await captureState('grouped');
       await phone.pressControl('Any date');
       await captureState('dates');
@@ -44,9 +49,9 @@ export default [
       await phone.findControl('Select all').waitFor();
       for (const index of [0, 2]) await pressPhoto(phone, /^Photo, /, index);
       await captureState('selecting');
-      for (const action of ['Link issue', 'Share', 'Delete']) {
+      for (const action of ['Location', 'Issue', 'Share', 'Delete']) {
         await phone.pressControl(action);
-        await captureState(action.toLowerCase().replace(' ', '-'));
+        await captureState(action.toLowerCase());
         await phone.pressControl('Close');
       }
     },
@@ -91,14 +96,16 @@ export default [
       await phone.openProject();
       await phone.pressControl('Open camera');
       await captureState('ready');
-      await takePhoto(phone, 1);
+      for (const shotCount of [1, 2, 3]) await takePhoto(phone, shotCount);
       await captureState('saved');
       await phone.pressControl('Issue');
       await phone.fillField('Title', 'Loose fender bolt');
       await captureState('new-issue');
       await phone.pressControl('Save issue');
-      await phone.pressControl(/^Add more to issue/);
-      await takePhoto(phone, 2);
+      await takePhoto(phone, 4);
+      await captureState('after-issue');
+      for (const name of [/^Add last photo to/, /^Add next photos to/, 'Zoom: 1×', 'Flash off'])
+        await phone.pressControl(name);
       await captureState('adding-to-issue');
     },
   },
@@ -138,7 +145,7 @@ export default [
       await pressPhoto(phone, /^Photo, .*Marked up/);
       await captureState('marked-up');
       await phone.page.getByText('Linked issues').evaluate((heading) => heading.scrollIntoView());
-      await captureState('facts');
+      await captureState('properties');
       await phone.pressControl('Enlarge photo');
       await phone.pressControl('Hide markup');
       await captureState('original');
@@ -157,17 +164,32 @@ export default [
       await takePhoto(phone, 1);
       await phone.pressControl(/^Last photo/);
       await captureState('no-gps');
+      await phone.page.goto(new URL('deleted-photo', phone.page.url()).href);
+      await phone.waitForText('This photo was deleted');
+      await captureState('deleted');
+    },
+  },
+  {
+    name: 'photo-not-downloaded',
+    role: 'editor',
+    async run(phone, captureState) {
+      await phone.page.route(/size=(preview|thumbnail)/, (route) => route.abort());
+      await phone.openProject();
+      await captureState('gallery');
+      await pressPhoto(phone, /^Photo, /, 4);
+      await captureState('detail');
+      await phone.pressControl('Draw');
+      await captureState('markup');
     },
   },
   {
     name: 'photo-viewer-role',
     role: 'viewer',
     async run(phone, captureState) {
-      await phone.page.route(/size=(preview|thumbnail)/, (route) => route.abort());
       await phone.openProject();
       await captureState('gallery');
-      await pressPhoto(phone, /^Photo, /, 4);
-      await captureState('not-downloaded');
+      await pressPhoto(phone, /^Photo, .*Marked up/);
+      await captureState('detail');
     },
   },
   {
@@ -216,7 +238,7 @@ export default [
       ]);
       await captureState('selected');
       await phone.pressControl('Freehand');
-      await spreadFingers(phone, 210, 230);
+      await pinchToZoom(phone, 210, 230);
       await captureState('zoomed');
       await phone.pressControl('Cancel');
       await captureState('discard');

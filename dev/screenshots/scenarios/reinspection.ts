@@ -16,7 +16,9 @@ export default [
       await captureState('next-issue');
       for (const name of ['Take photo', 'Not fixed']) await phone.pressControl(name);
       await phone.waitForText(/^3 of/);
-      while (await phone.findControl('Skip').isVisible()) await phone.pressControl('Skip');
+      await phone.pressControl('Close');
+      await captureState('stop');
+      await phone.pressControl('Finish now');
       await phone.waitForText('Re-inspection complete');
       await captureState('summary');
     },

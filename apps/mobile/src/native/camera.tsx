@@ -10,9 +10,9 @@ import { convertPermission } from './device';
 
 /** The file is compressed again, so this only has to add no visible loss. The default of 1 doubles its size. */
 const CAPTURE_QUALITY = 0.95;
-/** expo-camera takes zoom as a fraction of the lens's maximum, which it does not report. These are estimates. */
-const IOS_MAX_ZOOM_FACTOR = 120;
-const ANDROID_MAX_ZOOM_FACTOR = 8;
+/** An iPhone's maximum is a digital zoom of up to about 190 times, most of which shows no detail. */
+const IOS_MAX_ZOOM_EXPONENT = 0.43;
+const ANDROID_ZOOM_RANGE = 8;
 
 const orientationSchema = z.object({ Orientation: z.number() }).catch({ Orientation: 1 });
 
@@ -22,7 +22,7 @@ export const nativeCameraService: CameraService = {
   Viewfinder,
 };
 
-function Viewfinder({ ref, flash, zoomFactor, onError }: ViewfinderProps): ReactNode {
+function Viewfinder({ ref, flash, zoom, onError }: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   const [startup] = useState(createDeferred);
   useImperativeHandle(ref, () => ({
@@ -43,7 +43,7 @@ function Viewfinder({ ref, flash, zoomFactor, onError }: ViewfinderProps): React
     <CameraView
       ref={cameraRef}
       flash={flash}
-      zoom={convertZoomFactor(zoomFactor)}
+      zoom={convertZoom(zoom)}
       ratio="4:3"
       responsiveOrientationWhenOrientationLocked
       onCameraReady={() => startup.resolve()}
@@ -59,10 +59,13 @@ function createDeferred(): { promise: Promise<void>; resolve: () => void } {
   return { promise, resolve };
 }
 
-/** The library's scale is exponential on iOS and linear on Android. */
-function convertZoomFactor(zoomFactor: number): number {
-  if (Platform.OS === 'ios') return Math.log(zoomFactor) / Math.log(IOS_MAX_ZOOM_FACTOR);
-  return zoomFactor === 1 ? 0 : Math.min(1, zoomFactor / ANDROID_MAX_ZOOM_FACTOR);
+/**
+ * The magnification is `maximum ** value` on iOS and `maximum * value` on Android, and the library does not report
+ * the lens's maximum. On both, equal steps of `zoom` multiply the magnification equally.
+ */
+function convertZoom(zoom: number): number {
+  if (Platform.OS === 'ios') return zoom * IOS_MAX_ZOOM_EXPONENT;
+  return zoom === 0 ? 0 : ANDROID_ZOOM_RANGE ** (zoom - 1);
 }
 
 /** Both platforms derive the hemisphere tags from signed coordinates. Android rejects a null value. */

@@ -5,12 +5,12 @@ import {
   getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
-  watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
 import { Platform } from 'react-native';
 import type { LocationService } from '../services/location';
 import { convertPermission } from './device';
+import { HeadingSensor } from './heading-sensor';
 
 // A distance filter would stop the updates of someone who stands still, and their fix would become too old.
 const WATCH_OPTIONS = { accuracy: Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
@@ -24,23 +24,15 @@ export const nativeLocationService: LocationService = {
     const options = { ...WATCH_OPTIONS, mayShowUserSettingsDialog: !(await hasServicesEnabledAsync()) };
     const subscription = await watchPositionAsync(options, ({ coords, timestamp }) => {
       // iOS marks an invalid position with a negative accuracy.
-      if ((coords.accuracy ?? 0) >= 0)
-        listener({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy,
-          time: Math.round(timestamp),
-        });
+      if ((coords.accuracy ?? 0) < 0) return;
+      // Android sends only current fixes, but with the satellites' time, from which the phone's clock can differ.
+      const time = Platform.OS === 'android' ? Date.now() : Math.round(timestamp);
+      listener({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, time });
     });
     return () => subscription.remove();
   },
 
-  async watchHeading(listener) {
-    const subscription = await watchHeadingAsync(({ trueHeading }) => {
-      if (trueHeading >= 0) listener(trueHeading % 360);
-    });
-    return () => subscription.remove();
-  },
+  HeadingSensor,
 
   async findAddress(address) {
     if (Platform.OS === 'android' && !(await requestForegroundPermissionsAsync()).granted) {

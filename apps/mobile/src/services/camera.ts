@@ -18,8 +18,8 @@ export interface CameraHandle {
 export interface ViewfinderProps {
   ref: Ref<CameraHandle>;
   flash: FlashMode;
-  /** The approximate magnification, from 1. */
-  zoomFactor: number;
+  /** From 0, which is no zoom, to 1. The magnification of any other value depends on the phone. */
+  zoom: number;
   /** The camera could not start, for example because another app holds it. */
   onError: () => void;
 }

@@ -17,10 +17,10 @@ import type { Capture } from './use-capture';
 const NEXT_FLASH_MODES: Record<FlashMode, FlashMode> = { off: 'auto', auto: 'on', on: 'off' };
 
 /** Close, the GPS chip and the flash button. */
-export function CameraHeader({ capture }: { capture: Capture }): ReactNode {
+export function CameraHeader({ capture, onClose = goBack }: { capture: Capture; onClose?: () => void }): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton icon={X} label="Close" onPress={goBack} />
+      <IconButton icon={X} label="Close" onPress={onClose} />
       <GpsChip location={capture.location} />
       <FlashButton />
     </View>

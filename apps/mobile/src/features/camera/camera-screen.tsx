@@ -1,8 +1,7 @@
 import { indexById } from '@site-inspection/domain/collections';
+import type { Issue } from '@site-inspection/domain/records/issue';
+import type { Photo } from '@site-inspection/domain/records/photo';
 import { useLocalSearchParams } from 'expo-router';
-import Flag from 'lucide-react-native/icons/flag';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,18 +10,20 @@ import { Screen } from '../../ui/screen';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { buildLinkChange } from '../issues/photo-links';
+import { usePhotoIndex } from '../photos/use-photo-index';
 import { useFieldDefaults } from '../projects/use-field-defaults';
-import { useProjectContent } from '../projects/use-project-content';
 import { useRecord } from '../workspaces/workspace-context';
 import { CameraGate } from './camera-gate';
 import { CameraHeader } from './camera-header';
+import { IssueLinkChip } from './issue-link-chip';
 import { LastShotActions } from './last-shot-actions';
 import { LastShotButton } from './last-shot-button';
-import { OverlayChip } from './overlay-chip';
 import { ShotChips } from './shot-chips';
 import { ShutterButton } from './shutter-button';
 import { useCapture } from './use-capture';
 import { Viewfinder } from './viewfinder';
+
+const MAX_SUGGESTED_PHOTO_COUNT = 4;
 
 export function CameraScreen(): ReactNode {
   return (
@@ -41,10 +42,16 @@ function CameraContent(): ReactNode {
   const issue = useRecord('issues', linking.issueId);
   const [shotIds, setShotIds] = useState<readonly string[]>([]);
   const [hasLastShotFailed, setHasLastShotFailed] = useState(false);
-  const photos = useProjectContent()?.photos;
-  const photosById = useMemo(() => indexById(photos ?? []), [photos]);
+  const photoIndex = usePhotoIndex();
+  const photosById = useMemo(() => indexById(photoIndex?.photos ?? []), [photoIndex?.photos]);
   const shots = shotIds.flatMap((id) => photosById.get(id) ?? []);
   const lastPhoto = shots.at(-1);
+  const findIssue = (photo: Photo): Issue | undefined => photoIndex?.issuesByPhotoId.get(photo.id)?.[0];
+  const earlierPhotos = shots
+    .slice(-1 - MAX_SUGGESTED_PHOTO_COUNT, -1)
+    .filter((photo) => !findIssue(photo) && photo.location_label === lastPhoto?.location_label)
+    .reverse();
+  const isSaving = capture.pendingCount > 0;
 
   async function takePhoto(): Promise<void> {
     const photoId = await capture.takePhoto({
@@ -57,35 +64,31 @@ function CameraContent(): ReactNode {
     if (photoId) setShotIds((ids) => [...ids, photoId]);
   }
 
-  const controls = (
-    <>
-      <ShotChips lastPhoto={lastPhoto} />
-      {issue && (
-        <View style={styles.issueChip}>
-          <OverlayChip
-            icon={linking.isOn ? Flag : Plus}
-            trailingIcon={linking.isOn ? X : undefined}
-            label={linking.isOn ? `Adding to issue #${issue.number}` : `Add more to issue #${issue.number}`}
-            isOn={linking.isOn}
-            onPress={() => setLinking({ ...linking, isOn: !linking.isOn })}
-          />
-        </View>
-      )}
-    </>
+  const issueChip = issue && (
+    <IssueLinkChip
+      issue={issue}
+      unlinkedPhoto={lastPhoto && !hasLastShotFailed && !findIssue(lastPhoto) ? lastPhoto : undefined}
+      isSaving={isSaving}
+      isLinking={linking.isOn}
+      onLinkingChange={(isOn) => setLinking({ ...linking, isOn })}
+    />
   );
   return (
     <Screen>
       <CameraHeader capture={capture} />
-      <Viewfinder capture={capture} controls={controls} />
+      <Viewfinder capture={capture} topControls={<ShotChips lastPhoto={lastPhoto} />} bottomControl={issueChip} />
       <View style={[styles.panel, { paddingBottom: Math.max(12, insets.bottom) }]}>
         <LastShotActions
           photo={lastPhoto}
+          earlierPhotos={earlierPhotos}
           hasFailed={hasLastShotFailed}
-          isSaving={capture.pendingCount > 0}
+          isSaving={isSaving}
           onIssueCreated={(issueId) => setLinking({ issueId, isOn: false })}
         />
         <View style={styles.shutterRow}>
-          <View style={styles.side}>{lastPhoto && <LastShotButton photo={lastPhoto} shotCount={shots.length} />}</View>
+          <View style={styles.side}>
+            {lastPhoto && <LastShotButton photo={lastPhoto} issue={findIssue(lastPhoto)} shotCount={shots.length} />}
+          </View>
           <ShutterButton onPress={() => void takePhoto()} />
           <View style={styles.side}>
             <Touchable hitSlop={14} onPress={goBack} style={styles.done}>

@@ -2,7 +2,6 @@ import { formatByteCount } from '@site-inspection/domain/format-text';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../services/context';
 import { Banner } from '../../ui/banner';
 import { LOW_STORAGE_BYTES } from '../photos/low-storage';
@@ -20,9 +19,6 @@ export function CaptureNotices({ capture }: { capture: Capture }): ReactNode {
     () => void files.getFreeByteCount().then(setFreeByteCount, monitoring.reportError),
     [files, monitoring, pendingCount, isActive],
   );
-  useEffect(() => {
-    if (failedCount > 0) AccessibilityInfo.announceForAccessibility('Photo not saved');
-  }, [failedCount]);
 
   if (failedCount > 0) {
     return (

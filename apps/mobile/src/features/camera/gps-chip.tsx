@@ -1,4 +1,4 @@
-import { type ColorName } from '@site-inspection/design/tokens';
+import type { ColorName } from '@site-inspection/design/tokens';
 import { SECOND_MS } from '@site-inspection/domain/clock';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -53,23 +53,23 @@ export function GpsChip({ location }: { location: CaptureLocation }): ReactNode 
   const settings = useAction(useServices().openSettings);
   const now = useCurrentTime(SECOND_MS);
   const [startTime] = useState(now);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fix = useStore(location.readings, (readings) => readings.fix);
   const position = getCapturePosition({ fix, heading: null }, now);
   const status = location.isDenied ? DENIED_STATUS : getGpsStatus(position, now - startTime);
   return (
     <>
-      <Touchable hitSlop={6} onPress={() => setIsExplaining(true)} style={styles.chip}>
+      <Touchable hitSlop={6} onPress={() => setIsSheetOpen(true)} style={styles.chip}>
         <Icon icon={status.icon} size={16} color={status.color} />
         <Text weight={600} isTabular numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
           {status.label}
         </Text>
       </Touchable>
-      {isExplaining && (
+      {isSheetOpen && (
         <Sheet
           title={status.label}
           message={status.explanation}
-          onClose={() => setIsExplaining(false)}
+          onClose={() => setIsSheetOpen(false)}
           footer={location.isDenied && <Button label="Open settings" onPress={settings.run} />}
         />
       )}

@@ -21,6 +21,8 @@ const MIN_WIDTH_FOR_ICONS = 380;
 
 interface LastShotActionsProps {
   photo?: Photo;
+  /** The shots before `photo` that a new issue offers to link too. */
+  earlierPhotos: readonly Photo[];
   isSaving: boolean;
   /** A shot after `photo` failed. */
   hasFailed: boolean;
@@ -28,7 +30,13 @@ interface LastShotActionsProps {
 }
 
 /** Caption, Draw and Issue for the last shot. They are disabled while a newer shot is being saved. */
-export function LastShotActions({ photo, isSaving, hasFailed, onIssueCreated }: LastShotActionsProps): ReactNode {
+export function LastShotActions({
+  photo,
+  earlierPhotos,
+  isSaving,
+  hasFailed,
+  onIssueCreated,
+}: LastShotActionsProps): ReactNode {
   const styles = useStyles();
   const { projectPath } = useProject();
   const [openSheet, setOpenSheet] = useState<'caption' | 'issue' | null>(null);
@@ -46,7 +54,7 @@ export function LastShotActions({ photo, isSaving, hasFailed, onIssueCreated }: 
   }
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.status}>
+      <View style={styles.status}>
         {!isSaving && <Icon icon={Check} size={16} color="success" />}
         <Text
           weight={600}
@@ -76,6 +84,7 @@ export function LastShotActions({ photo, isSaving, hasFailed, onIssueCreated }: 
         <NewIssueSheet
           position={getPhotoPosition(photo)}
           photos={[photo]}
+          suggestedPhotos={earlierPhotos}
           onCreated={onIssueCreated}
           onClose={closeSheet}
         />

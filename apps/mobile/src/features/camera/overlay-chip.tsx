@@ -13,6 +13,7 @@ interface OverlayChipProps {
   trailingIcon?: IconComponent;
   /** Makes the chip a switch. */
   isOn?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +24,7 @@ export function OverlayChip({
   icon,
   trailingIcon,
   isOn,
+  isDisabled = false,
   onPress,
 }: OverlayChipProps): ReactNode {
   const styles = useStyles();
@@ -32,9 +34,10 @@ export function OverlayChip({
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       aria-label={accessibilityLabel ?? label}
+      disabled={isDisabled}
       hitSlop={{ top: 6, bottom: 6, left: 4, right: 4 }}
       onPress={onPress}
-      style={[styles.chip, isOn && styles.activeChip]}
+      style={[styles.chip, isOn && styles.activeChip, isDisabled && styles.disabled]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}
       <Text
@@ -58,5 +61,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: OVERLAY_COLORS.label,
   },
   activeChip: { backgroundColor: colors.accent },
+  disabled: { opacity: 0.45 },
   label: { flexShrink: 1, fontSize: 14 },
 }));

@@ -62,4 +62,7 @@ export function ShotChips({ lastPhoto }: { lastPhoto?: Photo }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, phase: { maxWidth: '52%' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
+  phase: { maxWidth: '52%' },
+});

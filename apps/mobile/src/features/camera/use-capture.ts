@@ -5,6 +5,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import pLimit from 'p-limit';
 import { useCallback, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { CaptureMetadata } from '../../exif/capture-metadata';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/context';
@@ -12,6 +13,7 @@ import type { ImageFile } from '../../services/images';
 import type { RecordChange } from '../../sync/record-change';
 import { classifyFailure } from '../../sync/workspace-state';
 import { useProject } from '../projects/project-context';
+import { useKeepAwake } from '../shell/use-keep-awake';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { getCapturePosition } from './capture-position';
 import { type CaptureLocation, useCaptureLocation } from './use-capture-location';
@@ -50,13 +52,14 @@ export function useCapture(): Capture {
   const [failedCount, setFailedCount] = useState(0);
   const isActive = useIsFocused() || pendingCount > 0;
   const location = useCaptureLocation(isActive);
-  const isLeaving = useRef(false);
+  const isClosePending = useRef(false);
+  useKeepAwake(isActive);
 
   usePreventRemove(pendingCount > 0, ({ data }) => {
-    if (isLeaving.current) return;
-    isLeaving.current = true;
+    if (isClosePending.current) return;
+    isClosePending.current = true;
     void Promise.all(pendingShots.current).then((photoIds) => {
-      isLeaving.current = false;
+      isClosePending.current = false;
       // The screen stays for the notice of a failed shot, and for a shot that was taken meanwhile.
       if (!photoIds.includes(null) && pendingShots.current.size === 0) navigation.dispatch(data.action);
     });
@@ -77,10 +80,12 @@ export function useCapture(): Capture {
         fields: { project_id: project.id, ...fields, ...time, ...position, width, height },
         relatedChanges: buildRelatedChanges?.(id),
       });
+      AccessibilityInfo.announceForAccessibility('Photo saved');
       return id;
     } catch (error) {
       classifyFailure(client, error);
       playHaptic('error');
+      AccessibilityInfo.announceForAccessibility('Photo not saved');
       setFailedCount((count) => count + 1);
       return null;
     }

@@ -10,34 +10,45 @@ import { usePreference } from '../auth/account-context';
 import { clampNumber } from '../photos/clamp-number';
 import { CaptureNotices } from './capture-notices';
 import { FLASH_PREFERENCE } from './flash-preference';
-import { OverlayChip } from './overlay-chip';
 import type { Capture } from './use-capture';
+import { ZoomButton } from './zoom-button';
 
 const ASPECT_RATIO = 3 / 4;
-const ZOOM_STEPS = [2, 4];
-const MAX_ZOOM_FACTOR = 8;
+/** A pinch of this scale covers the whole zoom range. */
+const FULL_RANGE_PINCH_SCALE = 8;
 
 interface ViewfinderProps {
   capture: Capture;
-  /** Controls along the top edge. */
-  controls?: ReactNode;
+  topControls: ReactNode;
+  /** Beside the zoom button, within reach of the thumb. */
+  bottomControl?: ReactNode;
+  /** `children` hide the live picture, so there is no zoom button. */
+  isCovered?: boolean;
   /** Laid over exactly the camera's picture. */
   children?: ReactNode;
 }
 
 /** The live picture with zoom and the capture's notices. It shrinks when its parent column is too short. */
-export function Viewfinder({ capture, controls, children }: ViewfinderProps): ReactNode {
+export function Viewfinder({
+  capture,
+  topControls,
+  bottomControl,
+  isCovered = false,
+  children,
+}: ViewfinderProps): ReactNode {
   const styles = useStyles();
   const { camera } = useServices();
   const { width } = useWindowDimensions();
   const [flash] = usePreference(FLASH_PREFERENCE);
-  const [zoomFactor, setZoomFactor] = useState(1);
+  const [zoom, setZoom] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const { attachCamera, isActive } = capture;
-  const zoomLabel = `${Number(zoomFactor.toFixed(1))}×`;
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => setZoomFactor((factor) => clampNumber(factor * scaleChange, 1, MAX_ZOOM_FACTOR)));
+    .onChange(({ scaleChange }) => {
+      const zoomChange = Math.log(scaleChange) / Math.log(FULL_RANGE_PINCH_SCALE);
+      setZoom((previousZoom) => clampNumber(previousZoom + zoomChange, 0, 1));
+    });
 
   const areaStyle = [styles.area, { height: width / ASPECT_RATIO }];
   if (hasFailed) {
@@ -57,28 +68,21 @@ export function Viewfinder({ capture, controls, children }: ViewfinderProps): Re
   }
   return (
     <View style={areaStyle}>
+      {capture.location.headingSensor}
       <GestureDetector gesture={pinchGesture}>
         <View style={styles.picture}>
           {isActive && (
-            <camera.Viewfinder
-              ref={attachCamera}
-              flash={flash}
-              zoomFactor={zoomFactor}
-              onError={() => setHasFailed(true)}
-            />
+            <camera.Viewfinder ref={attachCamera} flash={flash} zoom={zoom} onError={() => setHasFailed(true)} />
           )}
           {children}
         </View>
       </GestureDetector>
       <View style={styles.overlay}>
-        {controls}
+        {topControls}
         <CaptureNotices capture={capture} />
-        <View style={styles.zoom}>
-          <OverlayChip
-            label={zoomLabel}
-            accessibilityLabel={`Zoom: ${zoomLabel}`}
-            onPress={() => setZoomFactor(ZOOM_STEPS.find((step) => step > zoomFactor) ?? 1)}
-          />
+        <View style={styles.bottomRow}>
+          {!isCovered && <ZoomButton zoom={zoom} onChange={setZoom} />}
+          {bottomControl}
         </View>
       </View>
     </View>
@@ -95,5 +99,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   overlay: { ...StyleSheet.absoluteFill, gap: 10, padding: 12, pointerEvents: 'box-none' },
-  zoom: { alignSelf: 'center', marginTop: 'auto' },
+  bottomRow: { flexDirection: 'row', justifyContent: 'center', gap: 12, marginTop: 'auto', pointerEvents: 'box-none' },
 }));

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/icon';
 import { OverlayTag } from '../../ui/tag';
 import { createStyleHook, FLOATING_SHADOW } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/use-layout-size';
+import { clampNumber } from '../photos/clamp-number';
 import { PhotoImage } from '../photos/photo-image';
 
 const ACCESSIBILITY_STEP = 0.25;
@@ -27,14 +28,14 @@ export function ComparisonSlider({ before, after }: ComparisonPair): ReactNode {
 
   function moveDivider({ x }: { x: number }): void {
     'worklet';
-    fraction.set(Math.min(1, Math.max(0, x / width)));
+    fraction.set(clampNumber(x / width, 0, 1));
   }
   // A vertical drag fails this gesture, so that the screen scrolls.
   const panGesture = Gesture.Pan().activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(moveDivider);
   const gesture = Gesture.Race(panGesture, Gesture.Tap().maxDistance(6).onStart(moveDivider));
 
   function stepDivider(step: number): void {
-    const nextFraction = Math.min(1, Math.max(0, announcedFraction + step));
+    const nextFraction = clampNumber(announcedFraction + step, 0, 1);
     fraction.set(nextFraction);
     setAnnouncedFraction(nextFraction);
   }

@@ -5,15 +5,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import type { RecordChange } from '../../sync/record-change';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Icon } from '../../ui/icon';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
-import { createStyleHook } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { Touchable } from '../../ui/touchable';
 import { useAction } from '../../ui/use-action';
+import { ActionToolbar } from '../photos/action-toolbar';
 import { useWorkspace } from '../workspaces/workspace-context';
 import { buildIssueUpdate } from './issue-commands';
 import { AssigneeSheet, DueDateSheet } from './issue-field-sheets';
@@ -21,7 +17,6 @@ import { describeAdvances, listStatusAdvances } from './status-advances';
 
 /** Assigns, dates or advances all of `issues` in one write. */
 export function IssueBulkActions({ issues, onDone }: { issues: readonly Issue[]; onDone: () => void }): ReactNode {
-  const styles = useStyles();
   const { client, role } = useWorkspace();
   const [openSheet, setOpenSheet] = useState<'assignee' | 'due_date' | 'status' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -30,32 +25,25 @@ export function IssueBulkActions({ issues, onDone }: { issues: readonly Issue[];
   async function applyChanges(changes: RecordChange[]): Promise<void> {
     await client.writeChanges(changes);
     onDone();
-    showToast(`${formatCount(changes.length, 'issue')} updated.`);
+    showToast(`${formatCount(changes.length, 'issue')} updated`);
   }
   const update = useAction((fields: UpdateFields<'issues'>) =>
     applyChanges(issues.map((issue) => buildIssueUpdate(issue, fields))),
   );
 
   const actions = [
-    { name: 'assignee', label: 'Assign', icon: UserRound, isDisabled: issues.length === 0 },
-    { name: 'due_date', label: 'Due date', icon: Calendar, isDisabled: issues.length === 0 },
-    { name: 'status', label: 'Next status', icon: CircleArrowRight, isDisabled: advances.length === 0 },
-  ] as const;
+    { label: 'Assign', icon: UserRound, isDisabled: issues.length === 0, onPress: () => setOpenSheet('assignee') },
+    { label: 'Due date', icon: Calendar, isDisabled: issues.length === 0, onPress: () => setOpenSheet('due_date') },
+    {
+      label: 'Next status',
+      icon: CircleArrowRight,
+      isDisabled: advances.length === 0,
+      onPress: () => setOpenSheet('status'),
+    },
+  ];
   return (
-    <View style={styles.bar}>
-      {actions.map(({ name, label, icon, isDisabled }) => (
-        <Touchable
-          key={name}
-          disabled={isDisabled}
-          onPress={() => setOpenSheet(name)}
-          style={[styles.action, isDisabled && styles.disabled]}
-        >
-          <Icon icon={icon} size={22} color="accent" />
-          <Text variant="caption" weight={600} color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+    <>
+      <ActionToolbar isFloating actions={actions} />
       {openSheet === 'assignee' && (
         <AssigneeSheet onSelect={(assignee_id) => update.run({ assignee_id })} onClose={closeSheet} />
       )}
@@ -76,17 +64,6 @@ export function IssueBulkActions({ issues, onDone }: { issues: readonly Issue[];
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.accentSurface,
-  },
-  action: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10 },
-  disabled: { opacity: 0.4 },
-}));

@@ -21,7 +21,6 @@ import { showOnMap } from '../map/focus-request';
 import { buildIssueMarker } from '../map/issue-marker';
 import { MiniMap } from '../map/mini-map';
 import { buildMeasurementShape } from '../measurements/measurement-layout';
-import { useHiddenPhotoIds } from '../photos/photo-deletion';
 import { useProject } from '../projects/project-context';
 import { useProjectContent } from '../projects/use-project-content';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
@@ -50,15 +49,14 @@ function IssueDetail({ issue, content }: { issue: Issue; content: ProjectContent
   const canEdit = usePermission('edit_content');
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const hiddenPhotoIds = useHiddenPhotoIds();
   const [openSheet, setOpenSheet] = useState<IssueSheetName | null>(null);
   const [isPastPhotos, setIsPastPhotos] = useState(false);
   const update = useAction((fields: UpdateFields<'issues'>) => updateIssue(client, issue, fields));
   const { photos, issuePhotos } = content;
-  const linkedPhotos = useMemo(() => {
-    const links = groupLinksByIssue({ issues: [issue], photos, issuePhotos }).get(issue.id) ?? [];
-    return links.filter(({ photo }) => !hiddenPhotoIds.has(photo.id));
-  }, [issue, photos, issuePhotos, hiddenPhotoIds]);
+  const linkedPhotos = useMemo(
+    () => groupLinksByIssue({ issues: [issue], photos, issuePhotos }).get(issue.id) ?? [],
+    [issue, photos, issuePhotos],
+  );
   const measurements = content.measurements
     .filter(({ issue_id }) => issue_id === issue.id)
     .sort((a, b) => a.created_at - b.created_at);

@@ -41,13 +41,13 @@ export function IssueEditSheet({
   async function addComment(body: string): Promise<void> {
     const fields = { project_id: issue.project_id, issue_id: issue.id, body };
     await client.writeChanges([{ table: 'comments', operation: 'create', id: createUuid(), fields }]);
-    showToast('Comment added to the history.');
+    showToast('Comment added to the history');
   }
 
   async function deleteIssue(): Promise<void> {
     await client.writeChanges([{ table: 'issues', operation: 'delete', id: issue.id }]);
     goBack();
-    showToast(`Issue #${issue.number} was deleted.`);
+    showToast(`Issue #${issue.number} deleted`);
   }
 
   function movePin({ lat, lng }: Coordinates): void {

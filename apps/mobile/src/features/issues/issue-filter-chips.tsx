@@ -21,15 +21,23 @@ export function IssueFilterChips({ container: Container, filter, onChange }: Iss
   const [openTitle, setOpenTitle] = useState<string | null>(null);
   const isMineOnly = filter.assigneeIds.length === 1 && filter.assigneeIds[0] === user.id;
   const changeFilter = (changes: Partial<IssueFilter>): void => onChange({ ...filter, ...changes });
-  const sheetProps = { title: openTitle ?? '', onClose: () => setOpenTitle(null) };
+
+  function buildMenu<Value extends string | null>(
+    title: string,
+    options: readonly Option<Value>[],
+    values: readonly Value[],
+    onValuesChange: (values: Value[]) => void,
+  ): { title: string; summary: string | null; sheet: ReactNode } {
+    const sheetProps = { title, options, values, onChange: onValuesChange, onClose: () => setOpenTitle(null) };
+    return { title, summary: summarizeValues(options, values), sheet: <MultiOptionSheet {...sheetProps} /> };
+  }
+
+  const statusMenu = buildMenu('Status', STATUS_OPTIONS, filter.statuses, (statuses) => changeFilter({ statuses }));
   const menus = [
-    {
-      title: 'Status',
-      summary: hasOnlyOpenStatuses(filter) ? 'Still open' : summarizeValues(STATUS_OPTIONS, filter.statuses),
-    },
-    { title: 'Risk', summary: summarizeValues(RISK_OPTIONS, filter.risks) },
-    { title: 'Phase', summary: summarizeValues(phaseOptions, filter.phaseIds) },
-    { title: 'Assignee', summary: summarizeValues(assigneeOptions, filter.assigneeIds) },
+    hasOnlyOpenStatuses(filter) ? { ...statusMenu, summary: 'Still open' } : statusMenu,
+    buildMenu('Risk', RISK_OPTIONS, filter.risks, (risks) => changeFilter({ risks })),
+    buildMenu('Phase', phaseOptions, filter.phaseIds, (phaseIds) => changeFilter({ phaseIds })),
+    buildMenu('Assignee', assigneeOptions, filter.assigneeIds, (assigneeIds) => changeFilter({ assigneeIds })),
   ];
   const chips = [
     ...menus.map(({ title, summary }) => ({
@@ -65,38 +73,7 @@ export function IssueFilterChips({ container: Container, filter, onChange }: Iss
           <Chip key={title} {...chip} />
         ))}
       </Container>
-      {openTitle === 'Status' && (
-        <MultiOptionSheet
-          {...sheetProps}
-          options={STATUS_OPTIONS}
-          values={filter.statuses}
-          onChange={(statuses) => changeFilter({ statuses })}
-        />
-      )}
-      {openTitle === 'Risk' && (
-        <MultiOptionSheet
-          {...sheetProps}
-          options={RISK_OPTIONS}
-          values={filter.risks}
-          onChange={(risks) => changeFilter({ risks })}
-        />
-      )}
-      {openTitle === 'Phase' && (
-        <MultiOptionSheet
-          {...sheetProps}
-          options={phaseOptions}
-          values={filter.phaseIds}
-          onChange={(phaseIds) => changeFilter({ phaseIds })}
-        />
-      )}
-      {openTitle === 'Assignee' && (
-        <MultiOptionSheet
-          {...sheetProps}
-          options={assigneeOptions}
-          values={filter.assigneeIds}
-          onChange={(assigneeIds) => changeFilter({ assigneeIds })}
-        />
-      )}
+      {menus.find(({ title }) => title === openTitle)?.sheet}
     </>
   );
 }

@@ -13,8 +13,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { useRefreshControl } from '../../ui/use-refresh-control';
-import { useStartReinspection } from '../reinspection/use-start-reinspection';
-import { usePermission, useWorkspace } from '../workspaces/workspace-context';
+import { useWorkspace } from '../workspaces/workspace-context';
 import { IssueRow } from './issue-row';
 import { useCoverPhotos } from './use-cover-photos';
 import { useToday } from './use-today';
@@ -28,6 +27,7 @@ interface IssueListProps {
   /** `onOpen` and `onToggle` must keep their identity, or every row renders again. */
   onOpen: (issue: Issue) => void;
   onToggle?: (issue: Issue) => void;
+  onReinspect?: () => void;
   onClearFilters: () => void;
 }
 
@@ -37,12 +37,11 @@ export function IssueList({
   selectedIds,
   onOpen,
   onToggle,
+  onReinspect,
   onClearFilters,
 }: IssueListProps): ReactNode {
   const { client } = useWorkspace();
   const coverPhotos = useCoverPhotos(content);
-  const canEdit = usePermission('edit_content');
-  const startReinspection = useStartReinspection();
   const isFiltered = issues.length < content.issues.length;
   const today = useToday();
   const refreshControl = useRefreshControl(client.syncNow);
@@ -77,13 +76,13 @@ export function IssueList({
           {isFiltered ? `${issues.length} of ${content.issues.length}` : formatCount(issues.length, 'issue')}
         </Text>
         {isFiltered && <TextButton label="Show all" onPress={onClearFilters} />}
-        {canEdit && !selectedIds && (
+        {onReinspect && !selectedIds && (
           <Button
             label="Re-inspect"
             icon={ClipboardCheck}
             variant="plain"
             shape="small"
-            onPress={() => startReinspection(issues)}
+            onPress={onReinspect}
             style={styles.reinspectButton}
           />
         )}

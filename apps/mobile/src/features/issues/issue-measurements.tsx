@@ -38,7 +38,7 @@ export function IssueMeasurements({
           <ListRow
             icon={Plus}
             label="Add a measurement"
-            onPress={() => router.push(`${projectPath}/measure?issueId=${issue.id}`)}
+            onPress={() => router.navigate(`${projectPath}/measure?issueId=${issue.id}`)}
           />
         )}
       </RowGroup>

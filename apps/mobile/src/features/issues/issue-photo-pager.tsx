@@ -24,7 +24,7 @@ export function IssuePhotoPager({ linkedPhotos, markups, height }: IssuePhotoPag
     return (
       <Touchable
         aria-label={`Open photo ${index + 1} of ${linkedPhotos.length}`}
-        onPress={() => router.push(`${projectPath}/photo/${photo.id}?issueId=${issue.id}`)}
+        onPress={() => router.navigate(`${projectPath}/photo/${photo.id}?issueId=${issue.id}`)}
       >
         <MarkedPhoto photo={photo} shapes={shapesByPhotoId.get(photo.id)} size="preview" style={{ width, height }} />
       </Touchable>

@@ -46,7 +46,7 @@ export function IssuePhotos({ issue, linkedPhotos, projectPhotos }: IssuePhotosP
   const { pairs } = pairComparisonPhotos(linkedPhotos);
 
   function openPhoto({ photo_id }: IssuePhoto): void {
-    router.push(`${projectPath}/photo/${photo_id}?issueId=${issue.id}`);
+    router.navigate(`${projectPath}/photo/${photo_id}?issueId=${issue.id}`);
   }
 
   function listActions(link: IssuePhoto): (SheetAction | false)[] {
@@ -100,7 +100,7 @@ export function IssuePhotos({ issue, linkedPhotos, projectPhotos }: IssuePhotosP
             <ListRow
               icon={Camera}
               label="Take the first photo"
-              onPress={() => router.push(`${projectPath}/camera?issueId=${issue.id}`)}
+              onPress={() => router.navigate(`${projectPath}/camera?issueId=${issue.id}`)}
             />
           </RowGroup>
         )}

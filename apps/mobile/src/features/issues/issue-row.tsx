@@ -57,7 +57,7 @@ export const IssueRow = memo(function IssueRow({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={formatIssueName(issue)}
-      accessibilityHint={details.filter(Boolean).join(', ')}
+      accessibilityValue={{ text: details.filter(Boolean).join(', ') }}
       onPress={() => onPress(issue)}
       onLongPress={onLongPress && (() => onLongPress(issue))}
       style={[styles.row, isSelected && styles.selected]}

@@ -7,7 +7,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,7 +56,7 @@ export function IssueTopBar({ issue, isOverPhoto, onOpenSheet }: IssueTopBarProp
             variant={variant}
             icon={Camera}
             label="Take a photo for this issue"
-            onPress={() => router.push(`${projectPath}/camera?issueId=${issue.id}`)}
+            onPress={() => router.navigate(`${projectPath}/camera?issueId=${issue.id}`)}
           />
         )}
         <IconButton variant={variant} icon={Ellipsis} label="More" onPress={() => setIsMenuOpen(true)} />

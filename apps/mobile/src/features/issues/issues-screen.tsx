@@ -24,6 +24,7 @@ import { usePreference } from '../auth/account-context';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
 import { useProjectContent } from '../projects/use-project-content';
+import { useStartReinspection } from '../reinspection/use-start-reinspection';
 import { usePermission } from '../workspaces/workspace-context';
 import { IssueBulkActions } from './issue-bulk-actions';
 import { EMPTY_ISSUE_FILTER, filterIssues, type IssueFilter } from './issue-filter';
@@ -62,12 +63,22 @@ export function IssuesScreen(): ReactNode {
   const issues = useIssueSearch(filteredIssues, useDeferredValue(query ?? ''));
   const selection = useIssueSelection(issues);
   const shareCsv = useShareIssueCsv();
-  const openIssue = useCallback(({ id }: { id: string }) => router.push(`${projectPath}/issue/${id}`), [projectPath]);
+  const startReinspection = useStartReinspection();
+  const openIssue = useCallback(
+    ({ id }: { id: string }) => router.navigate(`${projectPath}/issue/${id}`),
+    [projectPath],
+  );
 
   function showList(listFilter: IssueFilter): void {
     setFilter(listFilter);
     setQuery(null);
     setView('list');
+  }
+
+  /** A closed issue needs no second visit, unless the user has listed it on purpose. */
+  function reinspectIssues(): void {
+    const unclosedIssues = issues.filter(({ status }) => status !== 'closed');
+    startReinspection(filter.statuses.includes('closed') || unclosedIssues.length === 0 ? issues : unclosedIssues);
   }
 
   const hasListedIssues = view === 'list' && issues.length > 0;
@@ -140,6 +151,7 @@ export function IssuesScreen(): ReactNode {
           selectedIds={selection.selectedIds}
           onOpen={openIssue}
           onToggle={canEdit ? selection.toggleIssue : undefined}
+          onReinspect={canEdit ? reinspectIssues : undefined}
           onClearFilters={() => showList(EMPTY_ISSUE_FILTER)}
         />
         {selection.selectedIds && (
@@ -168,7 +180,7 @@ export function IssuesScreen(): ReactNode {
       {openSheet === 'new' && (
         <NewIssueSheet
           position={null}
-          onCreated={(id) => showToast('Issue saved.', { label: 'Open', onPress: () => openIssue({ id }) })}
+          onCreated={(id) => showToast('Issue saved', { label: 'Open', onPress: () => openIssue({ id }) })}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import type { Coordinates } from '@site-inspection/domain/fields';
-import { formatCoordinates, formatCount } from '@site-inspection/domain/format-text';
+import { formatCoordinates } from '@site-inspection/domain/format-text';
 import { issueSchema } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
-import Images from 'lucide-react-native/icons/images';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useReducer, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -17,11 +16,13 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { useAction } from '../../ui/use-action';
+import { toggleSelection } from '../photos/photo-selection';
 import { useProject } from '../projects/project-context';
 import { useFieldDefaults } from '../projects/use-field-defaults';
 import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { createIssue } from './issue-commands';
 import { IssueFieldRows } from './issue-field-rows';
+import { NewIssuePhotos } from './new-issue-photos';
 import { NewPinSheet } from './new-pin-sheet';
 import { RiskPicker } from './risk-picker';
 import { listTitleSuggestions } from './title-suggestions';
@@ -42,6 +43,8 @@ interface NewIssueSheetProps {
   position: Coordinates | null;
   /** They are linked to the issue. The first one supplies its phase and location label. */
   photos?: readonly Photo[];
+  /** They are linked only if the user selects them. */
+  suggestedPhotos?: readonly Photo[];
   /** Called after `onClose`. */
   onCreated: (issueId: string) => void;
   onClose: () => void;
@@ -50,6 +53,7 @@ interface NewIssueSheetProps {
 export function NewIssueSheet({
   position: initialPosition,
   photos = [],
+  suggestedPhotos = [],
   onCreated,
   onClose,
 }: NewIssueSheetProps): ReactNode {
@@ -73,15 +77,17 @@ export function NewIssueSheet({
     },
   });
   const values = useWatch({ control, compute: (formValues: IssueForm) => formValues });
+  const offeredPhotos = [...photos, ...suggestedPhotos];
+  const [selectedPhotoIds, togglePhotos] = useReducer(toggleSelection, new Set(photos.map(({ id }) => id)));
   const [position, setPosition] = useState(initialPosition);
-  const [isPlacing, setIsPlacing] = useState(initialPosition === null);
+  const [isPinSheetOpen, setIsPinSheetOpen] = useState(initialPosition === null);
 
   async function saveIssue(fields: IssueForm): Promise<void> {
-    if (!position) return setIsPlacing(true);
+    if (!position) return setIsPinSheetOpen(true);
     const issueId = await createIssue(
       client,
       { ...fields, project_id: project.id, lat: position.lat, lng: position.lng },
-      photos,
+      offeredPhotos.filter(({ id }) => selectedPhotoIds.has(id)),
     );
     // The phase and location of an old photo say nothing about where the user is now.
     const siteDefaults = photos.length === 0 && { phase_id: fields.phase_id, location_label: fields.location_label };
@@ -92,9 +98,9 @@ export function NewIssueSheet({
   }
   const saving = useAction(() => handleSubmit(saveIssue)(), { errorDisplay: 'inline' });
 
-  function placePin(pinPosition: Coordinates): void {
+  function confirmPin(pinPosition: Coordinates): void {
     setPosition(pinPosition);
-    setIsPlacing(false);
+    setIsPinSheetOpen(false);
   }
 
   const footer = (
@@ -105,12 +111,15 @@ export function NewIssueSheet({
   );
   return (
     <Sheet title="New issue" hasUnsavedInput={formState.isDirty} onClose={onClose} footer={footer}>
+      {offeredPhotos.length > 0 && (
+        <NewIssuePhotos photos={offeredPhotos} selectedIds={selectedPhotoIds} onToggle={togglePhotos} />
+      )}
       <View>
         <FormField control={control} name="title" label="Title" placeholder="What’s wrong?" returnKeyType="done" />
         <View style={styles.suggestions}>
           <ChipRow>
             {recentIssues &&
-              listTitleSuggestions(recentIssues).map((title) => (
+              listTitleSuggestions(recentIssues, values.title).map((title) => (
                 <Chip
                   key={title}
                   label={title}
@@ -127,17 +136,16 @@ export function NewIssueSheet({
           icon={LocateFixed}
           label="Pin"
           value={position ? formatCoordinates(position) : 'Not placed'}
-          onPress={() => setIsPlacing(true)}
+          onPress={() => setIsPinSheetOpen(true)}
         />
-        {photos.length > 0 && <ListRow icon={Images} label="Linked" value={formatCount(photos.length, 'photo')} />}
       </IssueFieldRows>
       <FormField control={control} name="description" label="Description" placeholder="Optional" multiline />
-      {isPlacing && recentIssues && (
+      {isPinSheetOpen && recentIssues && (
         <NewPinSheet
           position={position}
           previousIssue={recentIssues[0]}
-          onConfirm={placePin}
-          onClose={position ? () => setIsPlacing(false) : onClose}
+          onConfirm={confirmPin}
+          onClose={position ? () => setIsPinSheetOpen(false) : onClose}
         />
       )}
     </Sheet>

@@ -16,6 +16,10 @@ export function buildLinkChange(fields: LinkFields): RecordChange {
   };
 }
 
+export function buildUnlinkChange(issueId: string, photoId: string): RecordChange {
+  return { table: 'issue_photos', operation: 'delete', id: deriveIssuePhotoId(issueId, photoId) };
+}
+
 /** Returns the changes that turn the links of `issue` to `previousIds` into links to `photoIds`. */
 export function listLinkChanges(
   issue: Issue,
@@ -26,10 +30,6 @@ export function listLinkChanges(
   const removedIds = previousIds.filter((id) => !photoIds.includes(id));
   return [
     ...addedIds.map((photo_id) => buildLinkChange({ project_id: issue.project_id, issue_id: issue.id, photo_id })),
-    ...removedIds.map((id): RecordChange => ({
-      table: 'issue_photos',
-      operation: 'delete',
-      id: deriveIssuePhotoId(issue.id, id),
-    })),
+    ...removedIds.map((photoId) => buildUnlinkChange(issue.id, photoId)),
   ];
 }

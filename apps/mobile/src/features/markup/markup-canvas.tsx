@@ -26,7 +26,7 @@ export function MarkupCanvas({ editor, imageUri, imageSize, frame, onEditText }:
   const image = fitImage(imageSize, frame, 'contain');
   const bounds = { frame, image };
   const { zoom, pinchGesture } = usePinchZoom(bounds);
-  const { restingPicture, activePicture, showActiveShape } = useShapePictures(
+  const { inactivePicture, activePicture, showActiveShape } = useShapePictures(
     editor.shapes,
     editor.selectedShape,
     image,
@@ -47,7 +47,7 @@ export function MarkupCanvas({ editor, imageUri, imageSize, frame, onEditText }:
         <Canvas style={styles.canvas}>
           <Group transform={transform}>
             <Image image={skiaImage} x={0} y={0} width={image.width} height={image.height} fit="fill" />
-            <Picture picture={restingPicture} />
+            <Picture picture={inactivePicture} />
             <Picture picture={activePicture} />
           </Group>
         </Canvas>

@@ -24,20 +24,20 @@ import { SHAPE_LIMIT_MESSAGE } from './use-markup-editor';
 export function MarkupHeader({ photo, history }: { photo: Photo; history: EditHistory }): ReactNode {
   const { playHaptic } = useServices();
   const { client } = useWorkspace();
-  const [step, setStep] = useState<'editing' | 'confirming' | 'leaving'>('editing');
+  const [step, setStep] = useState<'editing' | 'confirming' | 'closing'>('editing');
   const navigation = useNavigation();
   // It is on from the start, because turning it on at the first stroke would render every parent navigator.
-  usePreventRemove(step !== 'leaving', ({ data }) => {
+  usePreventRemove(step !== 'closing', ({ data }) => {
     if (hasChanges(history.edit)) setStep('confirming');
     else navigation.dispatch(data.action);
   });
   useEffect(() => {
-    if (step === 'leaving') goBack();
+    if (step === 'closing') goBack();
   }, [step]);
 
-  function leaveEditor(): void {
+  function closeEditor(): void {
     history.clearHistory();
-    setStep('leaving');
+    setStep('closing');
   }
 
   async function saveMarkup(): Promise<void> {
@@ -46,7 +46,7 @@ export function MarkupHeader({ photo, history }: { photo: Photo; history: EditHi
       await client.writeChanges([{ table: 'markups', operation: 'create', id: deriveMarkupId(photo.id), fields }]);
       playHaptic('success');
     }
-    leaveEditor();
+    closeEditor();
   }
   // A teammate's new shapes can put the drawing over the limit.
   const saving = useAction(saveMarkup, { messages: { invalid_input: SHAPE_LIMIT_MESSAGE } });
@@ -63,7 +63,7 @@ export function MarkupHeader({ photo, history }: { photo: Photo; history: EditHi
         <IconButton icon={Redo} label="Redo" isDisabled={!history.canRedo} onPress={history.redoEdit} />
       </View>
       <Button label="Save" shape="small" onPress={saving.run} />
-      {step === 'confirming' && <DiscardSheet onDiscard={leaveEditor} onClose={() => setStep('editing')} />}
+      {step === 'confirming' && <DiscardSheet onDiscard={closeEditor} onClose={() => setStep('editing')} />}
     </View>
   );
 }

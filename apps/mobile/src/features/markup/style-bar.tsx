@@ -18,32 +18,20 @@ export function StyleBar({ value, onChange }: StyleBarProps): ReactNode {
   const styles = useStyles();
   const [isWidthShown, setIsWidthShown] = useState(false);
   const colorOptions = MARKUP_COLORS.map(({ name, color }) => (
-    <Touchable
-      key={name}
-      role="radio"
-      aria-label={name}
-      aria-checked={color === value.color}
-      onPress={() => onChange({ color })}
-      style={styles.option}
-    >
-      <View style={[styles.ring, color === value.color && styles.selected]}>
-        <View style={[styles.swatch, { backgroundColor: color }]} />
-      </View>
-    </Touchable>
+    <StyleOption key={name} name={name} isSelected={color === value.color} onPress={() => onChange({ color })}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+    </StyleOption>
   ));
   const widthOptions = STROKE_WIDTHS.map(({ name, stroke }) => (
-    <Touchable
+    <StyleOption
       key={name}
-      role="radio"
-      aria-label={name}
-      aria-checked={stroke === value.stroke}
+      name={name}
+      isWide
+      isSelected={stroke === value.stroke}
       onPress={() => onChange({ stroke })}
-      style={styles.option}
     >
-      <View style={[styles.ring, styles.wideRing, stroke === value.stroke && styles.selected]}>
-        <View style={[styles.line, { height: stroke * 0.6 }]} />
-      </View>
-    </Touchable>
+      <View style={[styles.line, { height: stroke * 0.6 }]} />
+    </StyleOption>
   ));
   return (
     <View style={styles.bar}>
@@ -56,6 +44,23 @@ export function StyleBar({ value, onChange }: StyleBarProps): ReactNode {
         onPress={() => setIsWidthShown(!isWidthShown)}
       />
     </View>
+  );
+}
+
+interface StyleOptionProps {
+  name: string;
+  isSelected: boolean;
+  isWide?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function StyleOption({ name, isSelected, isWide = false, onPress, children }: StyleOptionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable role="radio" aria-label={name} aria-checked={isSelected} onPress={onPress} style={styles.option}>
+      <View style={[styles.ring, isWide && styles.wideRing, isSelected && styles.selected]}>{children}</View>
+    </Touchable>
   );
 }
 

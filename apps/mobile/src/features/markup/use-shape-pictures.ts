@@ -13,7 +13,7 @@ const SELECTION_PADDING = 10;
 
 interface ShapePictures {
   /** Every shape except the selected one. */
-  restingPicture: SharedValue<SkPicture>;
+  inactivePicture: SharedValue<SkPicture>;
   /** The selected shape, or the one under the finger. */
   activePicture: SharedValue<SkPicture>;
   /** Replaces `activePicture` with no React render. */
@@ -27,7 +27,7 @@ export function useShapePictures(
 ): ShapePictures {
   const fonts = useLabelFonts();
   const [emptyPicture] = useState(() => createPicture(() => undefined));
-  const restingPicture = useSharedValue(emptyPicture);
+  const inactivePicture = useSharedValue(emptyPicture);
   const activePicture = useSharedValue(emptyPicture);
 
   const showActiveShape = useCallback(
@@ -43,12 +43,12 @@ export function useShapePictures(
   );
 
   useEffect(() => {
-    const restingShapes = shapes.filter((shape) => shape !== selectedShape);
-    restingPicture.set(createPicture((canvas) => drawShapes(canvas, restingShapes, { width, height }, fonts)));
+    const inactiveShapes = shapes.filter((shape) => shape !== selectedShape);
+    inactivePicture.set(createPicture((canvas) => drawShapes(canvas, inactiveShapes, { width, height }, fonts)));
     showActiveShape(selectedShape);
-  }, [restingPicture, showActiveShape, shapes, selectedShape, width, height, fonts]);
+  }, [inactivePicture, showActiveShape, shapes, selectedShape, width, height, fonts]);
 
-  return { restingPicture, activePicture, showActiveShape };
+  return { inactivePicture, activePicture, showActiveShape };
 }
 
 /** White dashes on a dark line, which show on any photo. */

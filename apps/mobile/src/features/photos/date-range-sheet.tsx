@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { Chip, ChipGroup } from '../../ui/chip';

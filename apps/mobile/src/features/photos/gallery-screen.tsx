@@ -16,10 +16,11 @@ import { SelectionHeader } from '../../ui/selection-header';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { useProject } from '../projects/project-context';
 import { ProjectHeader } from '../projects/project-header';
+import { useFieldDefaults } from '../projects/use-field-defaults';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { GalleryChips } from './gallery-chips';
 import { GalleryEmptyState } from './gallery-empty-state';
-import { filterPhotos, type GalleryFilter } from './gallery-filter';
+import { filterPhotos, type GalleryFilter, NO_PHASE_ID } from './gallery-filter';
 import { PhotoGrid, PhotoGridSkeleton } from './photo-grid';
 import { areAllSelected, toggleSelection } from './photo-selection';
 import { SelectionActions } from './selection-actions';
@@ -31,6 +32,7 @@ export function GalleryScreen(): ReactNode {
   const { projectPath } = useProject();
   const canEdit = usePermission('edit_content');
   const refreshControl = useRefreshControl(useWorkspace().client.syncNow);
+  const [defaults] = useFieldDefaults();
   const photoIndex = usePhotoIndex();
   const allPhotos = photoIndex?.photos;
   const hasPhotos = allPhotos !== undefined && allPhotos.length > 0;
@@ -41,7 +43,12 @@ export function GalleryScreen(): ReactNode {
   const selectedPhotos = selectedIds ? photos.filter(({ id }) => selectedIds.has(id)) : [];
   const { startImport, progressCard } = usePhotoImport(filter);
 
-  const openCamera = (): void => router.navigate(`${projectPath}/camera`);
+  /** Clears each filter that could hide the new photos. */
+  function openCamera(): void {
+    setFilter(filter.phaseId === (defaults.phase_id ?? NO_PHASE_ID) ? { phaseId: filter.phaseId } : {});
+    router.navigate(`${projectPath}/camera`);
+  }
+
   const endSelection = useCallback(() => setSelectedIds(null), []);
   const openPhoto = useCallback(
     (photo: Photo) => {

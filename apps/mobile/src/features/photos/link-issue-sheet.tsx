@@ -39,7 +39,7 @@ export function LinkIssueSheet({ photos, onLinked, onClose }: LinkIssueSheetProp
         <NewIssueSheet
           position={photos.map(getPhotoPosition).find((position) => position !== null) ?? null}
           photos={photos}
-          onCreated={() => finishLinking('Issue created')}
+          onCreated={() => finishLinking('Issue saved')}
           onClose={() => setIsCreating(false)}
         />
       )}

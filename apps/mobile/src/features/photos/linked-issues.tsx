@@ -1,4 +1,3 @@
-import { deriveIssuePhotoId } from '@site-inspection/domain/derived-ids';
 import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
@@ -12,6 +11,7 @@ import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { IssuePin } from '../issues/issue-pin';
 import { formatIssueName } from '../issues/issue-text';
+import { buildUnlinkChange } from '../issues/photo-links';
 import { useProject } from '../projects/project-context';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 
@@ -20,12 +20,6 @@ export function LinkedIssues({ photo, issues }: { photo: Photo; issues: readonly
   const { projectPath } = useProject();
   const canEdit = usePermission('edit_content');
   const [issueToUnlink, setIssueToUnlink] = useState<Issue | null>(null);
-
-  function unlinkIssue(issue: Issue): Promise<void> {
-    return client.writeChanges([
-      { table: 'issue_photos', operation: 'delete', id: deriveIssuePhotoId(issue.id, photo.id) },
-    ]);
-  }
 
   return (
     <Section title="Linked issues">
@@ -56,7 +50,7 @@ export function LinkedIssues({ photo, issues }: { photo: Photo; issues: readonly
           title={`Unlink from ${formatIssueName(issueToUnlink)}?`}
           message="The photo stays in the gallery."
           confirmLabel="Unlink"
-          onConfirm={() => unlinkIssue(issueToUnlink)}
+          onConfirm={() => client.writeChanges([buildUnlinkChange(issueToUnlink.id, photo.id)])}
           onClose={() => setIssueToUnlink(null)}
         />
       )}

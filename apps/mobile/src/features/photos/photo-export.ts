@@ -34,7 +34,8 @@ async function getLargestFileUri({ media }: WorkspaceClient, photo: Photo): Prom
   try {
     return await media.getPhotoUri(photo, 'original');
   } catch (error) {
-    if (getErrorCode(error) !== 'network_unavailable') throw error;
+    const errorCode = getErrorCode(error);
+    if (errorCode !== 'network_unavailable' && errorCode !== 'service_unavailable') throw error;
     return media.getPhotoUri(photo, 'preview');
   }
 }

@@ -26,7 +26,7 @@ export function PhotoPager({ photos, shapesByPhotoId, frame, ...options }: Photo
   const image = fitImage(photos[index] ?? frame, frame, 'contain');
   const { gesture, zoom, pagePosition } = usePagerGesture({ frame, image }, { ...options, pageCount: photos.length });
 
-  function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
+  function stepPage({ nativeEvent }: AccessibilityActionEvent): void {
     onIndexChange(clampNumber(index + (nativeEvent.actionName === 'increment' ? 1 : -1), 0, photos.length - 1));
   }
 
@@ -54,7 +54,7 @@ export function PhotoPager({ photos, shapesByPhotoId, frame, ...options }: Photo
         accessibilityRole="adjustable"
         aria-valuetext={`Photo ${index + 1} of ${photos.length}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={turnPage}
+        onAccessibilityAction={stepPage}
         style={[styles.frame, frame]}
       >
         {[index - 1, index, index + 1].map(renderPage)}

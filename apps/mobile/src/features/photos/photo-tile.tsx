@@ -1,19 +1,18 @@
-import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import { RADII } from '@site-inspection/design/tokens';
 import { formatCaptureTime } from '@site-inspection/domain/dates';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';
-import Check from 'lucide-react-native/icons/check';
 import Import from 'lucide-react-native/icons/import';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/icon';
 import { OverlayTag, Tag } from '../../ui/tag';
 import { createStyleHook } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { IssuePin } from '../issues/issue-pin';
 import { PhotoImage } from './photo-image';
+import { SelectionMark } from './selection-mark';
 import { useUploadBadge } from './use-upload-badge';
 
 interface PhotoTileProps {
@@ -40,6 +39,7 @@ export const PhotoTile = memo(function PhotoTile({
   const details = [
     'Photo',
     photo.caption,
+    photo.location_label,
     formatCaptureTime(photo),
     issue && `Issue ${issue.number}`,
     hasMarkup && 'Marked up',
@@ -60,8 +60,8 @@ export const PhotoTile = memo(function PhotoTile({
       <View style={styles.topBadges}>
         {issue && <IssuePin risk={issue.risk} number={issue.number} width={32} />}
         {isSelecting && (
-          <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon icon={Check} size={16} color="onAccent" />}
+          <View style={styles.mark}>
+            <SelectionMark isSelected={isSelected} />
           </View>
         )}
       </View>
@@ -83,19 +83,7 @@ const useStyles = createStyleHook((colors) => ({
   image: { ...StyleSheet.absoluteFill },
   selectedImage: { borderRadius: RADII.field, transform: [{ scale: 0.86 }] },
   topBadges: { flexDirection: 'row', padding: 4 },
-  checkbox: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    margin: 2,
-    marginLeft: 'auto',
-    borderWidth: 2,
-    borderColor: OVERLAY_COLORS.text,
-    borderRadius: RADII.pill,
-    backgroundColor: OVERLAY_COLORS.scrim,
-  },
-  checked: { backgroundColor: colors.accent },
+  mark: { margin: 2, marginLeft: 'auto' },
   bottomBadges: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 3, padding: 6 },
   icons: { flexDirection: 'row', gap: 3 },
   trailing: { marginLeft: 'auto' },

@@ -16,8 +16,8 @@ import { useLayoutSize } from '../../ui/use-layout-size';
 import { getPhaseName } from '../projects/phase-sheet';
 import { useProject } from '../projects/project-context';
 import { PhotoActions } from './photo-actions';
-import { PhotoFacts } from './photo-facts';
 import { PhotoPager } from './photo-pager';
+import { PhotoProperties } from './photo-properties';
 import type { PhotoIndex } from './use-photo-index';
 
 /** Leaves the caption, the time and the position visible below the picture. */
@@ -87,11 +87,11 @@ export function PhotoViewer({ photo, photos, photoIndex, onIndexChange, onDelete
           onZoomChange={(isNowZoomed) => setZoomedPhotoId(isNowZoomed ? photo.id : null)}
           onTap={toggleExpansion}
         />
-        {!isExpanded && <PhotoFacts photo={photo} issues={photoIndex.issuesByPhotoId.get(photo.id)} />}
+        {!isExpanded && <PhotoProperties photo={photo} issues={photoIndex.issuesByPhotoId.get(photo.id)} />}
       </ScrollView>
       <PhotoActions
         photos={[photo]}
-        editAction={{ label: 'Draw', icon: PenLine, onPress: openMarkup }}
+        editActions={[{ label: 'Draw', icon: PenLine, onPress: openMarkup }]}
         onDeleted={onDeleted}
       />
     </Screen>

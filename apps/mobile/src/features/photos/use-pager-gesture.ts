@@ -28,7 +28,7 @@ interface PagerGesture {
   pagePosition: SharedValue<number>;
 }
 
-/** One finger turns the page, or moves a zoomed photo. Otherwise a vertical drag is left to the scroll view. */
+/** One finger changes the page, or pans a zoomed photo. Otherwise a vertical drag is left to the scroll view. */
 export function usePagerGesture(
   bounds: ZoomBounds,
   { index, pageCount, isZoomed, onIndexChange, onZoomChange, onTap }: PagerOptions,
@@ -46,7 +46,7 @@ export function usePagerGesture(
     'worklet';
     scheduleOnRN(onZoomChange, zoom.get().scale > 1);
   });
-  const moveGesture = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .enabled(isZoomed)
     .onChange((event) => {
       if (event.numberOfPointers === 1) zoom.set(moveZoom(zoom.get(), { x: event.changeX, y: event.changeY }, bounds));
@@ -77,7 +77,7 @@ export function usePagerGesture(
 
   const gesture = Gesture.Simultaneous(
     pinchGesture,
-    moveGesture,
+    panGesture,
     swipeGesture,
     Gesture.Exclusive(doubleTapGesture, tapGesture),
   );

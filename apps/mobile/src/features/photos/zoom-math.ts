@@ -37,10 +37,10 @@ export function moveZoom({ scale, x, y }: Zoom, change: Point, { frame, image }:
 export function scaleZoom(zoom: Zoom, factor: number, focus: Point, bounds: ZoomBounds): Zoom {
   'worklet';
   const scale = clampNumber(zoom.scale * factor, 1, MAX_SCALE);
-  const shrinkage = 1 - scale / zoom.scale;
+  const offsetFactor = 1 - scale / zoom.scale;
   const change = {
-    x: (focus.x - bounds.frame.width / 2 - zoom.x) * shrinkage,
-    y: (focus.y - bounds.frame.height / 2 - zoom.y) * shrinkage,
+    x: (focus.x - bounds.frame.width / 2 - zoom.x) * offsetFactor,
+    y: (focus.y - bounds.frame.height / 2 - zoom.y) * offsetFactor,
   };
   return moveZoom({ scale, x: zoom.x, y: zoom.y }, change, bounds);
 }

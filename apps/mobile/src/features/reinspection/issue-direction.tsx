@@ -2,6 +2,7 @@ import { computeBearing, getCompassPoint } from '@site-inspection/domain/bearing
 import type { GeoPoint } from '@site-inspection/domain/fields';
 import { computeDistanceM } from '@site-inspection/domain/geodesy';
 import { UNIT_SIZES } from '@site-inspection/domain/units';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,19 +17,26 @@ import { useUnits } from '../measurements/use-units';
 /** The distance to `target`, and an arrow that points at it. Renders nothing without a current fix. */
 export function IssueDirection({ location, target }: { location: CaptureLocation; target: GeoPoint }): ReactNode {
   const [{ distance: unit }] = useUnits();
-  const { lat, lng, heading } = getCapturePosition(useStore(location.readings), useCurrentTime(MAX_FIX_AGE_MS));
+  const { lat, lng, accuracy_m, heading } = getCapturePosition(
+    useStore(location.readings),
+    useCurrentTime(MAX_FIX_AGE_MS),
+  );
   if (lat === null || lng === null) return null;
   const bearing = computeBearing([lat, lng], target);
-  const distance = Math.round(computeDistanceM([lat, lng], target) / UNIT_SIZES[unit]);
+  const distanceM = computeDistanceM([lat, lng], target);
+  // Within the fix's own error, the bearing is noise.
+  const isNearby = distanceM <= (accuracy_m ?? 0);
+  const distanceText = `${Math.round(distanceM / UNIT_SIZES[unit]).toLocaleString('en-US')} ${unit}`;
   return (
     <View style={{ alignItems: 'center', gap: 2 }}>
-      {heading !== null && (
+      {isNearby && <Icon icon={LocateFixed} size={24} color="accent" />}
+      {!isNearby && heading !== null && (
         <View style={{ transform: [{ rotate: `${bearing - heading}deg` }] }}>
           <Icon icon={Navigation} size={24} color="accent" />
         </View>
       )}
       <Text variant="caption" weight={600} isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {distance.toLocaleString('en-US')} {unit} {getCompassPoint(bearing)}
+        {isNearby ? 'Nearby' : `${distanceText} ${getCompassPoint(bearing)}`}
       </Text>
     </View>
   );

@@ -1,17 +1,22 @@
+import { deriveMarkupId } from '@site-inspection/domain/derived-ids';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../ui/use-layout-size';
-import { PhotoImage } from '../photos/photo-image';
+import { MarkedPhoto } from '../photos/marked-photo';
+import { useRecord } from '../workspaces/workspace-context';
 
-/** Lays `photo` over the viewfinder. A landscape photo is turned, so that it lines up with the phone held sideways. */
+/** Overlays the viewfinder with `photo` and its markup. A landscape photo is rotated to match a phone held sideways. */
 export function PhotoOverlay({ photo, opacity, label }: { photo: Photo; opacity: number; label: string }): ReactNode {
+  const markup = useRecord('markups', deriveMarkupId(photo.id));
   const [frame, handleLayout] = useLayoutSize();
-  const turnedStyle = frame &&
+  const rotatedStyle = frame &&
     photo.width > photo.height && { width: frame.height, height: frame.width, transform: [{ rotate: '90deg' }] };
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout} style={[styles.overlay, { opacity }]}>
-      {frame && <PhotoImage photo={photo} size="preview" fit="contain" style={turnedStyle || frame} />}
+      {frame && (
+        <MarkedPhoto photo={photo} shapes={markup?.shapes} size="preview" fit="contain" style={rotatedStyle || frame} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { listVerdictStatuses } from './step-changes';
+import { buildIssue, buildIssuePhoto, buildMarkup, buildPhoto } from '../../../../../test/support/content-builders';
+import { findEarlierPhoto, listVerdictStatuses } from './step-changes';
 
 test.each([
   ['fixed', 'open', 'editor', ['in_progress', 'resolved']],
@@ -15,6 +16,21 @@ test.each([
   expect(listVerdictStatuses(verdict, status, status, role)).toEqual(expectedStatuses);
 });
 
-test('fixed does not close an issue that this walk has resolved', () => {
+test('fixed does not close an issue that this re-inspection has resolved', () => {
   expect(listVerdictStatuses('fixed', 'open', 'resolved', 'editor')).toEqual([]);
+});
+
+test('a verdict that is corrected to not_fixed restores in_progress', () => {
+  expect(listVerdictStatuses('not_fixed', 'in_progress', 'resolved', 'editor')).toEqual(['open', 'in_progress']);
+});
+
+test('the earlier photo is the one with markup', () => {
+  const issue = buildIssue();
+  const markedPhoto = buildPhoto();
+  const links = [buildPhoto(), markedPhoto].map((photo) => ({ issue, photo, link: buildIssuePhoto(issue, photo) }));
+  const markup = buildMarkup(markedPhoto, [
+    { id: 'label', type: 'text', text: 'crack', points: [[0.5, 0.5]], color: '#FFD60A', stroke: 9 },
+  ]);
+
+  expect(findEarlierPhoto(links, [markup])?.photo).toBe(markedPhoto);
 });

@@ -1,4 +1,4 @@
-import { CONTROL_HEIGHT, OVERLAY_COLORS, RADII, SCREEN_MARGIN } from '@site-inspection/design/tokens';
+import { CONTROL_HEIGHT, SCREEN_MARGIN } from '@site-inspection/design/tokens';
 import type { LinkedPhoto } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import Check from 'lucide-react-native/icons/check';
@@ -9,23 +9,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { useServices } from '../../services/context';
 import { definePreference } from '../../sync/preferences';
-import type { RecordChange } from '../../sync/record-change';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 import { useAction } from '../../ui/use-action';
 import { usePreference } from '../auth/account-context';
 import { CameraHeader } from '../camera/camera-header';
 import { ShutterButton } from '../camera/shutter-button';
 import type { Capture } from '../camera/use-capture';
 import { Viewfinder } from '../camera/viewfinder';
-import { IssuePin } from '../issues/issue-pin';
 import { useWorkspace } from '../workspaces/workspace-context';
-import { IssueDirection } from './issue-direction';
 import { PhotoOverlay } from './photo-overlay';
-import { findEarlierPhoto, listPhotoChanges, listVerdictStatuses } from './step-changes';
-import type { Verdict, WalkStep } from './walk';
+import type { Step, Verdict } from './reinspection-state';
+import { saveVerdict } from './save-verdict';
+import { StepCard } from './step-card';
+import { listPhotoChanges, listVerdictStatuses } from './step-changes';
 
 const opacitySchema = z.enum(['0', '25', '50', '75']);
 const OPACITY_PREFERENCE = definePreference('overlay-opacity-percent', opacitySchema, '50');
@@ -35,12 +35,14 @@ interface StepScreenProps {
   capture: Capture;
   issue: Issue;
   links: readonly LinkedPhoto[];
-  step: WalkStep;
+  earlierPhoto: LinkedPhoto | undefined;
+  step: Step;
   /** "3 of 10" */
   progressText: string;
-  onPhotoTaken: (step: WalkStep) => void;
-  onCompleted: (step: WalkStep) => void;
+  onPhotoTaken: (step: Step) => void;
+  onCompleted: (step: Step) => void;
   onBack?: () => void;
+  onClose: () => void;
 }
 
 /** One issue: the shutter, then the verdict. */
@@ -48,18 +50,19 @@ export function StepScreen({
   capture,
   issue,
   links,
+  earlierPhoto,
   step,
   progressText,
   onPhotoTaken,
   onCompleted,
   onBack,
+  onClose,
 }: StepScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { createUuid, playHaptic } = useServices();
+  const { playHaptic } = useServices();
   const { client, role } = useWorkspace();
   const [opacityPercent, setOpacityPercent] = usePreference(OPACITY_PREFERENCE);
   const [retakenPhotoId, setRetakenPhotoId] = useState<string | null>(null);
-  const earlierPhoto = findEarlierPhoto(links);
   const newPhoto = links.find(({ photo }) => photo.id === step.photoId && photo.id !== retakenPhotoId)?.photo;
 
   const shot = useAction(async () => {
@@ -72,42 +75,16 @@ export function StepScreen({
     if (photoId) onPhotoTaken({ ...step, photoId });
   });
 
-  const judgement = useAction(async (verdict: Verdict) => {
-    if (verdict !== step.verdict) {
-      const statuses = listVerdictStatuses(verdict, step.initialStatus, issue.status, role);
-      await client.writeChanges([
-        {
-          table: 'comments',
-          operation: 'create',
-          id: createUuid(),
-          fields: { project_id: issue.project_id, issue_id: issue.id, verdict },
-        },
-        ...statuses.map((status): RecordChange => ({
-          table: 'issues',
-          operation: 'update',
-          id: issue.id,
-          fields: { status },
-        })),
-      ]);
-    }
+  const verdictSaving = useAction(async (verdict: Verdict) => {
+    const statuses = listVerdictStatuses(verdict, step.initialStatus, issue.status, role);
+    if (verdict !== step.verdict) await saveVerdict(client, issue, verdict, statuses);
+    if (verdict === 'not_fixed' && issue.status === 'closed' && statuses.length === 0)
+      showToast(`#${issue.number} stays closed. Ask a Manager or the Owner to reopen it.`);
     playHaptic('success');
     onCompleted({ ...step, verdict });
   });
 
-  const issueCard = (
-    <View style={styles.issueCard}>
-      <IssuePin risk={issue.risk} number={issue.number} />
-      <View style={styles.flexible}>
-        <Text role="heading" weight={600} numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {issue.title}
-        </Text>
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {[progressText, issue.location_label].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-      <IssueDirection location={capture.location} target={[issue.lat, issue.lng]} />
-    </View>
-  );
+  const card = <StepCard issue={issue} progressText={progressText} location={capture.location} />;
   const backButton = (
     <Button
       label="Back"
@@ -129,8 +106,8 @@ export function StepScreen({
 
   return (
     <Screen>
-      <CameraHeader capture={capture} />
-      <Viewfinder capture={capture} controls={issueCard}>
+      <CameraHeader capture={capture} onClose={onClose} />
+      <Viewfinder capture={capture} topControls={card} isCovered={newPhoto !== undefined}>
         {earlierPhoto && !newPhoto && (
           <PhotoOverlay label="Earlier photo" photo={earlierPhoto.photo} opacity={Number(opacityPercent) / 100} />
         )}
@@ -143,10 +120,10 @@ export function StepScreen({
               icon={X}
               label="Not fixed"
               variant="danger"
-              onPress={() => judgement.run('not_fixed')}
+              onPress={() => verdictSaving.run('not_fixed')}
               style={styles.flexible}
             />
-            <Button icon={Check} label="Fixed" onPress={() => judgement.run('fixed')} style={styles.flexible} />
+            <Button icon={Check} label="Fixed" onPress={() => verdictSaving.run('fixed')} style={styles.flexible} />
           </View>
         ) : (
           <View style={styles.row}>
@@ -175,14 +152,6 @@ export function StepScreen({
 }
 
 const styles = StyleSheet.create({
-  issueCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 10,
-    borderRadius: RADII.card,
-    backgroundColor: OVERLAY_COLORS.label,
-  },
   panel: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12, minHeight: CONTROL_HEIGHT },
   shutterRow: { flexGrow: 1, minHeight: 84 },

@@ -8,10 +8,9 @@ import { Header } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { IssuePin } from '../issues/issue-pin';
-import { StatusTag } from '../issues/issue-tags';
 import { useProject } from '../projects/project-context';
 import { usePermission } from '../workspaces/workspace-context';
-import type { Walk } from './walk';
+import type { Reinspection } from './reinspection-state';
 
 const OUTCOMES = [
   { verdict: 'fixed', label: 'Fixed', color: 'success' },
@@ -20,17 +19,17 @@ const OUTCOMES = [
 ] as const;
 
 interface SummaryScreenProps {
-  walk: Walk;
+  reinspection: Reinspection;
   issues: readonly Issue[];
   onBack: () => void;
-  /** Ends the walk and opens `path`. */
+  /** Ends the re-inspection and opens `path`. */
   onFinish: (path: string) => void;
 }
 
-export function SummaryScreen({ walk, issues, onBack, onFinish }: SummaryScreenProps): ReactNode {
+export function SummaryScreen({ reinspection, issues, onBack, onFinish }: SummaryScreenProps): ReactNode {
   const { project, projectPath } = useProject();
   const canManage = usePermission('manage_projects');
-  const verdictsByIssueId = new Map(walk.completedSteps.map(({ issueId, verdict }) => [issueId, verdict]));
+  const verdictsByIssueId = new Map(reinspection.completedSteps.map(({ issueId, verdict }) => [issueId, verdict]));
   const groups = OUTCOMES.map((outcome) => ({
     ...outcome,
     issues: issues
@@ -63,9 +62,8 @@ export function SummaryScreen({ walk, issues, onBack, onFinish }: SummaryScreenP
                     key={issue.id}
                     leading={<IssuePin risk={issue.risk} number={issue.number} width={32} />}
                     label={issue.title}
-                    trailing={<StatusTag status={issue.status} />}
-                    trailingLabel={STATUS_LABELS[issue.status]}
-                    onPress={() => router.push(`${projectPath}/issue/${issue.id}`)}
+                    description={[STATUS_LABELS[issue.status], issue.location_label].filter(Boolean).join(' · ')}
+                    onPress={() => router.navigate(`${projectPath}/issue/${issue.id}`)}
                   />
                 ))}
               </RowGroup>

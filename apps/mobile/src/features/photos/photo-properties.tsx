@@ -31,14 +31,14 @@ import { formatHeading, formatPosition, formatZonedTime, getPhotoPosition } from
 import { useUploadBadge } from './use-upload-badge';
 
 /** Everything below the picture on Photo detail. */
-export function PhotoFacts({ photo, issues }: { photo: Photo; issues?: readonly Issue[] }): ReactNode {
+export function PhotoProperties({ photo, issues }: { photo: Photo; issues?: readonly Issue[] }): ReactNode {
   const { client, getMemberName } = useWorkspace();
   const { phases, projectPath } = useProject();
   const canEdit = usePermission('edit_content');
   const uploadBadge = useUploadBadge(photo.id);
   const [openSheet, setOpenSheet] = useState<'caption' | 'phase' | 'location' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const move = useAction((phase_id: string | null) => updatePhotos(client, [photo], { phase_id }));
+  const phaseUpdate = useAction((phase_id: string | null) => updatePhotos(client, [photo], { phase_id }));
   const position = getPhotoPosition(photo);
   const isInPhoneZone = photo.utc_offset_minutes === getUtcOffsetMinutes(photo.taken_at);
 
@@ -96,7 +96,7 @@ export function PhotoFacts({ photo, issues }: { photo: Photo; issues?: readonly 
       </RowGroup>
       {issues && <LinkedIssues photo={photo} issues={issues} />}
       {openSheet === 'caption' && <CaptionSheet photo={photo} onClose={closeSheet} />}
-      {openSheet === 'phase' && <PhaseSheet value={photo.phase_id} onSelect={move.run} onClose={closeSheet} />}
+      {openSheet === 'phase' && <PhaseSheet value={photo.phase_id} onSelect={phaseUpdate.run} onClose={closeSheet} />}
       {openSheet === 'location' && (
         <LocationLabelSheet
           value={photo.location_label}

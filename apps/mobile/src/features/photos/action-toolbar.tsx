@@ -5,40 +5,49 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetAction } from '../../ui/action-sheet';
 import { Icon } from '../../ui/icon';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
-import { createStyleHook, FLOATING_SHADOW } from '../../ui/theme';
+import { createStyleHook, DarkScheme, FLOATING_SHADOW } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-interface PhotoToolbarProps {
-  /** A `false` entry is left out. */
-  actions: readonly (SheetAction | false)[];
+export interface ToolbarAction extends SheetAction {
   isDisabled?: boolean;
+}
+
+interface ActionToolbarProps {
+  actions: readonly ToolbarAction[];
   /** A card over a tab's content, which cannot be mistaken for the tab bar below it. */
   isFloating?: boolean;
 }
 
-export function PhotoToolbar({ actions, isDisabled = false, isFloating = false }: PhotoToolbarProps): ReactNode {
+/** The actions on a photo or a selection. It is dark in both color schemes. */
+export function ActionToolbar(props: ActionToolbarProps): ReactNode {
+  return (
+    <DarkScheme>
+      <ToolbarContent {...props} />
+    </DarkScheme>
+  );
+}
+
+function ToolbarContent({ actions, isFloating = false }: ActionToolbarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, isFloating ? styles.floating : { paddingBottom: Math.max(0, insets.bottom - 8) }]}>
-      {actions
-        .filter((action) => action !== false)
-        .map(({ label, icon, isDestructive, onPress }) => {
-          const color = isDestructive ? 'danger' : 'accent';
-          return (
-            <Touchable
-              key={label}
-              disabled={isDisabled}
-              onPress={onPress}
-              style={[styles.action, isDisabled && styles.disabled]}
-            >
-              <Icon icon={icon} size={22} color={color} />
-              <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+      {actions.map(({ label, icon, isDestructive, isDisabled, onPress }) => {
+        const color = isDestructive ? 'danger' : 'accent';
+        return (
+          <Touchable
+            key={label}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={[styles.action, isDisabled && styles.disabled]}
+          >
+            <Icon icon={icon} size={22} color={color} />
+            <Text variant="tag" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
