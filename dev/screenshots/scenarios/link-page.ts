@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PreviewPhone } from '../preview-phone';
 import type { Scenario } from '../scenario';
 
@@ -8,6 +9,9 @@ async function visitDemoLink(phone: PreviewPhone, name: RegExp): Promise<void> {
   await phone.pressControl('Links');
   await phone.pressControl(name);
   await phone.visitLink();
+  // Every copy of the demo has the same ids, so without a new epoch this process serves an earlier copy from its cache.
+  await phone.server.context.database('workspaces').update({ sync_epoch: randomUUID() });
+  await phone.page.reload();
 }
 
 async function submitWrongPassword(phone: PreviewPhone): Promise<void> {

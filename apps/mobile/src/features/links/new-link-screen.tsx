@@ -26,7 +26,7 @@ import { ListRow } from '../../ui/list-row';
 import { OptionSheet } from '../../ui/option-sheet';
 import { ListSkeleton } from '../../ui/progress';
 import { Screen, ScrollContent } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { ErrorText, FormField } from '../../ui/text-field';
 import { useUnsavedInputGuard } from '../../ui/unsaved-input-guard';
 import { useAction } from '../../ui/use-action';
@@ -140,7 +140,13 @@ function LinkForm({ kind, content, reports, report }: LinkFormProps): ReactNode 
       )}
       {isOnline && report && <ReportUploadBanner report={report} />}
       <ErrorText message={submission.errorMessage} />
-      <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         Visitors see {kind === 'report' ? `only the PDF “${report?.title}”` : counts}
       </Text>
       <Button

@@ -1,7 +1,7 @@
 /** @jsxImportSource preact */
 import { formatDate } from '@site-inspection/domain/dates';
 import { formatInitials } from '@site-inspection/domain/format-text';
-import type { ReportBlock } from '../report-blocks';
+import { listBlockPhotos, type ReportBlock } from '../report-blocks';
 import type { ReportContext, ReportDetails } from '../report-context';
 import { describeFilters, describeOmittedPhotos } from '../report-scope-text';
 import { estimateTextHeightPx, formatFontCss, TEXT_STYLES, type TextStyle } from '../text-layout';
@@ -18,11 +18,18 @@ const MAX_LARGE_NAME_LENGTH = 26;
 const LARGE_NAME_STYLE: TextStyle = { fontSize: 50, lineHeight: 57, fontWeight: 700 };
 const SMALL_NAME_STYLE: TextStyle = { fontSize: 34, lineHeight: 39, fontWeight: 700 };
 
+/** Above and below the titles of a cover that has no photo. */
+const SPACER: ReportBlock = { element: <div style={{ height: 140 }} />, estimatedHeightPx: 140 };
+
 export function layOutCover(context: ReportContext): ReportBlock[] {
+  const photoAndFields = layOutCoverPhoto(context, listFields(context));
+  const spacers = listBlockPhotos(photoAndFields).length === 0 ? [SPACER] : [];
   return [
     layOutLetterhead(context.details),
+    ...spacers,
     layOutTitles(context),
-    ...layOutCoverPhoto(context, listFields(context)),
+    ...spacers,
+    ...photoAndFields,
     layOutCounts(listCounts(context)),
     layOutScope(context),
   ];

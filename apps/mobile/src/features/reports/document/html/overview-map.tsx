@@ -83,7 +83,7 @@ function Legend({ context, map }: OverviewProps): JSX.Element {
       {context.model.content.measurements.length > 0 && (
         <div className="row">
           <svg viewBox="0 0 20 20">
-            <MeasurementShape kind="area" path="M4 4H16V16H4" />
+            <MeasurementShape kind="area" path="M4 4H16V16H4Z" />
           </svg>
           Measurement
         </div>

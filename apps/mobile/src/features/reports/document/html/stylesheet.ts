@@ -97,6 +97,7 @@ const MAP_CSS = `
   .legend { padding: 10px 0 2px; font-size: 11.5px; }
   .legend .row { flex: none; gap: 4px; }
   .legend svg { width: 20px; }
+  .legend .pin path { stroke: none; }
   .legend .note { text-align: right; }`;
 
 export function buildStylesheet(paperSize: PaperSize, fonts: ReportFonts): string {

@@ -80,7 +80,7 @@ export function layOutCounts(counts: readonly Field[]): ReportBlock {
   return { element, estimatedHeightPx: COUNTS_HEIGHT_PX };
 }
 
-/** Joins text blocks into one that is never split. */
+/** Joins the elements of `blocks` into one block that is never split. */
 export function stackBlocks(blocks: readonly ReportBlock[]): ReportBlock {
   return { element: <>{blocks.map((block) => block.element)}</>, estimatedHeightPx: sumHeightsPx(blocks) };
 }
