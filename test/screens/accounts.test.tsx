@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import supertest from 'supertest';
 import { pullRecords } from '../support/sync-requests';
 import { createOwner, createUniqueEmail, signUpUser, TEST_PASSWORD, type TestUser } from '../support/test-users';
-import { launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
+import { getClient, launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
 import { createProjectOnScreen, signInOnScreen, signUpOnScreen } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { addMember, createSite, receiveMailCode, receiveMailText, server } from './support/server';
@@ -21,10 +21,16 @@ async function resetPasswordOnScreen({ email }: TestUser): Promise<void> {
   await findText('Password saved.');
 }
 
-async function signOutWithUnsentProject(app: TestApp, projectName: string): Promise<void> {
+async function signOutWithUnsentProject(app: TestApp, name: string): Promise<void> {
   setOnline(app, false);
-  await createProjectOnScreen(projectName);
-  await pressControl('Back');
+  await getClient(app).writeChanges([
+    {
+      table: 'projects',
+      operation: 'create',
+      id: app.services.createUuid(),
+      fields: { name, center_lat: 0, center_lng: 0 },
+    },
+  ]);
   await pressControl('Account');
   await pressControl('Sign out');
   await findText('Sign out with 1 unsent item?');

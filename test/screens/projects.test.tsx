@@ -1,10 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createIssue, createProject, createUploadedPhoto } from '../support/record-factories';
 import { pullRecords, pushDelete, pushUpdate } from '../support/sync-requests';
-import { createOwner } from '../support/test-users';
+import { createJpeg } from '../support/test-images';
+import { createOwner, type TestMember } from '../support/test-users';
 import { getClient, launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
-import { createProjectOnScreen, createWorkspaceOnScreen, signUpOnScreen, takePhotoOnScreen } from './support/flows';
+import { createProjectOnScreen, createWorkspaceOnScreen, signUpOnScreen } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { addMember, changeRole, createSite, server, type TestSite } from './support/server';
 
@@ -165,22 +165,38 @@ describe('projects', () => {
 });
 
 describe('sync status', () => {
-  /** An Editor takes a photo offline and is demoted before reconnecting. */
-  async function createRejectedPhoto(): Promise<TestSite & { app: TestApp; restoreRole: () => Promise<void> }> {
+  async function savePhoto(app: TestApp, { project }: TestSite): Promise<void> {
+    const { files, createUuid, clock } = app.services;
+    const id = createUuid();
+    const sourceUri = `${files.cacheDirectory}${id}.jpg`;
+    await files.writeBytes(sourceUri, await createJpeg());
+    const fields = { project_id: project.id, taken_at: clock.getTime(), width: 800, height: 600 };
+    await getClient(app).saveMedia({ table: 'photos', operation: 'create', id, sourceUri, fields });
+  }
+
+  async function openWithPendingPhoto(url: string): Promise<void> {
     const site = await createSite();
-    const editor = await addMember(site.owner, 'editor');
-    const app = await launchApp({ user: editor, url: `${site.projectPath}/gallery` });
+    const app = await launchApp({ user: site.owner, url });
     setOnline(app, false);
-    await takePhotoOnScreen();
+    await savePhoto(app, site);
+  }
+
+  /** An Editor takes a photo offline and is demoted before reconnecting. */
+  async function openWithRejectedPhoto(
+    site: TestSite,
+    url = '/sync-status',
+  ): Promise<{ app: TestApp; editor: TestMember }> {
+    const editor = await addMember(site.owner, 'editor');
+    const app = await launchApp({ user: editor, url });
+    setOnline(app, false);
+    await savePhoto(app, site);
     await changeRole(site.owner, editor, 'viewer');
     setOnline(app, true);
-    return { ...site, app, restoreRole: () => changeRole(site.owner, editor, 'editor') };
+    return { app, editor };
   }
 
   test('the banner opens the reason that an item waits', async () => {
-    const { owner, projectPath } = await createSite();
-    setOnline(await launchApp({ user: owner, url: `${projectPath}/gallery` }), false);
-    await takePhotoOnScreen();
+    await openWithPendingPhoto('/');
 
     await pressControl(/1 pending/);
 
@@ -188,11 +204,7 @@ describe('sync status', () => {
   });
 
   test('"Retry now" with no connection says so', async () => {
-    const { owner, projectPath } = await createSite();
-    setOnline(await launchApp({ user: owner, url: `${projectPath}/settings` }), false);
-    await pressControl('Archive project');
-    await findText('This project is archived');
-    act(() => router.push('/sync-status'));
+    await openWithPendingPhoto('/sync-status');
 
     await pressControl('Retry now');
 
@@ -200,68 +212,57 @@ describe('sync status', () => {
   });
 
   test('a permission error rolls the photo back and shows a toast', async () => {
-    await createRejectedPhoto();
+    const site = await createSite();
+
+    await openWithRejectedPhoto(site, `${site.projectPath}/gallery`);
 
     await findText(/^Not sent\. Your role doesn’t allow this/);
-
     expect(await findText('No photos yet')).toBeVisible();
   });
 
   test('"Try again" sends a rejected photo once the role allows it', async () => {
-    const { owner, restoreRole } = await createRejectedPhoto();
+    const site = await createSite();
+    const { editor } = await openWithRejectedPhoto(site, '/');
     await pressControl(/1 not sent/);
-    await restoreRole();
+    await changeRole(site.owner, editor, 'editor');
 
     await pressControl('Try again');
 
     await findText('All changes saved');
-    expect(await pullRecords(owner, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
+    expect(await pullRecords(site.owner, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
   });
 
-  test("Share opens the share sheet with a rejected photo's file", async () => {
-    const { app } = await createRejectedPhoto();
+  test.each([
+    { taps: ['New photo', 'Share'], fileName: 'New photo.jpg' },
+    { taps: ['More', 'Share 1 photo'], fileName: 'Photo 1.jpg' },
+  ])("$taps shares a rejected photo's file", async ({ taps, fileName }) => {
+    const { app } = await openWithRejectedPhoto(await createSite());
 
-    for (const name of [/1 not sent/, 'New photo', 'Share']) await pressControl(name);
-
-    await waitFor(() =>
-      expect(app.services.share.shareFiles).toHaveBeenCalledWith(
-        [{ uri: expect.any(String), fileName: 'New photo.jpg' }],
-        'image/jpeg',
-      ),
-    );
-  });
-
-  test('the menu shares all rejected photos', async () => {
-    const { app } = await createRejectedPhoto();
-
-    for (const name of [/1 not sent/, 'More', 'Share 1 photo']) await pressControl(name);
+    for (const name of taps) await pressControl(name);
 
     await waitFor(() =>
-      expect(app.services.share.shareFiles).toHaveBeenCalledWith(
-        [{ uri: expect.any(String), fileName: 'Photo 1.jpg' }],
-        'image/jpeg',
-      ),
+      expect(app.services.share.shareFiles).toHaveBeenCalledWith([{ uri: expect.any(String), fileName }], 'image/jpeg'),
     );
   });
 
   test('"Discard all" empties "Not sent"', async () => {
-    await createRejectedPhoto();
+    await openWithRejectedPhoto(await createSite());
 
-    for (const name of [/1 not sent/, 'More', 'Discard all', 'Discard']) await pressControl(name);
+    for (const name of ['More', 'Discard all', 'Discard']) await pressControl(name);
 
     expect(await findText('All changes saved')).toBeVisible();
   });
 
   test('"Free up space" removes only originals that the server has', async () => {
-    const { owner, projectPath } = await createSite();
-    const app = await launchApp({ user: owner, url: `${projectPath}/gallery` });
-    await takePhotoOnScreen();
+    const site = await createSite();
+    const app = await launchApp({ user: site.owner, url: '/sync-status' });
+    await savePhoto(app, site);
     await waitUntilSynced(app);
     await getClient(app).syncNow();
     setOnline(app, false);
-    await takePhotoOnScreen();
+    await savePhoto(app, site);
 
-    for (const name of [/1 pending/, 'Free up space', 'Remove from this phone']) await pressControl(name);
+    for (const name of ['Free up space', 'Remove from this phone']) await pressControl(name);
 
     await findText('No uploaded originals are on this phone');
     expect([...getClient(app).store.getState().uploads.values()]).toMatchObject([{ upload_state: 'pending' }]);

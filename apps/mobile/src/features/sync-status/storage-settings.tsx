@@ -9,7 +9,7 @@ import { RowGroup, Section } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { useAccount, usePreference } from '../auth/account-context';
-import { useWorkspaceSum } from './use-unsent-work';
+import { useUnsentCounts, useWorkspaceSum } from './use-unsent-work';
 
 export function StorageSettings(): ReactNode {
   const { monitoring } = useServices();
@@ -17,14 +17,15 @@ export function StorageSettings(): ReactNode {
   const [isWifiOnly, setIsWifiOnly] = usePreference(WIFI_ONLY_PREFERENCE);
   const [isConfirming, setIsConfirming] = useState(false);
   const [byteCount, setByteCount] = useState(0);
-  // An original becomes removable when a pull delivers its hash.
+  // An original becomes removable when its upload has finished and a pull has delivered its hash, in either order.
+  const { pendingCount } = useUnsentCounts();
   const cursorSum = useWorkspaceSum((state) => state.cursor.last_pulled_at);
 
   useEffect(() => {
     Promise.all(account.listWorkspaces().map(({ client }) => getRemovableByteCount(client)))
       .then((byteCounts) => setByteCount(byteCounts.reduce((sum, count) => sum + count, 0)))
       .catch(monitoring.reportError);
-  }, [account, monitoring, cursorSum, isConfirming]);
+  }, [account, monitoring, pendingCount, cursorSum, isConfirming]);
 
   function changeWifiOnly(isOn: boolean): void {
     setIsWifiOnly(isOn);
