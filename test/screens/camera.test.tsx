@@ -161,7 +161,7 @@ test('records the heading', async () => {
 test('links each shot to the issue of the route', async () => {
   const issue = await createIssue(site.owner, site.project);
   const app = await launchApp({ user: site.owner, url: `${site.projectPath}/camera?issueId=${issue.id}` });
-  await findControl('Adding to issue #1');
+  await findControl('Adding to #1');
 
   await takePhotos(2);
 

@@ -40,7 +40,7 @@ export function IssueLinkChip({
       <OverlayChip
         icon={Flag}
         trailingIcon={X}
-        label={`Adding to issue #${issue.number}`}
+        label={`Adding to #${issue.number}`}
         isOn
         onPress={() => onLinkingChange(false)}
       />

@@ -57,10 +57,13 @@ export function OverlayChip({
 const useStyles = createStyleHook((colors) => ({
   chip: {
     ...CHIP_SHAPE,
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
+    // On a short screen, a chip extends past the picture onto the dark background.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: OVERLAY_COLORS.label,
   },
-  activeChip: { backgroundColor: colors.accent },
+  activeChip: { borderColor: colors.accent, backgroundColor: colors.accent },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, fontSize: 14 },
 }));

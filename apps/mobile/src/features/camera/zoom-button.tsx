@@ -38,8 +38,15 @@ export function ZoomButton({ zoom, onChange }: { zoom: number; onChange: (zoom: 
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: { ...CHIP_SHAPE, paddingHorizontal: 12, backgroundColor: OVERLAY_COLORS.label },
+  button: {
+    ...CHIP_SHAPE,
+    flexShrink: 0,
+    paddingHorizontal: 11,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: OVERLAY_COLORS.label,
+  },
   label: { fontSize: 14 },
-  track: { width: 44, height: 4, overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: colors.fieldBorder },
+  track: { width: 28, height: 4, overflow: 'hidden', borderRadius: RADII.pill, backgroundColor: colors.fieldBorder },
   indicator: { flex: 1, backgroundColor: OVERLAY_COLORS.text },
 }));

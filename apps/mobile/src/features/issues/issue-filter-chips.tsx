@@ -33,11 +33,14 @@ export function IssueFilterChips({ container: Container, filter, onChange }: Iss
   }
 
   const statusMenu = buildMenu('Status', STATUS_OPTIONS, filter.statuses, (statuses) => changeFilter({ statuses }));
+  const assigneeMenu = buildMenu('Assignee', assigneeOptions, filter.assigneeIds, (assigneeIds) =>
+    changeFilter({ assigneeIds }),
+  );
   const menus = [
     hasOnlyOpenStatuses(filter) ? { ...statusMenu, summary: 'Still open' } : statusMenu,
     buildMenu('Risk', RISK_OPTIONS, filter.risks, (risks) => changeFilter({ risks })),
     buildMenu('Phase', phaseOptions, filter.phaseIds, (phaseIds) => changeFilter({ phaseIds })),
-    buildMenu('Assignee', assigneeOptions, filter.assigneeIds, (assigneeIds) => changeFilter({ assigneeIds })),
+    isMineOnly ? { ...assigneeMenu, summary: 'Me' } : assigneeMenu,
   ];
   const chips = [
     ...menus.map(({ title, summary }) => ({

@@ -1,4 +1,4 @@
-import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
+import { COLORS, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import { STATUS_LABELS } from '@site-inspection/domain/labels';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import { router } from 'expo-router';
@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     padding: 8,
+    borderWidth: 1,
+    borderColor: COLORS.dark.border,
     borderRadius: RADII.card,
     backgroundColor: OVERLAY_COLORS.label,
   },
