@@ -6,7 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../ui/banner';
-import { useHasLasted } from '../../ui/use-has-lasted';
+import { useDelayedCondition } from '../../ui/use-delayed-condition';
 import { SessionExpiredBanner, useIsSessionExpired } from '../auth/session-expired';
 import { useIsOnline } from '../shell/runtime-context';
 import { useUnsentCounts } from './use-unsent-work';
@@ -19,7 +19,7 @@ export function SyncBanner(): ReactNode {
   const isOnline = useIsOnline();
   const isExpired = useIsSessionExpired();
   const { pendingCount, notSentCount } = useUnsentCounts();
-  const isSlow = useHasLasted(pendingCount > 0, PENDING_DELAY_MS);
+  const isSlow = useDelayedCondition(pendingCount > 0, PENDING_DELAY_MS);
   const isPendingShown = pendingCount > 0 && (!isOnline || isSlow);
 
   if (!isExpired && notSentCount === 0 && !isPendingShown) return null;
