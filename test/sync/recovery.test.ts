@@ -99,6 +99,17 @@ test('a phone with an expired session opens no socket', async () => {
   expect(openSocket).not.toHaveBeenCalled();
 });
 
+test("a late response with the user's details does not end a session's expiry", async () => {
+  const { owner } = await createOwnedProject(server);
+  const { client, runtime } = await startPhone(server, owner);
+  await server.context.database('sessions').where({ user_id: owner.id }).delete();
+  await client.syncNow();
+
+  await runtime.sessions.saveUser(owner.session.user);
+
+  expect(runtime.sessions.store.getState().isExpired).toBe(true);
+});
+
 test('a photo that cannot be decoded goes to "Not sent"', async () => {
   const { owner, project } = await createOwnedProject(server);
   const phone = await startPhone(server, owner);

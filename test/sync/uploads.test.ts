@@ -111,6 +111,27 @@ test('finishes a save that stopped between the file move and the row', async () 
   expect(await pullRecords(editor, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
 });
 
+test('a save succeeds although its intent file cannot be deleted', async () => {
+  const { project, editor } = await createProjectWithMembers(server);
+  const phone = await startPhone(server, editor);
+  vi.spyOn(phone.services.files, 'deleteFile').mockRejectedValueOnce(new Error('file is busy'));
+
+  await takePhoto(phone, project);
+
+  expect(phone.services.reportedErrors).toMatchObject([{ message: 'file is busy' }]);
+});
+
+test('a deletion succeeds although its cached files cannot be deleted', async () => {
+  const { project, editor } = await createProjectWithMembers(server);
+  const { id } = await createUploadedPhoto(editor, project);
+  const phone = await startPhone(server, editor);
+  vi.spyOn(phone.services.files, 'deleteDirectory').mockRejectedValueOnce(new Error('directory is not empty'));
+
+  await phone.client.writeChanges([{ table: 'photos', operation: 'delete', id }]);
+
+  expect(phone.services.reportedErrors).toMatchObject([{ message: 'directory is not empty' }]);
+});
+
 test("a teammate's thumbnail stays available offline", async () => {
   const { project, editor, viewer } = await createProjectWithMembers(server);
   const photo = await createUploadedPhoto(editor, project);

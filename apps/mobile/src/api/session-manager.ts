@@ -33,7 +33,7 @@ export class SessionManager {
 
   async saveUser(user: User): Promise<void> {
     const { session } = this.store.getState();
-    if (session?.user.id === user.id) await this.saveSession({ ...session, user });
+    if (session?.user.id === user.id) await this.saveState({ session: { ...session, user } });
   }
 
   async clearSession(): Promise<void> {

@@ -1,4 +1,5 @@
 import type { RecordWrite } from '../database/local-database';
+import { deleteObsoleteFiles } from './obsolete-files';
 import { STORED_SYNCED_TABLES } from './pull';
 import { prepareRemovals } from './removed-records';
 import type { SyncContext } from './workspace-state';
@@ -23,7 +24,7 @@ export function handleLostMembership(context: SyncContext): Promise<number> {
       ...deletions,
       { table: 'sync_cursors', id: cursor.id, record: resetCursor },
     ]);
-    await removals.deleteFiles();
+    await deleteObsoleteFiles(context, removals.obsoleteUris);
     return failedMutations.length + removals.rescuedEntries.length;
   });
 }

@@ -1,6 +1,7 @@
 import { mediaTableSchema } from '@site-inspection/domain/api/media';
 import { AppError } from '@site-inspection/domain/errors';
 import { getFileUri } from './media-paths';
+import { deleteObsoleteFiles } from './obsolete-files';
 import { replayEntry } from './replay-entry';
 import { buildUploadRestart, hasFailedPermanently } from './upload-steps';
 import type { WorkItem } from './work-items';
@@ -49,7 +50,7 @@ export async function discardNotSent(context: SyncContext, item: WorkItem): Prom
     }
     await batch.commitWrites();
   });
-  if (upload) await context.services.files.deleteFile(getFileUri(context, upload.local_path));
+  if (upload) await deleteObsoleteFiles(context, [getFileUri(context, upload.local_path)]);
 }
 
 /** Returns the rejected photos and reports that the user deleted, with their files, before the rejection arrived. */

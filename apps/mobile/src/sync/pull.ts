@@ -6,6 +6,7 @@ import { SYNCED_TABLES } from '@site-inspection/domain/tables';
 import type { RecordWrite } from '../database/local-database';
 import type { FailedMutation, OutboxEntry } from '../database/tables';
 import { resolveAcknowledgements } from './acknowledgements';
+import { deleteObsoleteFiles } from './obsolete-files';
 import { applyMutation } from './record-change';
 import { prepareRemovals } from './removed-records';
 import { buildUploadRestart } from './upload-steps';
@@ -96,7 +97,7 @@ export async function applyPage(
       },
     },
   ]);
-  await removals.deleteFiles();
+  await deleteObsoleteFiles(context, removals.obsoleteUris);
   const newEntries = rejectedEntries.filter((entry) => !settledIds.has(entry.id));
   return [...lostEntries, ...newEntries, ...removals.rescuedEntries].map((entry) => entry.error_code);
 }

@@ -12,8 +12,8 @@ interface Removals {
   writes: RecordWrite[];
   /** Photos and reports that were removed before their file reached the server. */
   rescuedEntries: FailedMutation[];
-  /** To call after the batch has committed. */
-  deleteFiles: () => Promise<void>;
+  /** To delete after the batch has committed. */
+  obsoleteUris: string[];
 }
 
 /** Decides what is kept when `recordWrites` removes records: `failedMutations`, and every file not uploaded. */
@@ -31,17 +31,16 @@ export async function prepareRemovals(
   );
   const writes: RecordWrite[] = [];
   const rescuedEntries: FailedMutation[] = [];
-  const fileUris: string[] = [];
-  const directoryUris = listDeletedIds(recordWrites, 'projects').map((id) => getProjectDirectoryUri(context, id));
+  const obsoleteUris = listDeletedIds(recordWrites, 'projects').map((id) => getProjectDirectoryUri(context, id));
 
   for (const { table, record } of await findDeletedMedia(context, recordWrites)) {
     const { id } = record;
-    directoryUris.push(getCacheDirectoryUri(context, record));
+    obsoleteUris.push(getCacheDirectoryUri(context, record));
     const upload = uploads.get(id);
     if (!upload || failedCreateIds.has(id)) continue;
     if (upload.upload_state === 'done') {
       writes.push({ table: 'uploads', id, record: null });
-      fileUris.push(getFileUri(context, upload.local_path));
+      obsoleteUris.push(getFileUri(context, upload.local_path));
     } else {
       const fields = parseWriteFields(table, 'create', record);
       rescuedEntries.push(buildFailedMutation(context, record, { table, operation: 'create', fields }, errorCode));
@@ -50,11 +49,7 @@ export async function prepareRemovals(
   for (const entry of [...rescuedEntries, ...failedMutations])
     writes.push({ table: 'failed_mutations', id: entry.id, record: entry });
 
-  async function deleteFiles(): Promise<void> {
-    for (const uri of fileUris) await context.services.files.deleteFile(uri);
-    for (const uri of directoryUris) await context.services.files.deleteDirectory(uri);
-  }
-  return { writes, rescuedEntries, deleteFiles };
+  return { writes, rescuedEntries, obsoleteUris };
 }
 
 async function findDeletedMedia(

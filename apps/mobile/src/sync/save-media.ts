@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { decodeJsonBody } from '../api/http-errors';
 import type { Upload } from '../database/tables';
 import { getCaptureDirectoryPath, getFileUri, getIntentDirectoryUri, getSavedFilePath } from './media-paths';
+import { deleteObsoleteFiles } from './obsolete-files';
 import type { RecordChange } from './record-change';
 import { classifyFailure, type SyncContext } from './workspace-state';
 import { writeChanges } from './write-changes';
@@ -101,7 +102,7 @@ async function completeIntent(context: SyncContext, { sourceUri, relatedChanges,
   const captureUri = getFileUri(context, upload.local_path);
   if ((await files.getByteCount(captureUri)) === null) await files.moveFile(sourceUri, captureUri);
   await writeChanges(context, [change, ...relatedChanges], [{ table: 'uploads', id: upload.id, record: upload }]);
-  await files.deleteFile(getIntentUri(context, change.id));
+  await deleteObsoleteFiles(context, [getIntentUri(context, change.id)]);
 }
 
 function getIntentUri(context: SyncContext, id: string): string {

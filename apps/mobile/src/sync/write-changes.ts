@@ -8,6 +8,7 @@ import type { WritableTable } from '@site-inspection/domain/tables';
 import type { RecordWrite } from '../database/local-database';
 import type { OutboxEntry } from '../database/tables';
 import { getCacheDirectoryUri, getFileUri } from './media-paths';
+import { deleteObsoleteFiles } from './obsolete-files';
 import { buildOutboxEntry } from './outbox-entries';
 import { applyMutation, type StoredChange } from './record-change';
 import type { SyncContext } from './workspace-state';
@@ -36,7 +37,7 @@ export function writeChanges(
 export class ChangeBatch {
   private readonly writes: RecordWrite[] = [];
   private readonly knownRecords = new Map<string, Fields | null>();
-  private readonly fileDeletions: (() => Promise<void>)[] = [];
+  private readonly obsoleteUris: string[] = [];
   private lastSequence: number;
 
   constructor(private readonly context: SyncContext) {
@@ -86,22 +87,21 @@ export class ChangeBatch {
 
   async commitWrites(): Promise<void> {
     await this.context.database.writeRecords(this.writes);
-    for (const deleteFiles of this.fileDeletions) await deleteFiles();
+    await deleteObsoleteFiles(this.context, this.obsoleteUris);
   }
 
   /** Dependent rows stay until their tombstones arrive, so that a rejected delete restores everything. */
   private addFileDeletions({ project_id, mutation: { table, record_id: id } }: OutboxEntry): void {
     const { context } = this;
-    const { files } = context.services;
     const { uploads } = context.store.getState();
     const deletedUploads =
       table === 'projects' ? [...uploads.values()].filter((upload) => upload.project_id === id) : [uploads.get(id)];
     for (const upload of deletedUploads.filter((candidate) => candidate !== undefined)) {
       this.addWrite({ table: 'uploads', id: upload.id, record: null });
-      this.fileDeletions.push(() => files.deleteFile(getFileUri(context, upload.local_path)));
+      this.obsoleteUris.push(getFileUri(context, upload.local_path));
     }
     if (table === 'photos' || table === 'reports') {
-      this.fileDeletions.push(() => files.deleteDirectory(getCacheDirectoryUri(context, { id, project_id })));
+      this.obsoleteUris.push(getCacheDirectoryUri(context, { id, project_id }));
     }
   }
 }
