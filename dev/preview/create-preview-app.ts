@@ -1,4 +1,3 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { systemClock } from '@site-inspection/domain/clock';
@@ -11,6 +10,7 @@ import { createFakeLocationService } from '../stand-ins/fake-device';
 import { createFakePurchaseService } from '../stand-ins/fake-purchase-service';
 import { createServerPrintService } from '../stand-ins/server-print';
 import { previewCameraService } from './camera';
+import { PreviewDatabaseAdapter } from './database-adapter';
 import { PreviewDatePicker } from './date-picker';
 import { API_URL, device, network } from './device';
 import { previewDocumentService } from './documents';
@@ -33,7 +33,7 @@ export function createPreviewApp(): ComponentType {
     clock: systemClock,
     createUuid,
     createDatabaseAdapter: (options) =>
-      new LokiJSAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
+      new PreviewDatabaseAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
     secureStorage: AsyncStorage,
     storage: AsyncStorage,
     network,

@@ -18,7 +18,11 @@ import { createMailbox } from './mailbox';
 import { printPdf } from './print-pdf';
 
 /** Libraries that the preview loads outside its bundle. */
-const LIBRARY_SPECIFIERS = { 'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm', 'pdfjs.mjs': 'unpdf/pdfjs' };
+const LIBRARY_SPECIFIERS = {
+  'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm',
+  'sqlite.wasm': 'sql.js/dist/sql-wasm-browser.wasm',
+  'pdfjs.mjs': 'unpdf/pdfjs',
+};
 
 const printRequestSchema = z.object({ html: z.string(), page: z.object({ width: z.number(), height: z.number() }) });
 

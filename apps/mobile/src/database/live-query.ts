@@ -92,10 +92,7 @@ function watchRecords<Table extends LocalTable>(
     else if (applyEvents(events)) onResult({ records: [...recordsById.values()] });
   });
 
-  // While another query holds the whole table, this one shares its records instead of reading them again.
-  const tableRecords = getLiveQuery(database, table).peekRecords();
-  const firstRead = tableRecords ? Promise.resolve(tableRecords.filter(isMatch)) : database.fetchRecords(table, filter);
-  firstRead.then(
+  database.fetchRecords(table, filter).then(
     (records) => {
       for (const record of records) recordsById.set(record.id, record);
       applyEvents(earlyEvents ?? []);

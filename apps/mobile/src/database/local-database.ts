@@ -62,6 +62,11 @@ export class LocalDatabase {
     return rows.map((row: Fields) => decodeRecord(table, row));
   }
 
+  /** Runs a SELECT statement that reads only `table`, and returns its rows as SQLite has them. */
+  fetchSqlRows(table: LocalTable, sql: string): Promise<Fields[]> {
+    return this.database.get(table).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw();
+  }
+
   /** Calls `listener` after each committed batch that changes `table`. Returns the unsubscribe function. */
   subscribeToTable<Table extends LocalTable>(
     table: Table,

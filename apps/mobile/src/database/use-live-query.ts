@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
+import { addAppearListener, type ScreenNavigation } from './appear-listener';
 import { getLiveQuery } from './live-query';
 import type { LocalDatabase, RecordFilter } from './local-database';
 import type { LocalRecord, LocalTable } from './tables';
@@ -13,24 +14,24 @@ export function useLiveQuery<Table extends LocalTable>(
   return useSyncExternalStore(subscribe, getSnapshot);
 }
 
-/** Like `useLiveQuery`, but a change after the first read causes no render until the calling screen is focused. */
+/** Like `useLiveQuery`, but a change after the first read causes no render while the calling screen is covered. */
 export function useFocusedLiveQuery<Table extends LocalTable>(
   database: LocalDatabase,
   table: Table,
   filter?: RecordFilter,
 ): readonly LocalRecord<Table>[] | undefined {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenNavigation>();
   const query = getLiveQuery(database, table, filter);
   const subscribe = useCallback(
     (onChange: () => void) => {
       let isLoading = query.peekRecords() === undefined;
-      const removeFocusListener = navigation.addListener('focus', onChange);
+      const removeAppearListener = addAppearListener(navigation, onChange);
       const unsubscribe = query.subscribe(() => {
         if (isLoading || navigation.isFocused()) onChange();
         isLoading = false;
       });
       return () => {
-        removeFocusListener();
+        removeAppearListener();
         unsubscribe();
       };
     },

@@ -4,6 +4,7 @@ import { formatCoordinates, formatCount } from '@site-inspection/domain/format-t
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ProjectSummary } from '../../database/project-summaries';
 import { Skeleton } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { createStyleHook } from '../../ui/theme';
@@ -13,7 +14,6 @@ import { useIsNarrow } from '../../ui/use-is-narrow';
 import { RiskBar } from '../issues/risk-bar';
 import { PhotoImage } from '../photos/photo-image';
 import { getGalleryPath } from './last-project';
-import type { ProjectSummary } from './project-summaries';
 
 const COVER_HEIGHT = 124;
 

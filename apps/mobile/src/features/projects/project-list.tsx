@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ProjectSummary } from '../../database/project-summaries';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/icon-button';
@@ -13,7 +14,6 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { ProjectCard, ProjectCardSkeleton } from './project-card';
 import { useOpenNewProject } from './project-commands';
-import type { ProjectSummary } from './project-summaries';
 
 interface ProjectListProps {
   /** Undefined while they load. */

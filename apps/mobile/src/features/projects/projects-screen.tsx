@@ -20,7 +20,7 @@ import { useRecords, useWorkspace } from '../workspaces/workspace-context';
 import { FirstDownload } from './first-download';
 import { useReopenLastProject } from './last-project';
 import { ProjectList } from './project-list';
-import { useProjectSummaries } from './project-summaries';
+import { useProjectSummaries } from './use-project-summaries';
 
 export function ProjectsScreen(): ReactNode {
   const { client, workspace } = useWorkspace();
