@@ -1,8 +1,5 @@
-import { afterEach } from 'vitest';
 import { expect, test, vi } from 'vitest';
 import { addCalendarDays, formatCaptureTime, formatDate, formatDayHeading, formatRelativeTime } from './dates';
-
-afterEach(() => vi.unstubAllEnvs());
 
 test.each(['Pacific/Kiritimati', 'UTC', 'Pacific/Pago_Pago'])('a calendar date reads the same in %s', (timeZone) => {
   vi.stubEnv('TZ', timeZone);
