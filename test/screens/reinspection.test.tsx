@@ -1,6 +1,6 @@
 import type { Issue, IssueStatus } from '@site-inspection/domain/records/issue';
 import { screen } from '@testing-library/react-native';
-import { createIssue, createUploadedPhoto, linkPhoto, SITE_CENTER } from '../support/record-factories';
+import { createIssue, createRecord, createUploadedPhoto, linkPhoto, SITE_CENTER } from '../support/record-factories';
 import { pullRecords, pushUpdate } from '../support/sync-requests';
 import type { TestMember } from '../support/test-users';
 import { launchApp, restartApp, setOnline, waitUntilSynced } from './support/app';
@@ -157,4 +157,16 @@ test('"Finish now" counts the remaining issues as skipped', async () => {
   for (const name of ['Re-inspect', 'Skip', 'Close', 'Finish now']) await pressControl(name);
 
   expect(await screen.findByLabelText('Skipped: 3')).toBeVisible();
+});
+
+test('"Make a report" starts as a comparison with the latest report', async () => {
+  const { owner, project, url } = await createSiteWithIssues(1);
+  await createRecord(owner, 'reports', { project_id: project.id, title: 'First visit' });
+  await launchApp({ user: owner, url });
+  await pressControl('Re-inspect');
+  await submitVerdict('Fixed');
+
+  await pressControl('Make a report');
+
+  expect(await findText('First visit')).toBeVisible();
 });

@@ -51,7 +51,7 @@ export default [
   },
   {
     name: 'issues-detail',
-    role: 'editor',
+    role: 'manager',
     async run(phone, captureState) {
       await openIssues(phone);
       await openIssue(phone, 12);

@@ -139,7 +139,7 @@ export default [
   },
   {
     name: 'photo',
-    role: 'editor',
+    role: 'manager',
     async run(phone, captureState) {
       await phone.openProject();
       await pressPhoto(phone, /^Photo, .*Marked up/);

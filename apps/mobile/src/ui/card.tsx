@@ -42,34 +42,6 @@ export function GroupedRow({
   return <View style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>{children}</View>;
 }
 
-interface SectionProps {
-  title: string;
-  /** Usually a TextButton. */
-  action?: ReactNode;
-  footnote?: string;
-  children: ReactNode;
-}
-
-export function Section({ title, action, footnote, children }: SectionProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.section}>
-      <View style={styles.heading}>
-        <Text role="heading" weight={600} style={styles.flexible}>
-          {title}
-        </Text>
-        {action}
-      </View>
-      {children}
-      {footnote ? (
-        <Text variant="caption" color="textSecondary">
-          {footnote}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
 interface Statistic {
   label: string;
   value: number;
@@ -116,9 +88,6 @@ const useStyles = createStyleHook((colors) => ({
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   padded: { gap: 12, padding: 16 },
   divider: { height: 1, backgroundColor: colors.border },
-  section: { gap: 8 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  flexible: { flex: 1 },
   statistics: { flexDirection: 'row', gap: 8 },
   statistic: { flex: 1, paddingVertical: 12, paddingLeft: 12, paddingRight: 4 },
 }));

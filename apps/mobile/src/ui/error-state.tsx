@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { ERROR_MESSAGES } from './error-messages';
-import { goBack, Header } from './header';
+import { goBack } from './go-back';
+import { Header } from './header';
 import { Screen } from './screen';
 
 /** Replaces content that could not be loaded. */
@@ -16,7 +17,7 @@ export function ErrorState({ code, onRetry }: { code: ErrorCode; onRetry: () => 
     <EmptyState
       icon={isOffline ? CloudOff : TriangleAlert}
       tone={isOffline ? 'neutral' : 'warning'}
-      title={isOffline ? 'You’re offline' : 'Couldn’t load this'}
+      title={isOffline ? 'No connection' : 'Couldn’t load this'}
       message={
         isOffline ? 'This needs a connection the first time. Try again when you have signal.' : ERROR_MESSAGES[code]
       }

@@ -1,18 +1,12 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { goBack } from './go-back';
 import { IconButton } from './icon-button';
 import { COMPACT_FONT_SCALE, CONTROL_FONT_SCALE, Text } from './text';
 
 export const HEADER_HEIGHT = 56;
-
-/** A screen that a link opened has nothing below it, so it returns to the start. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface HeaderProps {
   title?: string;

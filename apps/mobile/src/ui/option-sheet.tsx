@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { SCREEN_MARGIN } from '@site-inspection/design/tokens';
+import { toggleValue } from '@site-inspection/domain/collections';
 import { createTextMatcher } from '@site-inspection/domain/text-search';
 import Check from 'lucide-react-native/icons/check';
 import Square from 'lucide-react-native/icons/square';
@@ -93,10 +94,6 @@ export function MultiOptionSheet<Value extends string | number | null>({
     </View>
   );
   return <OptionList {...listProps} footer={buttons} renderOption={renderOption} />;
-}
-
-export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 function OptionList<Value>({

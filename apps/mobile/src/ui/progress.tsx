@@ -43,17 +43,17 @@ export function Skeleton({ width = '100%', height, radius = RADII.tag }: Skeleto
 /** The skeleton of a list whose rows have a picture and two lines. */
 export function ListSkeleton({
   rowCount = 4,
-  pictureSize = 44,
+  thumbnailSize = 44,
 }: {
   rowCount?: number;
-  pictureSize?: number;
+  thumbnailSize?: number;
 }): ReactNode {
   const styles = useStyles();
   return (
     <View accessible aria-label="Loading" aria-busy style={styles.list}>
       {Array.from({ length: rowCount }, (_value, index) => (
         <View key={index} style={styles.row}>
-          <Skeleton width={pictureSize} height={pictureSize} radius={RADII.field} />
+          <Skeleton width={thumbnailSize} height={thumbnailSize} radius={RADII.field} />
           <View style={styles.lines}>
             <Skeleton width="70%" height={16} />
             <Skeleton width="45%" height={12} />

@@ -58,12 +58,12 @@ export function Text({
 }
 
 /** A run inside a `Text` that inherits its size. */
-export function Span({ color, weight, ...props }: SpanProps): ReactNode {
+export function Span({ color, weight, style, ...props }: SpanProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
       {...props}
-      style={[color && { color: colors[color] }, weight && { fontFamily: FONT_FAMILIES[weight] }]}
+      style={[color && { color: colors[color] }, weight && { fontFamily: FONT_FAMILIES[weight] }, style]}
     />
   );
 }

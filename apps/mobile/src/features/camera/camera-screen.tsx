@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { Screen } from '../../ui/screen';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';

@@ -5,7 +5,7 @@ import type { UpdateFields } from '@site-inspection/domain/tables';
 import { type ReactNode, useState } from 'react';
 import { useServices } from '../../services/context';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { OptionSheet } from '../../ui/option-sheet';
 import { TextSheet } from '../../ui/text-sheet';
 import { showToast } from '../../ui/toast';

@@ -58,7 +58,7 @@ export function IssuePickerSheet({ issues: givenIssues, onSelect, ...sheetProps 
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={issues ? emptyText : <ListSkeleton pictureSize={72} />}
+        ListEmptyComponent={issues ? emptyText : <ListSkeleton thumbnailSize={72} />}
       />
     </Sheet>
   );

@@ -128,7 +128,7 @@ export function IssuesScreen(): ReactNode {
   }
 
   function renderBody(): ReactNode {
-    if (!content) return <ListSkeleton rowCount={5} pictureSize={72} />;
+    if (!content) return <ListSkeleton rowCount={5} thumbnailSize={72} />;
     if (content.issues.length === 0) {
       const message = canEdit
         ? 'Pin what needs fixing to its exact spot, then follow it until it is closed.'

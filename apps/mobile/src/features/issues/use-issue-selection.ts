@@ -1,7 +1,7 @@
+import { toggleValue } from '@site-inspection/domain/collections';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../services/context';
-import { toggleValue } from '../../ui/option-sheet';
 import { usePermission } from '../workspaces/workspace-context';
 
 interface IssueSelection {

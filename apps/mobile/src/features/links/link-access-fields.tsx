@@ -5,9 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { z } from 'zod';
-import { RowGroup, Section } from '../../ui/card';
+import { RowGroup } from '../../ui/card';
 import { DateRow } from '../../ui/date-sheet';
 import { SwitchRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 import { ErrorText, FormField } from '../../ui/text-field';
 
 const LIFETIME_DAY_COUNTS = [7, DEFAULT_LINK_LIFETIME_DAYS, 90];

@@ -5,9 +5,10 @@ import { hasNullPhase, type ProjectContent } from '@site-inspection/domain/proje
 import Flag from 'lucide-react-native/icons/flag';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactNode, useState } from 'react';
-import { RowGroup, Section } from '../../ui/card';
+import { RowGroup } from '../../ui/card';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { MultiOptionSheet } from '../../ui/option-sheet';
+import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { IssuePin } from '../issues/issue-pin';
 import { formatIssueName } from '../issues/issue-text';

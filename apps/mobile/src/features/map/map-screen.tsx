@@ -13,7 +13,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { useBackButton } from '../../ui/use-back-button';

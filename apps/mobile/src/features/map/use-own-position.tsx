@@ -3,13 +3,12 @@ import type { Coordinates } from '@site-inspection/domain/fields';
 import { useIsFocused } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/context';
 import type { MapMarker } from '../../services/map';
 import { IconButton } from '../../ui/icon-button';
 import { useAction } from '../../ui/use-action';
-import { useSensor } from '../shell/use-sensor';
 import { useFirstFix } from './use-first-fix';
 import { useLocationAccess } from './use-location-access';
 import { type MapCamera, SITE_ZOOM } from './use-map-camera';
@@ -22,17 +21,15 @@ interface OwnPosition {
 }
 
 export function useOwnPosition({ viewport, showViewport }: MapCamera): OwnPosition {
-  const { location } = useServices();
   const access = useLocationAccess();
   const isFocused = useIsFocused();
-  const fix = useSensor(location.watchPosition, access.isGranted && isFocused);
+  const position = useLatestPosition(access.isGranted && isFocused);
   const centerMap = (center: Coordinates): void => showViewport({ center, zoom: Math.max(viewport.zoom, SITE_ZOOM) });
   const [isWaiting, setIsWaiting] = useState(false);
   useFirstFix(isWaiting, (position) => {
     setIsWaiting(false);
     centerMap(position);
   });
-  const position = fix && { lat: fix.lat, lng: fix.lng };
   const locating = useAction(async () => {
     if (position) centerMap(position);
     else setIsWaiting(!isWaiting && (await access.requestAccess()));
@@ -68,6 +65,20 @@ export function useOwnPosition({ viewport, showViewport }: MapCamera): OwnPositi
 
 function PositionDot(): ReactNode {
   return <View style={styles.dot} />;
+}
+
+/** Watches the phone's position while `isEnabled`. */
+function useLatestPosition(isEnabled: boolean): Coordinates | null {
+  const { location, monitoring } = useServices();
+  const [position, setPosition] = useState<Coordinates | null>(null);
+  useEffect(() => {
+    if (!isEnabled) return;
+    const subscription = location
+      .watchPosition(({ lat, lng }) => setPosition({ lat, lng }))
+      .catch(monitoring.reportError);
+    return () => void subscription.then((stopWatching) => stopWatching?.());
+  }, [isEnabled, location, monitoring]);
+  return isEnabled ? position : null;
 }
 
 const styles = StyleSheet.create({

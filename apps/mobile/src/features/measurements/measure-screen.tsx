@@ -11,7 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { useServices } from '../../services/context';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';

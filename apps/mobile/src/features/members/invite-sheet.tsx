@@ -3,7 +3,7 @@ import { invitationSchema, type InviteRequest, inviteRequestSchema } from '@site
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../ui/button';
-import { Section } from '../../ui/card';
+import { Section } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
 import { ErrorText } from '../../ui/text-field';

@@ -1,11 +1,11 @@
+import { toggleValue } from '@site-inspection/domain/collections';
 import type { PhaseFilter } from '@site-inspection/domain/content-filters';
 import { NO_PHASE_LABEL } from '@site-inspection/domain/labels';
 import type { Phase } from '@site-inspection/domain/records/project';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Section } from '../../ui/card';
 import { Chip, ChipGroup } from '../../ui/chip';
-import { toggleValue } from '../../ui/option-sheet';
+import { Section } from '../../ui/section';
 
 interface PhaseFilterChipsProps {
   phases: readonly Phase[];

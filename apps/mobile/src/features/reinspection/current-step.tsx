@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/context';
 import { ActionSheet } from '../../ui/action-sheet';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { getCapturePosition } from '../camera/capture-position';
 import { useCapture } from '../camera/use-capture';
 import { useProject } from '../projects/project-context';

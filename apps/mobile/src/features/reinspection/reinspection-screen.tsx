@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { goBack } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
 import { usePreference } from '../auth/account-context';
 import { CameraGate } from '../camera/camera-gate';
 import { useProject } from '../projects/project-context';

@@ -3,10 +3,11 @@ import type { Issue } from '@site-inspection/domain/records/issue';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
-import { RowGroup, Section, StatisticRow } from '../../ui/card';
+import { RowGroup, StatisticRow } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScrollContent } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { IssuePin } from '../issues/issue-pin';
 import { useProject } from '../projects/project-context';
 import { usePermission } from '../workspaces/workspace-context';
@@ -40,7 +41,11 @@ export function SummaryScreen({ reinspection, issues, onBack, onFinish }: Summar
   const footer = (
     <>
       {canManage && (
-        <Button label="Make a report" variant="secondary" onPress={() => onFinish(`${projectPath}/new-report`)} />
+        <Button
+          label="Make a report"
+          variant="secondary"
+          onPress={() => onFinish(`${projectPath}/new-report?baseline=latest`)}
+        />
       )}
       <Button label="Done" onPress={() => onFinish(`${projectPath}/issues`)} />
     </>

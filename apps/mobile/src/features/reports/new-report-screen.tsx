@@ -42,9 +42,12 @@ const FAILURE_MESSAGES = {
   file_too_large: 'The PDF would be too large to send. Make one report for each phase, or leave out the map.',
 };
 
-/** With the `linkScope` parameter, it makes a report that matches a new link, and returns to that link's form. */
+/**
+ * With the `linkScope` parameter, it makes a report that matches a new link, and returns to that link's form. With
+ * `baseline=latest`, it starts as a comparison with the latest report.
+ */
 export function NewReportScreen(): ReactNode {
-  const { linkScope: scopeJson } = useLocalSearchParams<{ linkScope?: string }>();
+  const { linkScope: scopeJson, baseline } = useLocalSearchParams<{ linkScope?: string; baseline?: 'latest' }>();
   const linkScope = useMemo(() => (scopeJson ? linkScopeSchema.parse(JSON.parse(scopeJson)) : null), [scopeJson]);
   const content = useProjectContent();
   const reports = useReports();
@@ -53,7 +56,12 @@ export function NewReportScreen(): ReactNode {
       <Screen>
         <Header title="New report" subtitle={linkScope ? 'Only what the link shows' : undefined} navigation="close" />
         {content && reports ? (
-          <ReportForm content={content} reports={reports} linkScope={linkScope} />
+          <ReportForm
+            content={content}
+            reports={reports}
+            linkScope={linkScope}
+            baselineId={baseline && reports[0]?.id}
+          />
         ) : (
           <ListSkeleton />
         )}
@@ -66,14 +74,16 @@ function ReportForm({
   content,
   reports,
   linkScope,
+  baselineId,
 }: {
   content: ProjectContent;
   reports: readonly Report[];
   linkScope: LinkScope | null;
+  baselineId?: string;
 }): ReactNode {
   const { projectPath } = useProject();
   const hasImagery = useTilePack().status === 'ready';
-  const draft = useReportDraft(content, reports, linkScope);
+  const draft = useReportDraft(content, reports, linkScope, baselineId);
   const { model } = draft;
   const { percent, generateReport, cancelGeneration } = useReportGeneration();
   const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);

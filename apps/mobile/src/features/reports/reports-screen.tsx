@@ -38,7 +38,7 @@ export function ReportsScreen(): ReactNode {
   return (
     <Screen>
       <ProjectHeader />
-      {!reports && <ListSkeleton pictureSize={64} />}
+      {!reports && <ListSkeleton thumbnailSize={64} />}
       {reports?.length === 0 && (
         <EmptyState
           icon={FileText}

@@ -35,6 +35,7 @@ export function useReportDraft(
   content: ProjectContent,
   reports: readonly Report[],
   linkScope: LinkScope | null,
+  initialBaselineId?: string,
 ): ReportDraft {
   const { project } = useProject();
   const { members } = useWorkspace();
@@ -47,6 +48,7 @@ export function useReportDraft(
         ? { ...linkScope, include_measurements: linkScope.show_measurements }
         : {
             ...choices,
+            baseline_report_id: initialBaselineId,
             phase_ids: phaseIds.filter((id) => !choices.excluded_phase_ids.includes(id)),
             assignee_ids: choices.assignee_ids.filter((id) => members.some((member) => member.user_id === id)),
           },

@@ -5,9 +5,10 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '../../services/context';
 import { WIFI_ONLY_PREFERENCE } from '../../sync/account-client';
 import { freeUpSpace, getRemovableByteCount } from '../../sync/free-up-space';
-import { RowGroup, Section } from '../../ui/card';
+import { RowGroup } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow, SwitchRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 import { useAccount, usePreference } from '../auth/account-context';
 import { useUnsentCounts, useWorkspaceSum } from './use-unsent-work';
 

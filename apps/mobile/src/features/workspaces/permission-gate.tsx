@@ -4,7 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { goBack, Header } from '../../ui/header';
+import { goBack } from '../../ui/go-back';
+import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { useWorkspace } from './workspace-context';
 

@@ -9,9 +9,10 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import type { OpenWorkspace } from '../../sync/account-client';
-import { RowGroup, Section } from '../../ui/card';
+import { RowGroup } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 import { useAccount } from '../auth/account-context';
 import { listUnsentItems } from '../sync-status/use-unsent-work';
 

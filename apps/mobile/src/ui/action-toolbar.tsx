@@ -2,11 +2,11 @@ import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@site-inspection/design/to
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { SheetAction } from '../../ui/action-sheet';
-import { Icon } from '../../ui/icon';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/text';
-import { createStyleHook, DarkScheme, FLOATING_SHADOW } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import type { SheetAction } from './action-sheet';
+import { Icon } from './icon';
+import { COMPACT_FONT_SCALE, Text } from './text';
+import { createStyleHook, DarkScheme, FLOATING_SHADOW } from './theme';
+import { Touchable } from './touchable';
 
 export interface ToolbarAction extends SheetAction {
   isDisabled?: boolean;
