@@ -64,7 +64,7 @@ export class LocalDatabase {
 
   /** Runs a SELECT statement that reads only `table`, and returns its rows as SQLite has them. */
   fetchSqlRows(table: LocalTable, sql: string): Promise<Fields[]> {
-    return this.database.get(table).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw();
+    return this.database.get(table).query(Q.unsafeSqlQuery(sql)).unsafeFetchRaw() as Promise<Fields[]>;
   }
 
   /** Calls `listener` after each committed batch that changes `table`. Returns the unsubscribe function. */

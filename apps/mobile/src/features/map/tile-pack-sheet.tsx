@@ -97,7 +97,7 @@ export function TilePackSheet({ onClose }: { onClose: () => void }): ReactNode {
           </View>
         )}
         {storedByteCount > 0 && <ListRow icon={HardDrive} label="Size" value={formatByteCount(storedByteCount)} />}
-        {imagery && <ListRow icon={Satellite} label="Source" value={imagery.attribution} />}
+        {imagery && <ListRow icon={Satellite} label="Source" description={imagery.attribution} />}
       </RowGroup>
       <TileRadiusField />
       {isRemoving && (

@@ -2,7 +2,7 @@ import { groupBlocks, listBlockPhotos, type ReportBlock, startOnNewPage, sumHeig
 
 /** Bounds the memory of the web view that prints a chunk. */
 const IMAGES_PER_CHUNK = 60;
-/** A breakable block starts on a page that has room for three lines. */
+/** A breakable block starts on a page that has space for three lines. */
 const MIN_FRAGMENT_HEIGHT_PX = 57;
 
 /** The blocks between two forced page breaks. A breakable block can extend them over several sheets. */
