@@ -2,16 +2,20 @@ import { COLORS, type Colors, type ColorScheme } from '@site-inspection/design/t
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-const ForcedSchemeContext = createContext<ColorScheme | null>(null);
+const SchemeContext = createContext<ColorScheme>('light');
+
+/** Subscribes to the system setting once, instead of once per text and icon. */
+export function SystemScheme({ children }: { children: ReactNode }): ReactNode {
+  return <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>{children}</SchemeContext>;
+}
 
 /** Camera, markup and the photo viewer are dark whatever the system setting. */
 export function DarkScheme({ children }: { children: ReactNode }): ReactNode {
-  return <ForcedSchemeContext value="dark">{children}</ForcedSchemeContext>;
+  return <SchemeContext value="dark">{children}</SchemeContext>;
 }
 
 export function useScheme(): ColorScheme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return use(ForcedSchemeContext) ?? systemScheme;
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {

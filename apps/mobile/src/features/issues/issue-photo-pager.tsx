@@ -1,3 +1,4 @@
+import { COLORS } from '@site-inspection/design/tokens';
 import type { LinkedPhoto } from '@site-inspection/domain/project-content';
 import type { Markup } from '@site-inspection/domain/records/markup';
 import { router } from 'expo-router';
@@ -21,18 +22,21 @@ export function IssuePhotoPager({ linkedPhotos, markups, height }: IssuePhotoPag
   const shapesByPhotoId = useMemo(() => new Map(markups.map((markup) => [markup.photo_id, markup.shapes])), [markups]);
 
   function renderPage({ item: { photo, issue }, index }: { item: LinkedPhoto; index: number }): ReactElement {
+    const shapes = shapesByPhotoId.get(photo.id) ?? [];
+    // Cropping could cut off a label or an arrow.
+    const fit = shapes.length > 0 ? 'contain' : 'cover';
     return (
       <Touchable
         aria-label={`Open photo ${index + 1} of ${linkedPhotos.length}`}
         onPress={() => router.navigate(`${projectPath}/photo/${photo.id}?issueId=${issue.id}`)}
       >
-        <MarkedPhoto photo={photo} shapes={shapesByPhotoId.get(photo.id)} size="preview" style={{ width, height }} />
+        <MarkedPhoto photo={photo} shapes={shapes} size="preview" fit={fit} style={{ width, height }} />
       </Touchable>
     );
   }
 
   return (
-    <View style={{ height }}>
+    <View style={{ height, backgroundColor: COLORS.dark.background }}>
       <FlatList
         horizontal
         pagingEnabled

@@ -6,16 +6,24 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { useColors } from '../../ui/theme';
+import { SystemScheme, useColors } from '../../ui/theme';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { monitoring } = useServices();
-  const colors = useColors();
   useEffect(() => {
     monitoring.reportError(error);
     hideSplashScreen();
   }, [monitoring, error]);
 
+  return (
+    <SystemScheme>
+      <CrashMessage onRestart={() => void retry()} />
+    </SystemScheme>
+  );
+}
+
+function CrashMessage({ onRestart }: { onRestart: () => void }): ReactNode {
+  const colors = useColors();
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
       <EmptyState
@@ -24,7 +32,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
         title="Something went wrong"
         message="Everything that you saved is still on this phone."
       >
-        <Button label="Restart" onPress={() => void retry()} />
+        <Button label="Restart" onPress={onRestart} />
       </EmptyState>
     </SafeAreaView>
   );

@@ -7,13 +7,21 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { FONT_ASSETS } from '../../ui/fonts';
 import { SheetExitHost } from '../../ui/sheet-exit';
-import { useColors, useScheme } from '../../ui/theme';
+import { SystemScheme, useColors, useScheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { getStackOptions } from './navigation-options';
 import { useRuntime } from './runtime-context';
 import { useForegroundEffect } from './use-foreground-effect';
 
 export function RootLayout(): ReactNode {
+  return (
+    <SystemScheme>
+      <RootStack />
+    </SystemScheme>
+  );
+}
+
+function RootStack(): ReactNode {
   const runtime = useRuntime();
   const colors = useColors();
   const scheme = useScheme();
