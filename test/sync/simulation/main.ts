@@ -24,4 +24,4 @@ for (; runCount < seedCount && !isInterrupted; runCount += 1) {
 }
 await stopDeployment(deployment);
 console.log(`${runCount - failedSeeds.length} of ${seedCount} seeds passed`);
-process.exitCode = failedSeeds.length > 0 || isInterrupted ? 1 : 0;
+process.exit(failedSeeds.length > 0 || isInterrupted ? 1 : 0);
