@@ -1,3 +1,5 @@
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
 import { expect as expectPage } from '@playwright/test';
 import type { CreateLinkRequest, ShareLink } from '@site-inspection/domain/api/links';
 import { describe, expect, test } from 'vitest';
@@ -78,6 +80,16 @@ test('the page, its map and its lightbox load from one origin with no error or p
   await page.getByRole('dialog').waitFor();
 
   expect({ origins: [...origins], errors }).toEqual({ origins: [server.url], errors: [] });
+});
+
+test("the page's scripts total less than 350 kB", () => {
+  const { assetDirectory } = server.context.settings;
+
+  const byteCount = readdirSync(assetDirectory)
+    .filter((fileName) => fileName.endsWith('.js'))
+    .reduce((sum, fileName) => sum + statSync(path.join(assetDirectory, fileName)).size, 0);
+
+  expect(byteCount).toBeLessThan(350_000);
 });
 
 test('a filter narrows both the list and the map', async () => {

@@ -1,4 +1,5 @@
-import { type Issue, RISKS } from './records/issue';
+import type { Issue } from './records/issue';
+import { RISKS } from './risks';
 import { isOpenStatus } from './status-transitions';
 
 /** An issue is overdue from the day after its due date, for as long as it is open or in progress. */

@@ -9,11 +9,10 @@ import {
   longitudeSchema,
 } from '../fields';
 import { MAX_DESCRIPTION_LENGTH, MAX_ISSUE_NUMBER, MAX_TITLE_LENGTH } from '../limits';
+import { RISKS } from '../risks';
 import { syncedRecordSchema, writableRecordSchema } from './base';
 import { locationLabelSchema } from './location-label';
 
-/** In ascending order of severity. */
-export const RISKS = ['low', 'medium', 'high', 'critical'] as const;
 /** In workflow order. */
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved', 'closed'] as const;
 

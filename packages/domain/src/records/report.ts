@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { calendarDateSchema, createRequiredTextSchema, createTextSchema, idSchema } from '../fields';
 import { MAX_DESCRIPTION_LENGTH, MAX_ID_LIST_LENGTH, MAX_TITLE_LENGTH } from '../limits';
+import { RISKS } from '../risks';
 import { writableRecordSchema } from './base';
-import { ISSUE_STATUSES, issueStatusSchema, RISKS, riskSchema } from './issue';
+import { ISSUE_STATUSES, issueStatusSchema, riskSchema } from './issue';
 
 const idListSchema = z.array(idSchema).max(MAX_ID_LIST_LENGTH).default([]);
 

@@ -1,6 +1,7 @@
 import { addCalendarDays } from '@site-inspection/domain/dates';
 import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
-import { ISSUE_STATUSES, RISKS } from '@site-inspection/domain/records/issue';
+import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
 import { DateSheet } from '../../ui/date-sheet';

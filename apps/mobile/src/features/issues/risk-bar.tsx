@@ -1,5 +1,6 @@
 import { PIN_COLORS, RADII } from '@site-inspection/design/tokens';
-import { type Risk, RISKS } from '@site-inspection/domain/records/issue';
+import type { Risk } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,7 +1,8 @@
 import { RADII, RISK_TONES, TONE_COLORS } from '@site-inspection/design/tokens';
 import { groupByKey } from '@site-inspection/domain/collections';
 import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
-import { type Issue, ISSUE_STATUSES, type IssueStatus, type Risk, RISKS } from '@site-inspection/domain/records/issue';
+import { type Issue, ISSUE_STATUSES, type IssueStatus, type Risk } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import { isOpenStatus } from '@site-inspection/domain/status-transitions';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,7 @@
 import { RADII, RISK_TONES, TONE_COLORS } from '@site-inspection/design/tokens';
 import { RISK_LABELS } from '@site-inspection/domain/labels';
-import { type Risk, RISKS } from '@site-inspection/domain/records/issue';
+import type { Risk } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/text';

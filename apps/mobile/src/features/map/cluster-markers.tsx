@@ -1,6 +1,6 @@
 import { COLORS, MIN_TOUCH_SIZE, OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
 import { formatCount } from '@site-inspection/domain/format-text';
-import { getHighestRisk } from '@site-inspection/domain/highest-risk';
+import { getHighestRisk } from '@site-inspection/domain/risks';
 import { RISK_LABELS } from '@site-inspection/domain/labels';
 import type { Issue, Risk } from '@site-inspection/domain/records/issue';
 import type { Photo } from '@site-inspection/domain/records/photo';

@@ -1,7 +1,8 @@
 import { PIN_HEIGHT, PIN_WIDTH } from '@site-inspection/design/pin-geometry';
 import { MIN_TOUCH_SIZE } from '@site-inspection/design/tokens';
 import { RISK_LABELS } from '@site-inspection/domain/labels';
-import { type Issue, RISKS } from '@site-inspection/domain/records/issue';
+import type { Issue } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import type { MapMarker } from '../../services/map';
 import { IssuePin } from '../issues/issue-pin';
 

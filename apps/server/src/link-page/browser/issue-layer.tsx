@@ -3,7 +3,7 @@ import { Pin } from '@site-inspection/design/html/pin';
 import { RiskTag, StatusTag } from '@site-inspection/design/html/tags';
 import { PIN_HEIGHT, PIN_WIDTH } from '@site-inspection/design/pin-geometry';
 import type { GeoPoint } from '@site-inspection/domain/fields';
-import { getHighestRisk } from '@site-inspection/domain/highest-risk';
+import { getHighestRisk } from '@site-inspection/domain/risks';
 import L from 'leaflet';
 import type { JSX } from 'preact';
 import type { MapData, MapIssue } from '../map-data';

@@ -1,7 +1,8 @@
 /** @jsxImportSource preact */
 import clipboardCheck from '@lucide/icons/icons/clipboard-check';
 import { RISK_LABELS, STATUS_LABELS } from '@site-inspection/domain/labels';
-import { ISSUE_STATUSES, RISKS } from '@site-inspection/domain/records/issue';
+import { ISSUE_STATUSES } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import type { JSX } from 'preact';
 import { filterIssues, type IssueQuery } from '../list-query';
 import { selectPage } from '../paging';

@@ -2,7 +2,7 @@
 import { Pin } from '@site-inspection/design/html/pin';
 import { RISK_LABELS } from '@site-inspection/domain/labels';
 import { computeScaleBar } from '@site-inspection/domain/map-viewport';
-import { RISKS } from '@site-inspection/domain/records/issue';
+import { RISKS } from '@site-inspection/domain/risks';
 import { listVertices, projectToMap } from '@site-inspection/domain/static-map';
 import type { JSX } from 'preact';
 import type { ReportBlock } from '../report-blocks';
