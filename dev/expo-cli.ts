@@ -1,9 +1,11 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
+const POLL_INTERVAL_MS = 250;
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Without these, Expo's CLI needs the internet. */
@@ -27,4 +29,19 @@ export function spawnExpo(
   });
   process.once('exit', () => child.kill());
   return child;
+}
+
+/** Resolves when the `expo start` process `child` answers at `url`. */
+export async function waitForMetro(child: ChildProcess, url: string): Promise<void> {
+  while (!(await isAnswering(`${url}/status`))) {
+    if (child.exitCode !== null) throw new Error(`expo start exited with code ${child.exitCode}`);
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+function isAnswering(url: string): Promise<boolean> {
+  return fetch(url).then(
+    (response) => response.ok,
+    () => false,
+  );
 }

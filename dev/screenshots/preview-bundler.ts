@@ -1,8 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
 import getPort from 'get-port';
-import { spawnExpo } from '../expo-cli';
-
-const POLL_INTERVAL_MS = 250;
+import { spawnExpo, waitForMetro } from '../expo-cli';
 
 export interface PreviewBundler {
   url: string;
@@ -17,16 +14,6 @@ export async function startPreviewBundler(): Promise<PreviewBundler> {
     environment: { CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  while (!(await isAnswering(`${url}/status`))) {
-    if (child.exitCode !== null) throw new Error(`expo start exited with code ${child.exitCode}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
+  await waitForMetro(child, url);
   return { url, stopBundler: () => void child.kill() };
-}
-
-function isAnswering(url: string): Promise<boolean> {
-  return fetch(url).then(
-    (response) => response.ok,
-    () => false,
-  );
 }

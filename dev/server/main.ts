@@ -2,7 +2,7 @@ import path from 'node:path';
 import { ROLE_LABELS } from '@site-inspection/domain/labels';
 import { roleSchema } from '@site-inspection/domain/permissions';
 import { buildAssets } from '@site-inspection/server/scripts/build-assets';
-import { REPOSITORY_DIRECTORY, spawnExpo } from '../expo-cli';
+import { REPOSITORY_DIRECTORY, spawnExpo, waitForMetro } from '../expo-cli';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/demo-accounts';
 import { loadDemoAssets } from './demo/demo-assets';
 import { loadDemo } from './demo/load-demo';
@@ -38,12 +38,11 @@ async function main(): Promise<void> {
   await loadDemo(server.context, assets);
 
   const environment = { EXPO_PUBLIC_DEV_SERVER_PORT: PORT };
-  const bundlers = [
-    spawnExpo('dev/phone', ['start', '--dev-client', '--port', PHONE_PORT], { environment }),
-    spawnExpo('dev/preview', ['start', '--port', PREVIEW_PORT], { environment }),
-  ];
-  for (const bundler of bundlers) bundler.once('exit', (exitCode) => process.exit(exitCode));
+  const phoneBundler = spawnExpo('dev/phone', ['start', '--dev-client', '--port', PHONE_PORT], { environment });
+  const previewBundler = spawnExpo('dev/preview', ['start', '--port', PREVIEW_PORT], { environment });
+  for (const bundler of [phoneBundler, previewBundler]) bundler.once('exit', (exitCode) => process.exit(exitCode));
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+  await waitForMetro(previewBundler, `http://localhost:${PREVIEW_PORT}`);
 
   const accountLines = roleSchema.options.map(
     (role) => `    ${ROLE_LABELS[role].padEnd(8)} ${DEMO_ACCOUNTS[role].email}`,
