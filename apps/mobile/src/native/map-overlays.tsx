@@ -10,7 +10,9 @@ const GRID_PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAQAAAAEAAQMAAABmvDolAAAABlBMVEWKkpykq7QZkkMWAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAQUlEQVRo3u3WoQ0AMAwDQY+ezVtQHJVGypmY3ACf81kqb90DAAAAALAO6AcAAAAAAPQDAAAAAAD6AQAAAACAYeACgL53n5tmk4AAAAAASUVORK5CYII=';
 /** On a dense screen, MapKit asks for tiles up to two levels above the map's zoom. */
 const TILE_OPTIONS = { tileSize: TILE_SIZE, maximumZ: MAX_MAP_ZOOM + 2 };
-const STROKE = { strokeColor: OVERLAY_COLORS.measurement, strokeWidth: 3, geodesic: true, zIndex: 3 };
+const STROKE = { strokeColor: OVERLAY_COLORS.measurement, strokeWidth: 3, geodesic: true };
+/** Android's Polygon ignores `zIndex` and stays at 0, so the tile layers lie below 0. */
+const TILE_Z_INDEXES = { grid: -2, pack: -1 };
 
 /** iOS stacks overlays in the order in which they mount, so all of them remount when a tile layer changes. */
 export const MapOverlays = memo(function MapOverlays({
@@ -28,7 +30,7 @@ export const MapOverlays = memo(function MapOverlays({
           offlineMode
           maximumNativeZ={tiles.maxZoom}
           {...TILE_OPTIONS}
-          zIndex={2}
+          zIndex={TILE_Z_INDEXES.pack}
         />
       )}
       {shapes.map(({ id, points, isClosed }) => {
@@ -43,7 +45,7 @@ export const MapOverlays = memo(function MapOverlays({
 /** A template with no placeholders repeats one tile. As the lowest layer, it is the one that replaces Apple's map. */
 function GridLayer(): ReactNode {
   const [uri] = useState(writeGridTile);
-  return <UrlTile urlTemplate={uri} shouldReplaceMapContent {...TILE_OPTIONS} zIndex={1} />;
+  return <UrlTile urlTemplate={uri} shouldReplaceMapContent {...TILE_OPTIONS} zIndex={TILE_Z_INDEXES.grid} />;
 }
 
 /** On Android a bundled image is a drawable resource, which has no URL that a tile layer can open. */
