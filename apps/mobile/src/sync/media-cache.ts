@@ -5,7 +5,7 @@ import type { Photo } from '@site-inspection/domain/records/photo';
 import type { Report } from '@site-inspection/domain/records/report';
 import pLimit from 'p-limit';
 import type { TransferOptions } from '../api/api-client';
-import { getCachedFileUri, getFileUri } from './media-paths';
+import { getCacheDirectoryUri, getCachedFileUri, getFileUri } from './media-paths';
 import type { UploadQueue } from './upload-queue';
 import type { SyncContext } from './workspace-state';
 
@@ -45,9 +45,7 @@ export class MediaCache {
   /** Throws `file_missing` if the author has not uploaded the file, and a network error if it cannot be fetched. */
   getPhotoUri(photo: Photo, size: PhotoSize): Promise<string> {
     if (size === 'original') return this.getOriginalUri('photos', photo, photo.media_url, {});
-    return this.getCachedFile(getCachedFileUri(this.context, 'photos', photo, size), () =>
-      this.createRendition(photo, size),
-    );
+    return this.getCachedFile('photos', photo, size, () => this.createRendition(photo, size));
   }
 
   getReportUri(report: Report, options: TransferOptions = {}): Promise<string> {
@@ -70,7 +68,7 @@ export class MediaCache {
     const { files, createUuid } = this.context.services;
     const ownUri = await this.findOwnFileUri(record.id);
     if (ownUri && (await files.getByteCount(ownUri)) !== null) return ownUri;
-    return this.getCachedFile(getCachedFileUri(this.context, table, record, 'original'), async () => {
+    return this.getCachedFile(table, record, 'original', async () => {
       const temporaryUri = files.cacheDirectory + createUuid();
       await this.context.api.downloadFile(requireServerPath(path, record.id), temporaryUri, options);
       if ((await files.computeSha256(temporaryUri)) === record.sha256) return temporaryUri;
@@ -104,17 +102,36 @@ export class MediaCache {
     }
   }
 
-  /** Concurrent callers share one `createFile` call. Its result is moved to `uri`, which is thus never partial. */
-  private getCachedFile(uri: string, createFile: () => Promise<string>): Promise<string> {
+  /** Concurrent callers share one `createFile` call. Its result is moved into the cache, so no file is partial. */
+  private getCachedFile(
+    table: MediaTable,
+    record: Photo | Report,
+    size: PhotoSize,
+    createFile: () => Promise<string>,
+  ): Promise<string> {
+    const uri = getCachedFileUri(this.context, table, record, size);
     const pendingFile =
-      this.pendingFiles.get(uri) ?? this.storeFile(uri, createFile).finally(() => this.pendingFiles.delete(uri));
+      this.pendingFiles.get(uri) ??
+      this.storeFile(table, record, uri, createFile).finally(() => this.pendingFiles.delete(uri));
     this.pendingFiles.set(uri, pendingFile);
     return pendingFile;
   }
 
-  private async storeFile(uri: string, createFile: () => Promise<string>): Promise<string> {
+  private async storeFile(
+    table: MediaTable,
+    record: Photo | Report,
+    uri: string,
+    createFile: () => Promise<string>,
+  ): Promise<string> {
     const { files } = this.context.services;
-    if ((await files.getByteCount(uri)) === null) await files.moveFile(await createFile(), uri);
+    if ((await files.getByteCount(uri)) === null) {
+      await files.moveFile(await createFile(), uri);
+      // A deletion during `createFile` has already removed the record's directory, which the move creates again.
+      if (!(await this.context.database.findRecord(table, record.id))) {
+        await files.deleteDirectory(getCacheDirectoryUri(this.context, record));
+        throw new AppError('file_missing', `${table} record ${record.id} was deleted`);
+      }
+    }
     this.storedUris.add(uri);
     return uri;
   }
