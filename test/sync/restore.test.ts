@@ -4,10 +4,11 @@ import type { IssueStatus } from '@site-inspection/domain/records/issue';
 import { listNotSentItems } from '@site-inspection/mobile/src/sync/work-items';
 import { expect, test } from 'vitest';
 import { createOwnedProject } from '../support/link-factories';
+import { updateMembership } from '../support/membership-changes';
 import { createIssue, createPhase, createProject } from '../support/record-factories';
 import { createBackup, restoreBackup, signInAgain, startRestorableServer } from '../support/restorable-server';
 import { pullRecords, pushUpdate } from '../support/sync-requests';
-import { setPlan } from '../support/team-factories';
+import { addMember, setPlan } from '../support/team-factories';
 import { addIssue, goOffline, startPhone, syncPhone, takePhoto, type TestPhone } from '../support/test-phone';
 import type { TestMember } from '../support/test-users';
 
@@ -149,5 +150,23 @@ test('a phone keeps the uploaded photos of a workspace that the backup lacks', a
 
   const fileUri = String(await phone.client.media.findOwnFileUri(photoId));
   expect(listNotSentItems(phone.client.store.getState())).toMatchObject([{ table: 'projects' }, { id: photoId }]);
+  expect(await phone.services.files.getByteCount(fileUri)).toBeGreaterThan(0);
+});
+
+test('a member who rejoined after the backup keeps their uploaded photos', async () => {
+  const { owner, project } = await createOwnedProject(server);
+  const editor = await addMember(server, owner, 'editor');
+  const phone = await startPhone(server, editor);
+  goOffline(phone);
+  await updateMembership(server, editor, { status: 'removed' });
+  await createBackup(server);
+  await updateMembership(server, editor, { status: 'active' });
+  const photoId = await takePhoto(phone, project);
+  await syncPhone(phone);
+  await restoreServer(editor, [phone]);
+
+  await syncPhone(phone);
+
+  const fileUri = String(await phone.client.media.findOwnFileUri(photoId));
   expect(await phone.services.files.getByteCount(fileUri)).toBeGreaterThan(0);
 });

@@ -50,14 +50,15 @@ export function assertCurrentEpoch(
 }
 
 /**
- * A client that has an epoch but no row first synced after the backup, so the restore may have removed its
- * membership or its workspace. It must get `stale_epoch` before `not_a_member`, which erases its records.
+ * A restore may have removed the client's membership or its workspace. The client must then get `stale_epoch` before
+ * `not_a_member`, which erases its records. A known client of a missing workspace lost it to a deletion instead.
  */
 async function assertClientNotLost(
   database: Knex,
   { workspace_id, client_id, sync_epoch }: ClientRequest,
 ): Promise<void> {
-  if (!sync_epoch || (await database<SyncClientRow>('sync_clients').where({ id: client_id }).first('id'))) return;
+  if (!sync_epoch) return;
   const workspace = await database<WorkspaceRow>('workspaces').where({ id: workspace_id }).first('sync_epoch');
+  if (!workspace && (await database<SyncClientRow>('sync_clients').where({ id: client_id }).first('id'))) return;
   assertCurrentEpoch(workspace, sync_epoch);
 }
