@@ -5,7 +5,8 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 import { useServices } from '../../services/context';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -32,7 +33,7 @@ export function LinkShareButtons({ link }: { link: ShareLink }): ReactNode {
       {isCodeShown && (
         <Sheet title="Scan to open" onClose={() => setIsCodeShown(false)}>
           <View accessible role="img" aria-label="QR code of the link" style={styles.code}>
-            <QrCode value={link.url} size={216} />
+            <SvgXml xml={renderSVG(link.url, { ecc: 'M', border: 0 })} width={216} height={216} />
           </View>
           <Text selectable variant="caption" color="textSecondary" align="center">
             {link.url}
