@@ -75,6 +75,8 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     'expo-background-task',
     'expo-iap',
+    // Uploads source maps and debug symbols. Without the token, that build step would fail.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 
