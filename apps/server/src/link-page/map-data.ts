@@ -6,7 +6,7 @@ import type { ProjectContent } from '@site-inspection/domain/project-content';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import { getPackMaxZoom, MIN_PACK_ZOOM } from '@site-inspection/domain/tile-pack';
-import { formatMeasurement, METRIC_UNITS } from '@site-inspection/domain/units';
+import { formatMeasurement, IMPERIAL_UNITS, METRIC_UNITS } from '@site-inspection/domain/units';
 import { z } from 'zod';
 import type { LinkSnapshot } from '../features/links/link-snapshot';
 import { filterIssues, filterPhotos, issueQuerySchema, photoQuerySchema } from './list-query';
@@ -28,7 +28,7 @@ export const mapQuerySchema = z
 export type MapQuery = z.infer<typeof mapQuerySchema>;
 export type MapContent = Partial<Pick<ProjectContent, 'issues' | 'photos' | 'measurements'>>;
 export type MapIssue = Pick<Issue, 'number' | 'title' | 'risk' | 'status'> & { position: GeoPoint };
-export type MapMeasurement = Pick<Measurement, 'kind' | 'label' | 'points'> & { value: string };
+export type MapMeasurement = Pick<Measurement, 'kind' | 'label' | 'points'> & { value: string; imperial_value: string };
 
 /** Longitudes are continuous around `center`, so they pass 180 on a site that spans the antimeridian. */
 export interface MapData {
@@ -68,6 +68,7 @@ export function buildMapData({ snapshot, tileSource }: Visit, query: MapQuery): 
       kind: measurement.kind,
       label: getMeasurementName(measurement),
       value: formatMeasurement(measurement, METRIC_UNITS),
+      imperial_value: formatMeasurement(measurement, IMPERIAL_UNITS),
       points: measurement.points.map(normalizePosition),
     })),
   };

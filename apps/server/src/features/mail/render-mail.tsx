@@ -32,6 +32,17 @@ const STYLES = {
   footnote: `${buildFontStyle(TYPE_SCALE.caption)} padding: 16px 25px; color: ${colors.textSecondary};`,
 };
 
+// A client that supports neither style elements nor this media query keeps the inline colors.
+const DARK_CSS = `@media (prefers-color-scheme: dark) {
+  body { background: ${COLORS.dark.background} !important; }
+  h1 { color: ${COLORS.dark.text} !important; }
+  p, .footnote { color: ${COLORS.dark.textSecondary} !important; }
+  a { color: ${COLORS.dark.onAccent} !important; background: ${COLORS.dark.accent} !important; }
+  .brand { color: ${COLORS.dark.accent} !important; }
+  .card { background: ${COLORS.dark.surface} !important; border-color: ${COLORS.dark.border} !important; }
+  .code { color: ${COLORS.dark.text} !important; background: ${COLORS.dark.accentSurface} !important; }
+}`;
+
 /** Renders the HTML part and the text part from the same content. */
 export function renderMail(content: MailContent): MailMessage {
   const { to, subject, heading, paragraphs, code, button, footnote } = content;
@@ -51,29 +62,39 @@ function MailDocument({ subject, heading, paragraphs, code, button, footnote }: 
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
         <title>{subject}</title>
+        <style>{DARK_CSS}</style>
       </head>
       <body style={STYLES.body}>
         <table role="presentation" style={STYLES.column}>
           <tr>
-            <td style={STYLES.brand}>{APP_NAME}</td>
+            <td class="brand" style={STYLES.brand}>
+              {APP_NAME}
+            </td>
           </tr>
           <tr>
-            <td style={STYLES.card}>
+            <td class="card" style={STYLES.card}>
               <h1 style={STYLES.heading}>{heading}</h1>
               {paragraphs.map((paragraph) => (
                 <p key={paragraph} style={STYLES.paragraph}>
                   {paragraph}
                 </p>
               ))}
-              {code && <p style={STYLES.code}>{code}</p>}
+              {code && (
+                <p class="code" style={STYLES.code}>
+                  {code}
+                </p>
+              )}
               <a href={button.url} target="_blank" style={STYLES.button}>
                 {button.label}
               </a>
             </td>
           </tr>
           <tr>
-            <td style={STYLES.footnote}>{footnote}</td>
+            <td class="footnote" style={STYLES.footnote}>
+              {footnote}
+            </td>
           </tr>
         </table>
       </body>

@@ -3,7 +3,7 @@ import { definePublicRoute } from '../../http/route';
 import { APP_NAME } from './app-links';
 import { sendOpenAppPage } from './open-app-page';
 
-/** Neither page reads or changes anything, so a mail scanner that fetches one uses nothing up. */
+/** Neither page reads or changes anything, so a mail scanner that fetches one consumes nothing. */
 export const OPEN_APP_ROUTES = [
   definePublicRoute({
     method: 'get',

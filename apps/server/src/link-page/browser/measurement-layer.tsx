@@ -44,13 +44,14 @@ function updateValueLabels(map: L.Map, drawnMeasurements: readonly DrawnMeasurem
   }
 }
 
-function addMeasurement(map: L.Map, { kind, points, label, value }: MapMeasurement): DrawnMeasurement {
+function addMeasurement(map: L.Map, measurement: MapMeasurement): DrawnMeasurement {
+  const { kind, points, label, value, imperial_value } = measurement;
   const shape = kind === 'area' ? L.polygon(points, SHAPE_STYLE) : L.polyline(points, SHAPE_STYLE);
   shape.addTo(map).bindPopup(
     () =>
       renderElement(
         <>
-          <bdi>{label}</bdi> <strong class="no-wrap">{value}</strong>
+          <bdi>{label}</bdi> <strong class="no-wrap">{value}</strong> <span class="no-wrap">({imperial_value})</span>
         </>,
       ),
     { closeButton: false },

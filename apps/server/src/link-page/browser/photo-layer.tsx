@@ -26,7 +26,7 @@ export function addPhotoLayer(map: L.Map, data: MapData, basePath: string): void
         >
           <span class="map-badge">
             <Icon icon={camera} />
-            {photoPositions.length}
+            {photoPositions.length > 1 && photoPositions.length}
           </span>
         </a>,
       );
