@@ -1,7 +1,8 @@
+import type { Issue } from '@site-inspection/domain/records/issue';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createIssue, createRecord } from '../support/record-factories';
 import { pullRecords } from '../support/sync-requests';
-import { launchApp, restartApp, setOnline, type TestApp } from './support/app';
+import { getClient, launchApp, restartApp, setOnline, type TestApp, waitUntilSynced } from './support/app';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
 import { getSitePosition, moveMap, tapMap } from './support/map-gestures';
 import { createSite, type TestSite } from './support/server';
@@ -20,8 +21,8 @@ async function launchMeasure(): Promise<TestSite & { app: TestApp }> {
   return { ...site, app };
 }
 
-async function openSavedMeasurement(): Promise<TestSite & { app: TestApp }> {
-  const site = await createSite();
+/** The issue is in Demolition. Its measurement, "Fence", has no phase of its own. */
+async function createMeasuredIssue(site: TestSite): Promise<Issue> {
   const issue = await createIssue(site.owner, site.project, { phase_id: site.phase.id });
   await createRecord(site.owner, 'measurements', {
     project_id: site.project.id,
@@ -33,6 +34,12 @@ async function openSavedMeasurement(): Promise<TestSite & { app: TestApp }> {
       [33.7565, -118.213],
     ],
   });
+  return issue;
+}
+
+async function openSavedMeasurement(): Promise<TestSite & { app: TestApp }> {
+  const site = await createSite();
+  await createMeasuredIssue(site);
   const app = await launchApp({ user: site.owner, url: `${site.projectPath}/measure` });
   await pressControl('Saved measurements');
   await pressControl('Fence: 55.60 m');
@@ -150,4 +157,28 @@ test('a saved measurement can be deleted', async () => {
   await pressControl('Delete');
 
   expect(await findText('No measurements yet')).toBeVisible();
+});
+
+test("a measurement that is started from an issue stores the issue's phase", async () => {
+  const { owner, project, projectPath } = await createSite();
+  const issue = await createIssue(owner, project, { phase_id: null });
+  const app = await launchApp({ user: owner, url: `${projectPath}/measure?issueId=${issue.id}` });
+
+  await tapMap([0, 0], [60, 80]);
+  for (const name of ['Save measurement', 'Save']) await pressControl(name);
+
+  await waitUntilSynced(app);
+  expect(await pullRecords(owner, 'measurements')).toMatchObject([{ issue_id: issue.id, phase_id: null }]);
+});
+
+test("a measurement whose issue is deleted offline has that issue's phase", async () => {
+  const site = await createSite();
+  const issue = await createMeasuredIssue(site);
+  const app = await launchApp({ user: site.owner, url: `${site.projectPath}/issue/${issue.id}` });
+  setOnline(app, false);
+
+  for (const name of ['More', 'Delete issue', 'Delete for everyone']) await pressControl(name);
+
+  await findText('Issue #1 deleted');
+  expect(await getClient(app).database.fetchRecords('measurements')).toMatchObject([{ phase_id: site.phase.id }]);
 });

@@ -36,3 +36,17 @@ export async function updateIssue(
 ): Promise<void> {
   if (listIssueChanges(issue, fields).length > 0) await client.writeChanges([buildIssueUpdate(issue, fields)]);
 }
+
+/** The issue's measurements take its phase at once, as they will on the server. */
+export async function deleteIssue(client: WorkspaceClient, { id, phase_id }: Issue): Promise<void> {
+  const measurements = await client.database.fetchRecords('measurements', { issue_id: id });
+  const phaseUpdates = measurements
+    .filter((measurement) => measurement.phase_id !== phase_id)
+    .map((measurement): RecordChange => ({
+      table: 'measurements',
+      operation: 'update',
+      id: measurement.id,
+      fields: { phase_id },
+    }));
+  await client.writeChanges([...phaseUpdates, { table: 'issues', operation: 'delete', id }]);
+}

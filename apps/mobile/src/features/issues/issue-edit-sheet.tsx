@@ -14,7 +14,7 @@ import { buildIssueMarker } from '../map/issue-marker';
 import { ProjectPositionSheet } from '../map/position-sheet';
 import { PIN_ZOOM } from '../map/use-map-camera';
 import { useWorkspace } from '../workspaces/workspace-context';
-import { updateIssue } from './issue-commands';
+import { deleteIssue, updateIssue } from './issue-commands';
 import { RISK_OPTIONS } from './issue-field-sheets';
 import { formatIssueName } from './issue-text';
 
@@ -44,8 +44,8 @@ export function IssueEditSheet({
     showToast('Comment added to the history');
   }
 
-  async function deleteIssue(): Promise<void> {
-    await client.writeChanges([{ table: 'issues', operation: 'delete', id: issue.id }]);
+  async function confirmDeletion(): Promise<void> {
+    await deleteIssue(client, issue);
     goBack();
     showToast(`Issue #${issue.number} deleted`);
   }
@@ -120,7 +120,7 @@ export function IssueEditSheet({
           title={`Delete ${formatIssueName(issue)}?`}
           message="The issue and its history are removed for everyone. Its photos and measurements stay in the project."
           confirmLabel="Delete for everyone"
-          onConfirm={deleteIssue}
+          onConfirm={confirmDeletion}
           onClose={onClose}
         />
       );

@@ -40,7 +40,9 @@ export function SaveMeasurementSheet({
   const [units] = useUnits();
   const [defaults] = useFieldDefaults();
   const [label, setLabel] = useState('');
-  const [link, setLink] = useState<MeasurementLink>({ issue_id: initialIssueId, phase_id: defaults.phase_id });
+  // The measurement falls back to its own phase if a teammate deletes the issue before it syncs.
+  const { phase_id } = content.issues.find(({ id }) => id === initialIssueId) ?? defaults;
+  const [link, setLink] = useState<MeasurementLink>({ issue_id: initialIssueId, phase_id });
   const defaultLabel = `${MEASUREMENT_KIND_LABELS[kind]} ${content.measurements.filter((other) => other.kind === kind).length + 1}`;
   const saving = useAction(
     async () => {
