@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@site-inspection/domain/clock';
 import { AppError } from '@site-inspection/domain/errors';
 import { MAX_REPORT_BYTES } from '@site-inspection/domain/limits';
 import type { Photo } from '@site-inspection/domain/records/photo';
@@ -13,13 +12,12 @@ import { getContentHeightPx, PAGE_LAYOUTS } from './page-layout';
 import { paginateBlocks, splitIntoChunks } from './pagination';
 import { appendPages, createPdf, serializePdf, stampFooters } from './pdf-assembly';
 import { createPhotoLoader } from './photo-loader';
+import { printHtml } from './print-html';
 import { listBlockPhotos } from './report-blocks';
 import { createReportContext, type ReportContext, type ReportDetails } from './report-context';
 import { loadReportMaps, type ReportImagery } from './report-maps';
 import type { ReportModel } from './report-model';
 
-/** expo-print never settles if the system terminates its web view. */
-const PRINT_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Each resize holds a decoded photo of up to 28 MB. */
 const PHOTO_CONCURRENCY = 3;
 /** The share of the progress that goes to `getPhotoUri`, which may download. */
@@ -122,16 +120,4 @@ function createStepCounter(
     completedCount += 1;
     onProgress(startFraction + (endFraction - startFraction) * (completedCount / stepCount));
   };
-}
-
-function printHtml(html: string, { print, files, details, signal }: GenerateReportOptions): Promise<Uint8Array> {
-  async function printToBytes(): Promise<Uint8Array> {
-    const uri = await print.printToFile(html, PAGE_LAYOUTS[details.paperSize]);
-    try {
-      return await files.readBytes(uri);
-    } finally {
-      await files.deleteFile(uri);
-    }
-  }
-  return waitForTask(printToBytes(), signal, PRINT_TIMEOUT_MS);
 }
