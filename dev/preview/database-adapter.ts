@@ -5,11 +5,19 @@ import { fromPromise, type ResultCallback, toPromise } from '@nozbe/watermelondb
 import initializeSqlite, { type ParamsObject } from 'sql.js';
 import { API_URL } from './device';
 
+declare global {
+  interface Window {
+    /** Set by the screenshot runner. A query of these tables is never answered, so its screen keeps loading. */
+    previewStalledTables?: string[];
+  }
+}
+
 const sqliteModule = initializeSqlite({ locateFile: () => `${API_URL}/dev/sqlite.wasm` });
 
 /** LokiJS has no SQL, so a raw query runs on an in-memory SQLite copy of its table. */
 export class PreviewDatabaseAdapter extends LokiJSAdapter {
   override unsafeQueryRaw(query: SerializedQuery, callback: ResultCallback<ParamsObject[]>): void {
+    if (window.previewStalledTables?.includes(query.table)) return;
     const sql = query.description.sql?.sql;
     if (sql) fromPromise(this.runSql(query, sql), callback);
     else super.unsafeQueryRaw(query, callback);

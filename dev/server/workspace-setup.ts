@@ -3,6 +3,7 @@ import type { User } from '@site-inspection/domain/api/auth';
 import type { Role } from '@site-inspection/domain/permissions';
 import type { Plan } from '@site-inspection/domain/plan-limits';
 import type { ServerContext } from '@site-inspection/server/src/context';
+import type { UserRow } from '@site-inspection/server/src/features/auth/users';
 import { runWorkspaceTransaction } from '@site-inspection/server/src/features/sync/workspace-transaction';
 
 /** Makes `user` an active member with no invitation and no plan check. */
@@ -31,4 +32,9 @@ export function insertMembership(
 /** Sets the plan with no purchase. */
 export function setWorkspacePlan(context: ServerContext, workspaceId: string, plan: Plan): Promise<void> {
   return runWorkspaceTransaction(context, workspaceId, (transaction) => transaction.updateWorkspace({ plan }));
+}
+
+/** Verifies the user's address with no mail. */
+export async function markEmailVerified({ database }: ServerContext, userId: string): Promise<void> {
+  await database<UserRow>('users').where({ id: userId }).update({ email_verified: true });
 }

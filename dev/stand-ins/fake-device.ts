@@ -12,7 +12,7 @@ export interface FakeDeviceState {
   /** What the user answers to a permission prompt. */
   promptAnswer: PermissionState;
   /** How the next purchase ends. */
-  purchaseAnswer: 'active' | 'pending' | 'cancelled' | 'purchases_unavailable';
+  purchaseOutcome: 'active' | 'pending' | 'cancelled' | 'purchases_unavailable';
   /** Null means no fix. */
   position: Omit<PositionFix, 'time'> | null;
   heading: number;
@@ -27,7 +27,7 @@ export function createFakeDevice(): FakeDevice {
     cameraPermission: 'granted',
     locationPermission: 'granted',
     promptAnswer: 'granted',
-    purchaseAnswer: 'active',
+    purchaseOutcome: 'active',
     position: { lat: 33.756, lng: -118.213, accuracyM: 4 },
     heading: 42,
     freeByteCount: 32e9,

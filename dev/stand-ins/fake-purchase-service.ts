@@ -11,7 +11,7 @@ const OFFERS = [
 ];
 
 /**
- * A store that charges nothing; the dev server accepts its tokens. `purchaseAnswer` of `device` decides how a
+ * A store that charges nothing; the dev server accepts its tokens. `purchaseOutcome` of `device` decides how a
  * purchase ends. "Manage subscription" expires the subscription at once.
  */
 export function createFakePurchaseService(device: FakeDevice, clock: Clock): PurchaseService {
@@ -37,15 +37,15 @@ export function createFakePurchaseService(device: FakeDevice, clock: Clock): Pur
     store: 'apple',
     listOffers: () => Promise.resolve(OFFERS),
     requestPurchase(productId, workspaceId) {
-      const { purchaseAnswer } = device.getState();
-      if (purchaseAnswer !== 'active' && purchaseAnswer !== 'pending') {
-        return Promise.reject(new AppError(purchaseAnswer, `purchaseAnswer is ${purchaseAnswer}`));
+      const { purchaseOutcome } = device.getState();
+      if (purchaseOutcome !== 'active' && purchaseOutcome !== 'pending') {
+        return Promise.reject(new AppError(purchaseOutcome, `purchaseOutcome is ${purchaseOutcome}`));
       }
       recordPurchase({
         subscriptionId: workspaceId,
         productId,
         workspaceId,
-        state: purchaseAnswer,
+        state: purchaseOutcome,
         expiresAt: clock.getTime() + 30 * DAY_MS,
         autoRenews: true,
       });

@@ -176,7 +176,7 @@ describe('tile pack', () => {
     await createIssue(owner, project, getSitePosition(2500, 0));
     const app = await launchApp({ user: await addMember(owner, 'manager'), url: `${projectPath}/map` });
 
-    await pressControl('A pin is outside the offline map');
+    await pressControl('The offline map misses some pins');
     await pressControl('Extend to 3 km');
 
     await waitFor(async () =>

@@ -1,30 +1,28 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createProject } from '../support/record-factories';
 import { pullRecords } from '../support/sync-requests';
 import { createJpeg } from '../support/test-images';
-import { createOwner, createUniqueEmail, type TestMember } from '../support/test-users';
+import { createOwner, createUniqueEmail } from '../support/test-users';
 import { launchApp, restartApp, setOnline } from './support/app';
 import { createWorkspaceOnScreen, signUpOnScreen } from './support/flows';
 import { fillField, findControl, findText, pressControl } from './support/interactions';
+import { savePhoto } from './support/photos';
 import {
   addMember,
   changeRole,
   createSite,
+  inviteUser,
   receiveMailCode,
   receiveMailText,
   removeMember,
   server,
   setPlan,
+  verifyEmail,
 } from './support/server';
-
-async function fetchPlan(owner: TestMember): Promise<string | undefined> {
-  return (await pullRecords(owner, 'workspaces'))[0]?.plan;
-}
 
 describe('members', () => {
   test('an invitation goes from the screen by mail to a new user, who confirms their address and joins', async () => {
     const email = createUniqueEmail();
-    const app = await launchApp({ user: (await createSite()).owner, url: '/members' });
+    const app = await launchApp({ user: await verifyEmail((await createSite()).owner), url: '/members' });
     await pressControl('Invite');
     await fillField('E-mail', email);
     await pressControl('Send invitation');
@@ -39,12 +37,30 @@ describe('members', () => {
     expect(await findText('Dock Repair')).toBeVisible();
   });
 
+  test('an Owner confirms their address before the first invitation', async () => {
+    const owner = await createOwner(server);
+    await launchApp({ user: owner, url: '/members' });
+
+    await pressControl('Confirm e-mail to invite');
+    await fillField('6-digit code', await receiveMailCode(owner.email));
+
+    expect(await findControl('Invite')).toBeVisible();
+  });
+
+  test('an invitation is declined after a confirmation', async () => {
+    const inviter = await verifyEmail(await createOwner(server));
+    const invitee = await verifyEmail(await createOwner(server));
+    await inviteUser(inviter, invitee.email);
+    await launchApp({ user: invitee, url: '/workspaces' });
+
+    for (const name of ['Decline', 'Decline invitation']) await pressControl(name);
+
+    await waitFor(async () => expect((await invitee.http.get('/invitations')).body.invitations).toEqual([]));
+  });
+
   test('Projects shows an invitation to another workspace', async () => {
     const [inviter, invitee] = await Promise.all([createOwner(server), createOwner(server)]);
-    await inviter.http
-      .post(`/workspaces/${inviter.workspaceId}/invitations`)
-      .send({ email: invitee.email, role: 'editor' })
-      .expect(200);
+    await inviteUser(await verifyEmail(inviter), invitee.email);
 
     await launchApp({ user: invitee });
 
@@ -125,6 +141,17 @@ describe('workspaces', () => {
     expect(await findText('Create or join a workspace')).toBeVisible();
   });
 
+  test('leaving with pending work names it', async () => {
+    const { owner, project } = await createSite();
+    const app = await launchApp({ user: await addMember(owner, 'editor'), url: '/workspaces' });
+    setOnline(app, false);
+    await savePhoto(app, project);
+
+    await pressControl('Leave workspace');
+
+    expect(await findText(/^You have 1 pending item/)).toBeVisible();
+  });
+
   test('the Owner deletes the workspace by typing its name', async () => {
     await launchApp({ user: await createOwner(server) });
 
@@ -172,84 +199,5 @@ describe('workspaces', () => {
     expect(await pullRecords(owner, 'workspaces')).toMatchObject([
       { logo_data_uri: expect.stringMatching(/^data:image\/png/) },
     ]);
-  });
-});
-
-describe('plan', () => {
-  test('a third project opens Plan with the reason, also offline', async () => {
-    const { owner } = await createSite();
-    await createProject(owner);
-    setOnline(await launchApp({ user: owner }), false);
-
-    await pressControl('New project');
-
-    expect(await findText('The free plan includes 2 active projects.')).toBeVisible();
-  });
-
-  test('a second free workspace opens Plan with the reason', async () => {
-    await launchApp({ user: await createOwner(server), url: '/workspaces' });
-
-    await createWorkspaceOnScreen('South Yard');
-
-    expect(await findText('The free plan includes 1 workspace of your own.')).toBeVisible();
-  });
-
-  test('a fourth member opens Plan with the usage', async () => {
-    const owner = await createOwner(server);
-    await Promise.all([addMember(owner, 'editor'), addMember(owner, 'viewer')]);
-    await launchApp({ user: owner, url: '/members' });
-
-    await pressControl('Invite');
-
-    expect(await findText('3 of 3')).toBeVisible();
-  });
-
-  test("a Manager sees the Owner's name instead of the buy buttons", async () => {
-    await launchApp({ user: await addMember(await createOwner(server), 'manager'), url: '/plan' });
-
-    await findText('Ask Mia Kim');
-
-    expect(screen.queryByText(/a month/)).toBeNull();
-  });
-
-  test.each([
-    ['active', /Pro is active/, 'pro'],
-    ['pending', /waiting for approval/, 'free'],
-    ['purchases_unavailable', /aren’t available/, 'free'],
-  ] as const)('a purchase that ends as %s says so', async (purchaseAnswer, message, expectedPlan) => {
-    const owner = await createOwner(server);
-    await launchApp({ user: owner, url: '/plan', device: { purchaseAnswer } });
-
-    await pressControl('$19.99 a month');
-
-    await findText(message);
-    expect(await fetchPlan(owner)).toBe(expectedPlan);
-  });
-
-  test.each([
-    ['Terms of use', 'https://example.com/terms'],
-    ['Privacy policy', 'https://example.com/privacy'],
-  ])('the offer links to %s', async (label, expectedUrl) => {
-    const app = await launchApp({ user: await createOwner(server), url: '/plan' });
-
-    await pressControl(label);
-
-    expect(app.services.documents.openWebPage).toHaveBeenCalledWith(expectedUrl);
-  });
-
-  test('a purchase that never reached the server is finished at the next start', async () => {
-    const owner = await createOwner(server);
-    const app = await launchApp({ user: owner, url: '/plan' });
-    const { request } = app.services.network.http.interceptors;
-    const interceptorId = request.use((config) =>
-      config.url?.endsWith('/purchases') ? Promise.reject(new Error('request dropped')) : config,
-    );
-    await pressControl('$19.99 a month');
-    await findText(/No connection/);
-
-    request.eject(interceptorId);
-    await restartApp(app);
-
-    await waitFor(async () => expect(await fetchPlan(owner)).toBe('pro'));
   });
 });

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@site-inspection/domain/clock';
 import { authCodeCleanupWorker } from '@site-inspection/server/src/features/auth/auth-codes';
 import supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
+import { createLink, createOwnedProject, createVisitor } from '../support/link-factories';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { startSuiteServer } from '../support/suite-server';
 import { type ReceivedMail, receiveMail } from '../support/test-mail';
@@ -102,7 +103,7 @@ describe("a mailed link's page", () => {
     expect(await (await fetch(url)).text()).toContain(`href="siteinspection://auth-link?token=${token}"`);
   });
 
-  test('does not use the token up', async () => {
+  test('does not consume the token', async () => {
     const { url, token } = await requestMail();
 
     await fetch(url);
@@ -178,6 +179,15 @@ describe('the first sign-in by mail to an unverified account', () => {
     await signInByMail(server, creator.email);
 
     expect(await getOutcome(creator.http.get('/account'))).toBe('unauthenticated');
+  });
+
+  test('revokes its links to live content', async () => {
+    const { owner, project } = await createOwnedProject(server);
+    const link = await createLink(owner, project);
+
+    await signInByMail(server, owner.email);
+
+    expect((await createVisitor(link).get('')).text).toContain('Link unavailable');
   });
 
   test('asks for a new password, also on a device that is signed in to another account', async () => {

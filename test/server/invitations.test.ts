@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { startSuiteServer } from '../support/suite-server';
 import { pullPage, pullRecords } from '../support/sync-requests';
-import { addMember, createInvitation } from '../support/team-factories';
+import { addMember, createInvitation, createVerifiedOwner } from '../support/team-factories';
 import { receiveMail } from '../support/test-mail';
 import {
   createOwner,
@@ -17,7 +17,7 @@ import {
 const server = await startSuiteServer();
 
 async function inviteUser(invitee: TestUser): Promise<{ owner: TestMember; invitee: TestUser; path: string }> {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   const { id } = await createInvitation(server, owner, invitee.email);
   return { owner, invitee, path: `/invitations/${id}` };
 }
@@ -25,6 +25,12 @@ async function inviteUser(invitee: TestUser): Promise<{ owner: TestMember; invit
 function postInvitation(owner: TestMember, email: string, role = 'viewer'): supertest.Test {
   return owner.http.post(`/workspaces/${owner.workspaceId}/invitations`).send({ email, role });
 }
+
+test('an unverified owner cannot invite', async () => {
+  const owner = await createOwner(server);
+
+  expect(await getOutcome(postInvitation(owner, createUniqueEmail()))).toBe('email_not_verified');
+});
 
 test('a verified invitee sees the workspace, its owner and the role', async () => {
   const { invitee } = await inviteUser(await signInByMail(server));
@@ -97,7 +103,7 @@ test('an owner can mail one address five times in 15 minutes', async () => {
 });
 
 test('inviting an address again, in any case and spacing, changes its one invitation', async () => {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   await createInvitation(server, owner, 'jo@example.com');
 
   await postInvitation(owner, ' Jo@Example.COM ', 'manager').expect(200);
@@ -108,13 +114,13 @@ test('inviting an address again, in any case and spacing, changes its one invita
 });
 
 test('rejects an invitation to a member', async () => {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
 
   expect(await getOutcome(postInvitation(owner, owner.email))).toBe('already_a_member');
 });
 
 test('rejects an invitation with the owner role', async () => {
-  expect(await getOutcome(postInvitation(await createOwner(server), createUniqueEmail(), 'owner'))).toBe(
+  expect(await getOutcome(postInvitation(await createVerifiedOwner(server), createUniqueEmail(), 'owner'))).toBe(
     'invalid_input',
   );
 });

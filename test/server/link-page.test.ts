@@ -160,7 +160,7 @@ describe('live content', () => {
     expect(listIssueNumbers((await visitor.get('')).text)).toEqual([1]);
   });
 
-  test('a photo that moves to a hidden phase stops at once', async () => {
+  test('a photo that moves to a hidden phase is no longer served', async () => {
     const { owner, project } = await createOwnedProject(server);
     const hiddenPhase = await createPhase(owner, project);
     const photo = await createUploadedPhoto(owner, project);
@@ -173,7 +173,7 @@ describe('live content', () => {
     expect((await visitor.get(`/photos/${photo.id}/preview`)).status).toBe(404);
   });
 
-  test('a deleted photo stops at once', async () => {
+  test('a deleted photo is no longer served', async () => {
     const { owner, project } = await createOwnedProject(server);
     const photo = await createUploadedPhoto(owner, project);
     const visitor = createVisitor(await createLink(owner, project));

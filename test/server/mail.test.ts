@@ -5,17 +5,18 @@ import { afterAll, expect, test } from 'vitest';
 import { getOutcome } from '../support/outcomes';
 import { startSmtpServer } from '../support/smtp-server';
 import { startSuiteServer } from '../support/suite-server';
+import { createVerifiedOwner } from '../support/team-factories';
 import { type ReceivedMail, receiveMail } from '../support/test-mail';
-import { createOwner, createTestUser, createUniqueEmail, signInByMail, signUpUser } from '../support/test-users';
+import { createTestUser, createUniqueEmail, signInByMail, signUpUser } from '../support/test-users';
 
 const smtpServer = await startSmtpServer();
 afterAll(() => smtpServer.stopListening());
-const { url } = await startSuiteServer({ mailer: createSmtpMailer(smtpServer.url, 'no-reply@example.com') });
-const server = { url, sentMessages: smtpServer.sentMessages };
-const http = supertest(url);
+const suiteServer = await startSuiteServer({ mailer: createSmtpMailer(smtpServer.url, 'no-reply@example.com') });
+const server = { ...suiteServer, sentMessages: smtpServer.sentMessages };
+const http = supertest(server.url);
 
 async function receiveInvitation(workspaceName: string): Promise<ReceivedMail> {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   const email = createUniqueEmail();
   await owner.http.patch(`/workspaces/${owner.workspaceId}`).send({ name: workspaceName }).expect(200);
   return receiveMail(server, email, () =>

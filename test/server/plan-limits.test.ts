@@ -3,7 +3,7 @@ import { countOutcomes, getOutcome } from '../support/outcomes';
 import { createProject } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecords, pushMutations, pushUpdate, type TestMutation } from '../support/sync-requests';
-import { addMember, createInvitation, setPlan } from '../support/team-factories';
+import { addMember, createInvitation, createVerifiedOwner, setPlan } from '../support/team-factories';
 import { createOwner, createUniqueEmail, type TestMember } from '../support/test-users';
 
 const PROJECT_CREATE: TestMutation = {
@@ -38,7 +38,7 @@ test.each([
   ['free', { success: 2, member_limit: 10 }],
   ['pro', { success: 12 }],
 ] as const)('parallel invitations to a %s workspace give %o', async (plan, expectedCounts) => {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   await setPlan(server, owner, plan);
 
   const counts = await countOutcomes(12, () =>
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('a former member does not count toward the member limit', async () => {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   await addMember(server, owner, 'editor');
   const viewer = await addMember(server, owner, 'viewer');
   await viewer.http.post(`/workspaces/${owner.workspaceId}/leave`).expect(204);
@@ -138,7 +138,7 @@ describe('after Pro ends with three projects', () => {
 });
 
 test('a viewer reads the limits and what counts toward them', async () => {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   const viewer = await addMember(server, owner, 'viewer');
   await createInvitation(server, owner, createUniqueEmail());
   await createProject(owner, { archived: true });

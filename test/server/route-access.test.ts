@@ -8,7 +8,7 @@ import { createProject, uploadFile } from '../support/record-factories';
 import { createRouteTargets, type RouteTargets, WORKSPACE_ROUTE_CASES } from '../support/route-cases';
 import { startSuiteServer } from '../support/suite-server';
 import { pullPage } from '../support/sync-requests';
-import { addMember, createProjectWithMembers } from '../support/team-factories';
+import { addMember, createProjectWithMembers, createVerifiedOwner } from '../support/team-factories';
 import { createOwner, signInByMail, type TestMember } from '../support/test-users';
 
 /** Routes that take no id, and so reach only the caller's own data. */
@@ -40,7 +40,7 @@ await formerMember.http.post(`/workspaces/${owner.workspaceId}/leave`).expect(20
 
 /** A successful write can remove its target, so it gets a workspace of its own. */
 async function createWriteScenario(role: Role): Promise<{ caller: TestMember; targets: RouteTargets }> {
-  const newOwner = await createOwner(server);
+  const newOwner = await createVerifiedOwner(server);
   const caller = role === 'owner' ? newOwner : await addMember(server, newOwner, role);
   return { caller, targets: await createRouteTargets(server, newOwner, role === 'viewer' ? newOwner : caller) };
 }

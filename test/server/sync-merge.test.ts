@@ -99,7 +99,7 @@ test('a status change that a teammate already made is a no-op', async () => {
   expect((await pullRecords(editor, 'issue_events')).map((event) => event.field)).toEqual(['created', 'status']);
 });
 
-test('a delete beats a later edit', async () => {
+test('a delete takes precedence over a later edit', async () => {
   const { issue, manager, editor } = await createSharedIssue();
   await pushDelete(manager, 'issues', issue.id);
 

@@ -3,7 +3,7 @@ import { type Invitation, invitationSchema } from '@site-inspection/domain/api/m
 import type { Role } from '@site-inspection/domain/permissions';
 import type { Plan } from '@site-inspection/domain/plan-limits';
 import type { Project } from '@site-inspection/domain/records/project';
-import { insertMembership, setWorkspacePlan } from '../../dev/server/workspace-setup';
+import { insertMembership, markEmailVerified, setWorkspacePlan } from '../../dev/server/workspace-setup';
 import { createProject } from './record-factories';
 import { pullRecords } from './sync-requests';
 import { receiveMail } from './test-mail';
@@ -11,6 +11,13 @@ import type { TestServer } from './test-server';
 import { createOwner, signUpUser, type TestMember } from './test-users';
 
 export type ProjectWithMembers = Record<Role, TestMember> & { project: Project };
+
+/** Creates an Owner who may invite. */
+export async function createVerifiedOwner(server: TestServer): Promise<TestMember> {
+  const owner = await createOwner(server);
+  await markEmailVerified(server.context, owner.id);
+  return owner;
+}
 
 /** Adds a new user to the owner's workspace directly, with no invitation and no plan check. */
 export async function addMember(server: TestServer, { workspaceId }: TestMember, role: Role): Promise<TestMember> {
@@ -25,7 +32,7 @@ export function setPlan(server: TestServer, { workspaceId }: TestMember, plan: P
 
 /** Creates a free workspace with one member of each role and the project "Dock Repair". */
 export async function createProjectWithMembers(server: TestServer): Promise<ProjectWithMembers> {
-  const owner = await createOwner(server);
+  const owner = await createVerifiedOwner(server);
   const [manager, editor, viewer, project] = await Promise.all([
     addMember(server, owner, 'manager'),
     addMember(server, owner, 'editor'),

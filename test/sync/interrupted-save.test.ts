@@ -63,7 +63,7 @@ async function runInterruptedSave(
 }
 
 test.each<MediaTable>(['photos', 'reports'])(
-  'ending the process after each file or database call of a save in %s loses and doubles nothing',
+  'ending the process after each file or database call of a save in %s loses and duplicates nothing',
   async (table) => {
     const { owner, project } = await createOwnedProject(server);
     const phone = await startPhone(server, owner);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MUTATIONS_PER_BATCH } from '@site-inspection/mobile/src/sync/push';
-import { listNotSentItems } from '@site-inspection/mobile/src/sync/work-items';
+import { listNotSentItems, listPendingItems } from '@site-inspection/mobile/src/sync/work-items';
 import { expect, test, vi } from 'vitest';
 import { failIssueWrites } from '../support/database-faults';
 import { createOwnedProject } from '../support/link-factories';
@@ -130,9 +130,10 @@ test('a photo that cannot be compressed on a full phone stays pending', async ()
   for (let attemptCount = 0; attemptCount < 3; attemptCount += 1) await phone.runtime.syncAll();
 
   expect(listNotSentItems(phone.client.store.getState())).toEqual([]);
+  expect(listPendingItems(phone.client.store.getState())).toHaveLength(1);
 });
 
-test('a queued upload whose record is gone goes to "Not sent"', async () => {
+test('a queued upload whose record no longer exists goes to "Not sent"', async () => {
   const { owner, project } = await createOwnedProject(server);
   const phone = await startPhone(server, owner);
   dropUploads(phone);

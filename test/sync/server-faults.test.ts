@@ -20,12 +20,12 @@ import { waitUntil } from '../support/wait-until';
 const server = await startSuiteServer();
 const largeJpeg = await createNoiseJpeg();
 
-/** Unlike `syncPhone`, it starts nothing: the phone must recover by itself. */
+/** Unlike `syncPhone`, it starts nothing: the phone must recover automatically. */
 async function waitUntilSent({ client }: TestPhone): Promise<void> {
   await waitUntil(() => listPendingItems(client.store.getState()).length === 0);
 }
 
-test('killing the server during a push loses and doubles nothing', async () => {
+test('killing the server during a push loses and duplicates nothing', async () => {
   const { owner, project } = await createOwnedProject(server);
   const serverProcess = await startServerProcess(server);
   const proxy = await startTcpProxy(serverProcess.url);

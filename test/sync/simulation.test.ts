@@ -13,7 +13,7 @@ const DISABLE_DEDUPLICATION_SQL = `
 const deployment = await startDeployment();
 afterAll(() => stopDeployment(deployment));
 
-test.each(SEEDS)('four phones lose and double nothing under faults, with seed %i', async (seed) => {
+test.each(SEEDS)('four phones lose and duplicate nothing under faults, with seed %i', async (seed) => {
   await expect(runSimulation(deployment, seed)).resolves.toBeUndefined();
 });
 
@@ -26,5 +26,5 @@ test('the simulation fails if the server does not deduplicate mutations', { time
     for (let seed = 1; seed <= 20; seed += 1) await runSimulation(brokenDeployment, seed);
   }
 
-  await expect(runSeeds()).rejects.toThrow('a doubled record');
+  await expect(runSeeds()).rejects.toThrow('a duplicate record');
 });

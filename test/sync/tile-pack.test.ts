@@ -93,7 +93,7 @@ test('resumes after a restart with only the missing tiles', async () => {
   expect(fetchSpy.mock.calls.map(([path]) => path.split('/tiles/')[1])).toEqual(['15/5623/13116', '15/5624/13116']);
 });
 
-test('retries a failed download by itself', async () => {
+test('retries a failed download automatically', async () => {
   const { phone, project, pack } = await createPack();
   const failure = failTiles(phone, /tiles/, 'service_unavailable');
   pack.startDownload(project);

@@ -79,21 +79,28 @@ describe.each(Object.entries(REJECTION_CAUSES))('offline work after %s', (_descr
     return { ...team, ...cause, phone };
   }
 
-  test('lands in "Not sent" with one toast', async () => {
+  test('moves to "Not sent"', async () => {
     const { phone } = await createOfflineWork();
-    const toasts = new Set();
-    phone.runtime.account
-      .getState()
-      .client?.store.subscribe(({ lastRejection }) => lastRejection && toasts.add(lastRejection));
 
     await syncPhone(phone);
 
     const items = listNotSentItems(phone.client.store.getState());
     expect(items.filter(({ table }) => table !== 'projects')).toHaveLength(10);
-    expect(toasts.size).toBe(1);
   });
 
-  test('is restored by "Try again" once the cause is gone', async () => {
+  test('is reported as one rejection', async () => {
+    const { phone } = await createOfflineWork();
+    const rejections = new Set();
+    phone.runtime.account
+      .getState()
+      .client?.store.subscribe(({ lastRejection }) => lastRejection && rejections.add(lastRejection));
+
+    await syncPhone(phone);
+
+    expect(rejections.size).toBe(1);
+  });
+
+  test('is restored by "Try again" once the cause no longer applies', async () => {
     const { phone, owner, projectId, endCause } = await createOfflineWork();
     await syncPhone(phone);
     const targetProject = await endCause();

@@ -49,7 +49,7 @@ test('a photo with a caption and markup is one pending item', async () => {
   expect(listPendingItems(phone.client.store.getState())).toMatchObject([{ id, table: 'photos', label: 'Crack' }]);
 });
 
-test('retries a failed upload by itself', async () => {
+test('retries a failed upload automatically', async () => {
   const { project, editor } = await createProjectWithMembers(server);
   const phone = await startPhone(server, editor);
   const uploadFile = vi.spyOn(phone.services.transfers, 'uploadFile').mockResolvedValueOnce({ status: 503, body: '' });
@@ -85,6 +85,7 @@ test('a 401 on upload refreshes the session and retries', async () => {
   await syncPhone(phone);
 
   expect(refreshSession).toHaveBeenCalledTimes(1);
+  expect(await pullRecords(editor, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
 });
 
 test('"Upload on Wi-Fi only" sends the record but not the file over cellular', async () => {

@@ -67,6 +67,9 @@ export default [
       await enterMailedCode(phone);
       await phone.findControl('Accept').waitFor();
       await captureState('invitation');
+      await phone.pressControl('Decline');
+      await captureState('decline');
+      await phone.pressControl('Cancel');
       await phone.pressControl('New workspace');
       await phone.fillField('Workspace name', 'Novak Surveys');
       await captureState('new-workspace');

@@ -24,6 +24,19 @@ export default [
     },
   },
   {
+    name: 'pdf-without-imagery',
+    role: 'manager',
+    async run(phone, captureState) {
+      await phone.page.context().route('**/projects/*/tiles/**', (route) => route.abort());
+      await phone.openProject();
+      for (const name of ['Reports', 'New report', 'Generate PDF']) await phone.pressControl(name);
+      const overviewPage = phone.page.frameLocator('iframe').locator('canvas').nth(1);
+      await overviewPage.waitFor({ timeout: 120_000 });
+      await overviewPage.evaluate((canvas) => window.scrollBy(0, canvas.getBoundingClientRect().top));
+      await captureState('coordinates-table');
+    },
+  },
+  {
     name: 'mail-codes',
     role: null,
     async run(phone, captureState) {

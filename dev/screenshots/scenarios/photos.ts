@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { captureSkeleton } from '../capture-skeleton';
 import type { PreviewPhone } from '../preview-phone';
 import type { Scenario } from '../scenario';
 
@@ -29,11 +28,7 @@ export default [
     name: 'gallery',
     role: 'editor',
     async run(phone, captureState) {
-      await captureSkeleton(
-        phone,
-        () => phone.openProject(),
-        () => captureState('loading'),
-      );
+      await phone.openProject();
       await captureState('grouped');
       await phone.pressControl('Any date');
       await captureState('dates');

@@ -17,6 +17,20 @@ export default [
     },
   },
   {
+    name: 'project-loading',
+    role: 'manager',
+    async run(phone, captureState) {
+      await phone.waitForText('Dock Repair');
+      await phone.page.evaluate(() => (window.previewStalledTables = ['markups', 'reports']));
+      await phone.openProject();
+      await captureState('gallery');
+      for (const tabName of ['Map', 'Issues', 'Reports']) {
+        await phone.pressControl(tabName);
+        await captureState(tabName.toLowerCase());
+      }
+    },
+  },
+  {
     name: 'project-settings',
     role: 'owner',
     async run(phone, captureState) {
@@ -76,6 +90,14 @@ export default [
       await releaseRequests();
       await phone.waitForText('are safe on the server');
       await captureState('saved');
+      await phone.pressControl(/^Upload on Wi-Fi only/);
+      await phone.setDevice({ connection: 'cellular' });
+      for (const name of ['Back', 'Back', /^Dock Repair/, 'Open camera', 'Take photo', 'Done', /^1 pending/])
+        await phone.pressControl(name);
+      await phone.waitForText('Uploads wait for Wi-Fi');
+      await captureState('waiting-for-wifi');
+      for (const name of ['Back', 'Back', /^Workspace:/, 'Leave workspace']) await phone.pressControl(name);
+      await captureState('leave-with-pending-work');
     },
   },
 ] satisfies Scenario[];

@@ -1,4 +1,3 @@
-import { captureSkeleton } from '../capture-skeleton';
 import type { Scenario } from '../scenario';
 
 const LINK_LIST_PATTERN = /projects\/.*\/links$/;
@@ -26,11 +25,7 @@ export default [
     role: 'manager',
     async run(phone, captureState) {
       await phone.openProject();
-      await captureSkeleton(
-        phone,
-        () => phone.pressControl('Reports'),
-        () => captureState('loading'),
-      );
+      await phone.pressControl('Reports');
       await captureState('empty');
       await phone.pressControl('New report');
       await phone.waitForText('Imagery is on this phone');

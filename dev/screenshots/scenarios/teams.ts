@@ -47,6 +47,16 @@ export default [
     },
   },
   {
+    name: 'members-unverified',
+    role: 'owner',
+    async run(phone, captureState) {
+      await phone.server.context.database('users').update({ email_verified: false });
+      await phone.page.goto('/members');
+      await phone.findControl('Confirm e-mail to invite').waitFor();
+      await captureState('confirm');
+    },
+  },
+  {
     name: 'workspaces-viewer',
     role: 'viewer',
     async run(phone, captureState) {
@@ -74,11 +84,11 @@ export default [
       await captureState('limit-reached');
       await phone.findControl('Privacy policy').scrollIntoViewIfNeeded();
       await captureState('offer');
-      await phone.setDevice({ purchaseAnswer: 'purchases_unavailable' });
+      await phone.setDevice({ purchaseOutcome: 'purchases_unavailable' });
       await phone.pressControl(/a month$/);
       await phone.waitForText('aren’t available');
       await captureState('purchase-failed');
-      await phone.setDevice({ purchaseAnswer: 'active' });
+      await phone.setDevice({ purchaseOutcome: 'active' });
       const releaseRequests = await phone.holdRequests('**/purchases');
       await phone.pressControl(/a month$/);
       await captureState('purchasing');

@@ -7,7 +7,7 @@ import { createUser, type UserRow } from '@site-inspection/server/src/features/a
 import { runWorkspaceTransaction } from '@site-inspection/server/src/features/sync/workspace-transaction';
 import { createWorkspace } from '@site-inspection/server/src/features/workspaces/workspaces';
 import type { Member } from '@site-inspection/server/src/http/authentication';
-import { insertMembership, setWorkspacePlan } from '../workspace-setup';
+import { insertMembership, markEmailVerified, setWorkspacePlan } from '../workspace-setup';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo-accounts';
 import type { DemoAssets } from './demo-assets';
 import { createDemoWriter } from './demo-writer';
@@ -66,6 +66,6 @@ async function createTeam(context: ServerContext): Promise<Record<Role, Member>>
 
 async function createVerifiedUser(context: ServerContext, role: Role): Promise<UserRow> {
   const user = await createUser(context, { ...DEMO_ACCOUNTS[role], password: DEMO_PASSWORD });
-  await context.database<UserRow>('users').where({ id: user.id }).update({ email_verified: true });
+  await markEmailVerified(context, user.id);
   return user;
 }

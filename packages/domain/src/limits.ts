@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+const MEBIBYTE = 1024 * 1024;
 
 export const MAX_WORKSPACE_NAME_LENGTH = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 60;
@@ -22,9 +22,9 @@ export const MAX_ISSUE_NUMBER = 1_000_000;
 /** Ids in one report filter, report manifest list or link. */
 export const MAX_ID_LIST_LENGTH = 20_000;
 
-export const MAX_PHOTO_BYTES = 50 * MEGABYTE;
+export const MAX_PHOTO_BYTES = 50 * MEBIBYTE;
 export const MAX_PHOTO_PIXEL_COUNT = 100_000_000;
-export const MAX_REPORT_BYTES = 100 * MEGABYTE;
+export const MAX_REPORT_BYTES = 100 * MEBIBYTE;
 export const MAX_REPORT_PHOTO_COUNT = 300;
 
 export const MIN_TILE_RADIUS_M = 100;
@@ -33,8 +33,8 @@ export const MAX_TILE_RADIUS_M = 20_000;
 export const MAX_TILE_COUNT = 5000;
 
 export const MAX_MUTATIONS_PER_PUSH = 500;
-export const MAX_PUSH_BYTES = 16 * MEGABYTE;
+export const MAX_PUSH_BYTES = 16 * MEBIBYTE;
 export const MAX_ROWS_PER_PULL = 2000;
 /** Every JSON request body except that of `POST /sync`. */
-export const MAX_BODY_BYTES = MEGABYTE;
+export const MAX_BODY_BYTES = MEBIBYTE;
 export const MAX_SOCKET_MESSAGE_BYTES = 4096;

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Photo } from '@site-inspection/domain/records/photo';
+import type { Project } from '@site-inspection/domain/records/project';
 import { screen } from '@testing-library/react-native';
 import type { FakeDeviceState } from '../../../dev/stand-ins/fake-device';
 import { pullRecords } from '../../support/sync-requests';
+import { createJpeg } from '../../support/test-images';
 import { getClient, launchApp, type TestApp, waitUntilSynced } from './app';
 import { findControl, pressControl } from './interactions';
 import type { TestSite } from './server';
@@ -19,6 +21,16 @@ export function openCamera(): Promise<void> {
 export async function takePhotos(count: number): Promise<void> {
   for (let index = 0; index < count; index += 1) await pressControl('Take photo');
   await findControl(`Last photo, ${count} taken`);
+}
+
+/** Saves a photo without opening the camera. */
+export async function savePhoto(app: TestApp, project: Project): Promise<void> {
+  const { files, createUuid, clock } = app.services;
+  const id = createUuid();
+  const sourceUri = `${files.cacheDirectory}${id}.jpg`;
+  await files.writeBytes(sourceUri, await createJpeg());
+  const fields = { project_id: project.id, taken_at: clock.getTime(), width: 800, height: 600 };
+  await getClient(app).saveMedia({ table: 'photos', operation: 'create', id, sourceUri, fields });
 }
 
 /** Imports `files` from the empty gallery. */

@@ -24,13 +24,13 @@ const MARKER_COLUMNS: Record<Work['table'], [table: string, column: string]> = {
 const MAX_RETRY_COUNT = 5;
 
 export async function assertInvariants(simulation: Simulation, serverState: ServerState): Promise<void> {
-  assertNothingDoubled(serverState);
+  assertNoDuplicates(serverState);
   for (const phone of simulation.phones) {
     assert.deepEqual(phone.services.reportedErrors, []);
     // The phone validates its work, so the server finds it invalid only if it applies a create twice.
     const rejection = { client_id: phone.client.store.getState().cursor.client_id, code: 'invalid_input' };
     const rejections: unknown[] = await simulation.deployment.server.context.database('rejections').where(rejection);
-    assert.equal(rejections.length, 0, `server got a doubled record: ${JSON.stringify(rejections)}`);
+    assert.equal(rejections.length, 0, `server got a duplicate record: ${JSON.stringify(rejections)}`);
     for (const table of STORED_SYNCED_TABLES) {
       const records = indexById(await phone.client.database.fetchRecords(table));
       assert.deepEqual({ [table]: records }, { [table]: indexById(serverState[table]?.updated ?? []) });
@@ -40,12 +40,12 @@ export async function assertInvariants(simulation: Simulation, serverState: Serv
   }
 }
 
-function assertNothingDoubled(serverState: ServerState): void {
+function assertNoDuplicates(serverState: ServerState): void {
   for (const [table, column] of Object.values(MARKER_COLUMNS)) {
     const markers = (serverState[table]?.updated ?? [])
       .filter(({ field }) => field === undefined || field === 'created' || field === 'title')
       .map((record) => record[column]);
-    assert.equal(new Set(markers).size, markers.length, `${table} has a doubled record`);
+    assert.equal(new Set(markers).size, markers.length, `${table} has a duplicate record`);
   }
 }
 

@@ -2,7 +2,8 @@ import { MEDIA_TYPES, type UploadQuery, uploadResponseSchema } from '@site-inspe
 import { AppError, getErrorCode } from '@site-inspection/domain/errors';
 import type { CoreServices } from '../services/core-services';
 import type { TransferRequest } from '../services/transfers';
-import { convertErrorResponse, decodeJsonBody, parseResponse, runTransfer } from './http-errors';
+import { convertErrorResponse, decodeJsonBody, parseResponse } from './http-errors';
+import { runTransfer } from './run-transfer';
 import { type JsonRequest, sendJsonRequest } from './json-request';
 import type { SessionManager } from './session-manager';
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { NetworkService } from '../services/network';
-import { parseResponse, runTransfer } from './http-errors';
+import { parseResponse } from './http-errors';
+import { runTransfer } from './run-transfer';
 
 const API_TIMEOUT_MS = 10_000;
 

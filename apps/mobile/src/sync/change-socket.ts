@@ -69,7 +69,7 @@ function subscribeToVersions(
 ): () => void {
   const { network } = context.services;
   let isClosed = false;
-  let isAnswerPending = true;
+  let isResponsePending = true;
 
   const socket = network.openSocket(network.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH, {
     onOpen() {
@@ -83,16 +83,16 @@ function subscribeToVersions(
     onMessage(text) {
       const message = versionMessageSchema.safeParse(decodeJsonBody(text)).data;
       if (!message || isClosed) return;
-      isAnswerPending = false;
+      isResponsePending = false;
       listeners.onVersion(message);
     },
     onClose: closeConnection,
   });
 
   const heartbeatTimer = setInterval(() => {
-    if (isAnswerPending) closeConnection();
+    if (isResponsePending) closeConnection();
     else socket.send(HEARTBEAT_MESSAGE);
-    isAnswerPending = true;
+    isResponsePending = true;
   }, SOCKET_HEARTBEAT_INTERVAL_MS);
 
   function closeConnection(closeCode?: number): void {

@@ -25,6 +25,6 @@ export function handleLostMembership(context: SyncContext): Promise<number> {
       { table: 'sync_cursors', id: cursor.id, record: resetCursor },
     ]);
     await deleteObsoleteFiles(context, removals.obsoleteUris);
-    return failedMutations.length + removals.rescuedEntries.length;
+    return failedMutations.length + removals.unsentMediaEntries.length;
   });
 }

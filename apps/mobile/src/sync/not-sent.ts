@@ -37,7 +37,7 @@ export function retryNotSent(context: SyncContext, projectReplacements: IdReplac
   });
 }
 
-/** Forgets a "Not sent" item. A new photo or report loses its file, and its record if the server has no file. */
+/** Deletes a "Not sent" item. A new photo or report loses its file, and its record if the server has no file. */
 export async function discardNotSent(context: SyncContext, item: WorkItem): Promise<void> {
   const upload = item.operation === 'create' ? item.upload : null;
   await context.runExclusive(async () => {

@@ -99,7 +99,7 @@ export async function applyPage(
   ]);
   await deleteObsoleteFiles(context, removals.obsoleteUris);
   const newEntries = rejectedEntries.filter((entry) => !settledIds.has(entry.id));
-  return [...lostEntries, ...newEntries, ...removals.rescuedEntries].map((entry) => entry.error_code);
+  return [...lostEntries, ...newEntries, ...removals.unsentMediaEntries].map((entry) => entry.error_code);
 }
 
 /** A finished upload starts again if the server's row has no file, as after a restore from backup. */

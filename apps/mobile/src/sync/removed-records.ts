@@ -11,7 +11,7 @@ interface Removals {
   /** To commit in the same batch as the removals, so that nothing is rolled back before it is in "Not sent". */
   writes: RecordWrite[];
   /** Photos and reports that were removed before their file reached the server. */
-  rescuedEntries: FailedMutation[];
+  unsentMediaEntries: FailedMutation[];
   /** To delete after the batch has committed. */
   obsoleteUris: string[];
 }
@@ -30,7 +30,7 @@ export async function prepareRemovals(
       .map(({ mutation }) => mutation.record_id),
   );
   const writes: RecordWrite[] = [];
-  const rescuedEntries: FailedMutation[] = [];
+  const unsentMediaEntries: FailedMutation[] = [];
   const obsoleteUris = listDeletedIds(recordWrites, 'projects').map((id) => getProjectDirectoryUri(context, id));
 
   for (const { table, record } of await findDeletedMedia(context, recordWrites)) {
@@ -43,13 +43,13 @@ export async function prepareRemovals(
       obsoleteUris.push(getFileUri(context, upload.local_path));
     } else {
       const fields = parseWriteFields(table, 'create', record);
-      rescuedEntries.push(buildFailedMutation(context, record, { table, operation: 'create', fields }, errorCode));
+      unsentMediaEntries.push(buildFailedMutation(context, record, { table, operation: 'create', fields }, errorCode));
     }
   }
-  for (const entry of [...rescuedEntries, ...failedMutations])
+  for (const entry of [...unsentMediaEntries, ...failedMutations])
     writes.push({ table: 'failed_mutations', id: entry.id, record: entry });
 
-  return { writes, rescuedEntries, obsoleteUris };
+  return { writes, unsentMediaEntries, obsoleteUris };
 }
 
 async function findDeletedMedia(

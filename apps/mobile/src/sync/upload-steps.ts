@@ -6,7 +6,8 @@ import type { Upload } from '../database/tables';
 import { getFileUri, getOriginalPath } from './media-paths';
 import type { SyncContext } from './workspace-state';
 
-const ORIGINAL_QUALITY = 0.85;
+/** On iOS, the compressor replaces a value that a 32-bit float cannot hold exactly with 0.8. */
+const ORIGINAL_QUALITY = 0.875;
 const MAX_DECODE_ATTEMPT_COUNT = 3;
 
 /** Retrying cannot fix these, so the upload waits in "Not sent" for the user. */

@@ -90,7 +90,7 @@ export class ChangeBatch {
     await deleteObsoleteFiles(this.context, this.obsoleteUris);
   }
 
-  /** Dependent rows stay until their tombstones arrive, so that a rejected delete restores everything. */
+  /** Dependent rows stay until their tombstones arrive, so that a rejected delete restores every row. */
   private addFileDeletions({ project_id, mutation: { table, record_id: id } }: OutboxEntry): void {
     const { context } = this;
     const { uploads } = context.store.getState();

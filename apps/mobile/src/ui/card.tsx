@@ -89,5 +89,5 @@ const useStyles = createStyleHook((colors) => ({
   padded: { gap: 12, padding: 16 },
   divider: { height: 1, backgroundColor: colors.border },
   statistics: { flexDirection: 'row', gap: 8 },
-  statistic: { flex: 1, paddingVertical: 12, paddingLeft: 12, paddingRight: 4 },
+  statistic: { flex: 1, paddingVertical: 12, paddingLeft: 10, paddingRight: 4 },
 }));

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
+import { Skeleton } from './progress';
 import { CONTROL_FONT_SCALE, Text } from './text';
 import { createStyleHook } from './theme';
 import { Touchable } from './touchable';
@@ -71,6 +72,16 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return <View style={styles.group}>{children}</View>;
+}
+
+export function ChipRowSkeleton(): ReactNode {
+  return (
+    <ChipRow>
+      {[104, 96, 88].map((width) => (
+        <Skeleton key={width} width={width} height={CHIP_SHAPE.minHeight} radius={RADII.pill} />
+      ))}
+    </ChipRow>
+  );
 }
 
 export const CHIP_SHAPE = {

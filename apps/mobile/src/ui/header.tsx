@@ -52,5 +52,5 @@ export function HeaderSubtitle({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, paddingHorizontal: 4 },
-  titles: { flex: 1, paddingRight: 12 },
+  titles: { flex: 1, paddingVertical: 6, paddingRight: 12 },
 });

@@ -113,7 +113,7 @@ function OptionList<Value>({
   return (
     <Sheet {...sheetProps} hasList>
       <View style={styles.search}>
-        <SearchField placeholder="Search" value={query} onChangeText={setQuery} />
+        <SearchField placeholder="Search" onChangeText={setQuery} />
       </View>
       <FlashList
         data={options.filter((option) => isMatch(`${option.label} ${option.description ?? ''}`))}

@@ -20,7 +20,12 @@ export function Screen({ isEdgeToEdge = false, children }: ScreenProps): ReactNo
   const isFocused = useIsFocused();
   const hasLightIcons = useScheme() === 'dark' || isEdgeToEdge;
   return (
-    <View aria-hidden={!isFocused} style={[styles.screen, !isEdgeToEdge && { paddingTop: insets.top }]}>
+    // A collapsable view reinserts its children whenever `aria-hidden` changes, and Android's map then loses its pins.
+    <View
+      collapsable={false}
+      aria-hidden={!isFocused}
+      style={[styles.screen, !isEdgeToEdge && { paddingTop: insets.top }]}
+    >
       {isFocused && <StatusBar style={hasLightIcons ? 'light' : 'dark'} />}
       {children}
     </View>

@@ -13,7 +13,8 @@ import { useInputTheme } from './use-input-theme';
 
 interface SearchFieldProps {
   placeholder: string;
-  value: string;
+  /** Omit it in a sheet, where a nested one would receive it one commit late. */
+  value?: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
 }

@@ -1,5 +1,5 @@
 import { OVERLAY_COLORS, RADII } from '@site-inspection/design/tokens';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -12,17 +12,21 @@ interface PanelOutline {
   backgroundColor: string;
 }
 
-const useExitStore = create<{ visiblePanel: PanelOutline | null; exitingPanel: PanelOutline | null }>(() => ({
-  visiblePanel: null,
-  exitingPanel: null,
-}));
+/** The mounted panels by id, the topmost last. */
+const mountedPanels = new Map<string, PanelOutline>();
 
-export function setVisiblePanel(visiblePanel: PanelOutline): void {
-  useExitStore.setState({ visiblePanel });
+const useExitStore = create<{ exitingPanel: PanelOutline | null }>(() => ({ exitingPanel: null }));
+
+/** Returns the function with which a panel reports where it is. */
+export function usePanelOutline(): (outline: PanelOutline) => void {
+  const id = useId();
+  // This cleanup runs after the layout effect that calls `startSheetExit`.
+  useEffect(() => () => void mountedPanels.delete(id), [id]);
+  return (outline) => mountedPanels.set(id, outline);
 }
 
 export function startSheetExit(): void {
-  useExitStore.setState(({ visiblePanel }) => ({ visiblePanel: null, exitingPanel: visiblePanel }));
+  useExitStore.setState({ exitingPanel: [...mountedPanels.values()].at(-1) ?? null });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { startSheetExit } from './sheet-exit';
@@ -49,11 +49,19 @@ function RootLayer({ children, onRequestClose }: Layer): ReactNode {
     >
       <LayerStoreContext value={store}>
         <GestureHandlerRootView style={styles.layer}>
-          {layers.map(([id, layer], index) => (
-            <View key={id} style={index === layers.length - 1 ? styles.layer : styles.hidden}>
-              {layer.children}
-            </View>
-          ))}
+          {layers.map(([id, layer], index) => {
+            const isCovered = index < layers.length - 1;
+            return (
+              <View
+                key={id}
+                collapsable={false}
+                aria-hidden={isCovered}
+                style={isCovered ? styles.hidden : styles.layer}
+              >
+                {layer.children}
+              </View>
+            );
+          })}
         </GestureHandlerRootView>
       </LayerStoreContext>
     </Modal>
@@ -62,9 +70,15 @@ function RootLayer({ children, onRequestClose }: Layer): ReactNode {
 
 function NestedLayer({ store, children, onRequestClose }: Layer & { store: LayerStore }): ReactNode {
   const id = useId();
+  // A field of the covered layer would keep its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => store.setState({ [id]: { children, onRequestClose } }), [store, id, children, onRequestClose]);
   useLayoutEffect(() => () => store.setState(({ [id]: _layer, ...otherLayers }) => otherLayers, true), [store, id]);
   return null;
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  // With `display: 'none'`, iOS would create the views again, and an `autoFocus` field would reopen the keyboard.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+});

@@ -7,7 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
-import { setVisiblePanel, SHEET_STYLES } from './sheet-exit';
+import { SHEET_STYLES, usePanelOutline } from './sheet-exit';
 import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { createStyleHook, useColors } from './theme';
@@ -44,6 +44,7 @@ export function SheetPanel({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const setOutline = usePanelOutline();
   const layoutTop = useSharedValue(0);
   const offset = useSharedValue(ENTRY_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -51,10 +52,8 @@ export function SheetPanel({
   useEffect(() => offset.set(withTiming(0, ENTRY_ANIMATION)), [offset]);
 
   function recordLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // The height is 0 while a nested sheet hides this one.
-    if (layout.height === 0) return;
     layoutTop.set(layout.y);
-    setVisiblePanel({ top: layout.y, backgroundColor: colors.surface });
+    setOutline({ top: layout.y, backgroundColor: colors.surface });
   }
 
   const dragGesture = Gesture.Pan()
@@ -64,7 +63,7 @@ export function SheetPanel({
     .onEnd(({ translationY, velocityY }) => {
       offset.set(withTiming(0, ENTRY_ANIMATION));
       if (translationY < DISMISS_DRAG_DISTANCE && velocityY < DISMISS_DRAG_VELOCITY) return;
-      setVisiblePanel({ top: layoutTop.get() + translationY, backgroundColor: colors.surface });
+      setOutline({ top: layoutTop.get() + translationY, backgroundColor: colors.surface });
       onClose();
     });
 
@@ -85,13 +84,7 @@ export function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
             <View style={styles.handle} />
-            <Text
-              role="heading"
-              variant="section"
-              numberOfLines={3}
-
-              style={styles.title}
-            >
+            <Text role="heading" variant="section" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />

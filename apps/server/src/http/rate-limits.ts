@@ -1,6 +1,4 @@
 import { AppError } from '@site-inspection/domain/errors';
-import type { Request } from 'express';
-import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
 import { defineNightlyWorker } from '../jobs/worker';
@@ -31,14 +29,6 @@ export async function consumeRateLimit(context: ServerContext, limit: RateLimit,
 
 export async function resetRateLimit(context: ServerContext, limit: RateLimit, subject: string): Promise<void> {
   await createLimiter(context, limit).delete(computeHmac(context, 'rate-limit', subject));
-}
-
-/** Returns the client's IPv4 address, or its IPv6 /64 network, since one subscriber holds a whole /64. */
-export function getClientAddress(request: Request): string {
-  if (!request.ip || !ipaddr.isValid(request.ip)) return 'unknown';
-  const address = ipaddr.process(request.ip);
-  if (address.kind() === 'ipv4') return address.toString();
-  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
 }
 
 function createLimiter({ database }: ServerContext, limit: RateLimit): RateLimiterPostgres {

@@ -1,20 +1,13 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
-import { useAction } from '../../ui/use-action';
-import { useAccountCommands } from './account-commands';
 import { useAccount } from './account-context';
-import { CodeSheet } from './code-sheet';
+import { useEmailVerification } from './use-email-verification';
 
 /** Renders nothing once the address is verified. */
 export function VerifyEmailBanner({ title = 'E-mail not confirmed' }: { title?: string }): ReactNode {
   const { user } = useAccount();
-  const { requestVerification } = useAccountCommands();
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  const codeRequest = useAction(async () => {
-    await requestVerification();
-    setIsCodeSent(true);
-  });
+  const { codeRequest, codeSheet } = useEmailVerification();
 
   if (user.email_verified) return null;
   return (
@@ -23,13 +16,11 @@ export function VerifyEmailBanner({ title = 'E-mail not confirmed' }: { title?: 
         icon={MailWarning}
         tone="warning"
         title={title}
-        detail="confirm your address to join a team"
+        detail="confirm your address to work in a team"
         actionLabel={codeRequest.isRunning ? 'Sending…' : 'Confirm'}
         onPress={codeRequest.run}
       />
-      {isCodeSent && (
-        <CodeSheet email={user.email} onResend={requestVerification} onClose={() => setIsCodeSent(false)} />
-      )}
+      {codeSheet}
     </>
   );
 }

@@ -60,7 +60,7 @@ export function LastShotActions({
           weight={600}
           color={isSaving ? 'textSecondary' : 'success'}
           numberOfLines={1}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.label}
         >
           {isSaving ? 'Saving…' : 'Saved'}

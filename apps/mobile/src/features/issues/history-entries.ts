@@ -42,7 +42,7 @@ interface HistorySources {
   comments: readonly IssueComment[];
   /** The whole outbox, in order. */
   unsentMutations: readonly Mutation[];
-  /** Returns the name of a phase or a user, or null if it is gone. */
+  /** Returns the name of a phase or a user, or null if it no longer exists. */
   findName: (id: string) => string | null;
 }
 

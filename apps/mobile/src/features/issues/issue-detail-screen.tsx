@@ -63,7 +63,7 @@ function IssueDetail({ issue, content }: { issue: Issue; content: ProjectContent
 
   const hasPhotos = linkedPhotos.length > 0;
   const barHeight = insets.top + HEADER_HEIGHT;
-  const pagerHeight = Math.round(height * 0.35);
+  const pagerHeight = barHeight + Math.round(height * 0.29);
   const pin = buildIssueMarker(issue);
   return (
     <Screen isEdgeToEdge>
@@ -74,7 +74,12 @@ function IssueDetail({ issue, content }: { issue: Issue; content: ProjectContent
         onScroll={({ nativeEvent }) => setIsPastPhotos(nativeEvent.contentOffset.y > pagerHeight - barHeight)}
       >
         {hasPhotos ? (
-          <IssuePhotoPager linkedPhotos={linkedPhotos} markups={content.markups} height={pagerHeight} />
+          <IssuePhotoPager
+            linkedPhotos={linkedPhotos}
+            markups={content.markups}
+            height={pagerHeight}
+            barHeight={barHeight}
+          />
         ) : (
           <View style={{ height: barHeight }} />
         )}

@@ -72,7 +72,7 @@ export function IssueList({
   return (
     <>
       <View style={styles.summary}>
-        <Text color="textSecondary" aria-live="polite" isTabular>
+        <Text color="textSecondary" accessibilityLiveRegion="polite" isTabular>
           {isFiltered ? `${issues.length} of ${content.issues.length}` : formatCount(issues.length, 'issue')}
         </Text>
         {isFiltered && <TextButton label="Show all" onPress={onClearFilters} />}

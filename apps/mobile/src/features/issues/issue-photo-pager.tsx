@@ -13,9 +13,11 @@ interface IssuePhotoPagerProps {
   linkedPhotos: readonly LinkedPhoto[];
   markups: readonly Markup[];
   height: number;
+  /** The height of the bar that lies over the pager. A marked-up photo stays below it. */
+  barHeight: number;
 }
 
-export function IssuePhotoPager({ linkedPhotos, markups, height }: IssuePhotoPagerProps): ReactNode {
+export function IssuePhotoPager({ linkedPhotos, markups, height, barHeight }: IssuePhotoPagerProps): ReactNode {
   const { projectPath } = useProject();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
@@ -23,14 +25,21 @@ export function IssuePhotoPager({ linkedPhotos, markups, height }: IssuePhotoPag
 
   function renderPage({ item: { photo, issue }, index }: { item: LinkedPhoto; index: number }): ReactElement {
     const shapes = shapesByPhotoId.get(photo.id) ?? [];
-    // Cropping could cut off a label or an arrow.
-    const fit = shapes.length > 0 ? 'contain' : 'cover';
+    // Cropping, or the bar's buttons, could hide a label or an arrow.
+    const isMarkedUp = shapes.length > 0;
     return (
       <Touchable
         aria-label={`Open photo ${index + 1} of ${linkedPhotos.length}`}
         onPress={() => router.navigate(`${projectPath}/photo/${photo.id}?issueId=${issue.id}`)}
+        style={{ width, height, paddingTop: isMarkedUp ? barHeight : 0 }}
       >
-        <MarkedPhoto photo={photo} shapes={shapes} size="preview" fit={fit} style={{ width, height }} />
+        <MarkedPhoto
+          photo={photo}
+          shapes={shapes}
+          size="preview"
+          fit={isMarkedUp ? 'contain' : 'cover'}
+          style={styles.photo}
+        />
       </Touchable>
     );
   }
@@ -58,4 +67,7 @@ export function IssuePhotoPager({ linkedPhotos, markups, height }: IssuePhotoPag
   );
 }
 
-const styles = StyleSheet.create({ counter: { position: 'absolute', right: 12, bottom: 12, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  photo: { flex: 1 },
+  counter: { position: 'absolute', right: 12, bottom: 12, pointerEvents: 'none' },
+});

@@ -47,7 +47,7 @@ export function IssuePickerSheet({ issues: givenIssues, onSelect, ...sheetProps 
   return (
     <Sheet {...sheetProps} hasList>
       <View style={styles.inset}>
-        <SearchField placeholder="Number or text" value={query} onChangeText={setQuery} />
+        <SearchField placeholder="Number or text" onChangeText={setQuery} />
       </View>
       <FlashList
         data={matchingIssues}

@@ -14,7 +14,6 @@ import { ChipRow } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { FloatingButton } from '../../ui/icon-button';
 import { OptionSheet } from '../../ui/option-sheet';
-import { ListSkeleton } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -30,6 +29,7 @@ import { IssueBulkActions } from './issue-bulk-actions';
 import { EMPTY_ISSUE_FILTER, filterIssues, type IssueFilter } from './issue-filter';
 import { IssueFilterChips } from './issue-filter-chips';
 import { IssueList } from './issue-list';
+import { IssueListSkeleton } from './issue-list-skeleton';
 import { IssueOverview } from './issue-overview';
 import { issueSortSchema, SORT_LABELS, sortIssues } from './issue-sort';
 import { NewIssueSheet } from './new-issue-sheet';
@@ -128,7 +128,7 @@ export function IssuesScreen(): ReactNode {
   }
 
   function renderBody(): ReactNode {
-    if (!content) return <ListSkeleton rowCount={5} thumbnailSize={72} />;
+    if (!content) return <IssueListSkeleton />;
     if (content.issues.length === 0) {
       const message = canEdit
         ? 'Pin what needs fixing to its exact spot, then follow it until it is closed.'

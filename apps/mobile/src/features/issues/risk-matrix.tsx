@@ -68,7 +68,7 @@ export function RiskMatrix({
             weight={400}
             color="textSecondary"
             align="center"
-            allowFontScaling={false}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.columnHeading}
           >
             {STATUS_LABELS[status]}

@@ -44,7 +44,7 @@ export function TilePackNotice({ issues, fallback, onPress }: TilePackNoticeProp
       <Banner
         icon={MapPinOff}
         tone="warning"
-        title="A pin is outside the offline map"
+        title="The offline map misses some pins"
         actionLabel="Review"
         onPress={onPress}
       />

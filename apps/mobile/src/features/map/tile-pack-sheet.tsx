@@ -6,7 +6,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import Satellite from 'lucide-react-native/icons/satellite';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -97,9 +96,13 @@ export function TilePackSheet({ onClose }: { onClose: () => void }): ReactNode {
           </View>
         )}
         {storedByteCount > 0 && <ListRow icon={HardDrive} label="Size" value={formatByteCount(storedByteCount)} />}
-        {imagery && <ListRow icon={Satellite} label="Source" description={imagery.attribution} />}
       </RowGroup>
       <TileRadiusField />
+      {imagery && (
+        <Text variant="caption" color="textSecondary">
+          {imagery.attribution}
+        </Text>
+      )}
       {isRemoving && (
         <ConfirmSheet
           title="Remove this project’s offline map?"

@@ -56,7 +56,7 @@ function MarkupContent({ photo, savedShapes }: { photo: Photo; savedShapes: read
   function renderCanvas(): ReactNode {
     if (errorCode) return <MissingFileNotice photo={photo} />;
     if (!uri || !frame || !editor.history.isLoaded)
-      return <ActivityIndicator aria-label="Loading" style={styles.flexible} />;
+      return <ActivityIndicator accessible accessibilityLabel="Loading" style={styles.flexible} />;
     return <MarkupCanvas editor={editor} imageUri={uri} imageSize={photo} frame={frame} onEditText={setEditedLabel} />;
   }
 

@@ -57,7 +57,7 @@ export function MeasurePanel({ kind, editor, onSave, onOpenList }: MeasurePanelP
         <View style={styles.row}>
           <Text
             variant="title"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit

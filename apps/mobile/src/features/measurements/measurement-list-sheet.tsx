@@ -3,6 +3,7 @@ import { indexById } from '@site-inspection/domain/collections';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { RowGroup } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListSkeleton } from '../../ui/progress';
 import { Sheet } from '../../ui/sheet';
@@ -12,6 +13,9 @@ import { useProject } from '../projects/project-context';
 import { useProjectContent } from '../projects/use-project-content';
 import { MeasurementRow } from './measurement-row';
 import { MeasurementSheet } from './measurement-sheet';
+
+/** A longer list is virtualized, in a sheet of full height. */
+const MAX_PLAIN_ROW_COUNT = 10;
 
 interface MeasurementListSheetProps {
   onShowOnMap?: (measurement: Measurement) => void;
@@ -29,10 +33,11 @@ export function MeasurementListSheet({ onShowOnMap, onClose }: MeasurementListSh
     [content],
   );
 
-  function renderRow({ item }: { item: Measurement }): ReactElement {
+  function renderRow(item: Measurement): ReactElement {
     const issue = issuesById.get(item.issue_id ?? '');
     return (
       <MeasurementRow
+        key={item.id}
         measurement={item}
         description={issue ? formatIssueName(issue) : getPhaseName(phases, item.phase_id)}
         onPress={() => setOpenId(item.id)}
@@ -40,23 +45,33 @@ export function MeasurementListSheet({ onShowOnMap, onClose }: MeasurementListSh
     );
   }
 
-  return (
-    <Sheet title="Saved measurements" hasList onClose={onClose}>
-      {!measurements && <ListSkeleton />}
-      {measurements?.length === 0 ? (
+  const isLongList = measurements !== undefined && measurements.length > MAX_PLAIN_ROW_COUNT;
+
+  function renderList(): ReactNode {
+    if (!measurements) return <ListSkeleton />;
+    if (measurements.length === 0) {
+      return (
         <EmptyState
           icon={Ruler}
           title="No measurements yet"
           message="Distances and areas that your team measures on the map are kept here."
         />
-      ) : (
-        <FlashList
-          data={measurements}
-          renderItem={renderRow}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
+      );
+    }
+    if (!isLongList) return <RowGroup>{measurements.map(renderRow)}</RowGroup>;
+    return (
+      <FlashList
+        data={measurements}
+        renderItem={({ item }) => renderRow(item)}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    );
+  }
+
+  return (
+    <Sheet title="Saved measurements" hasList={isLongList || !measurements?.length} onClose={onClose}>
+      {renderList()}
       {openId !== null && (
         <MeasurementSheet measurementId={openId} onShowOnMap={onShowOnMap} onClose={() => setOpenId(null)} />
       )}

@@ -21,9 +21,7 @@ export function MemberRow({ member }: { member: ListedMember }): ReactNode {
         leading={<Avatar name={name} size={40} />}
         label={isSelf ? `${name} (you)` : name}
         description={isNarrow ? `${roleLabel}\n${member.email}` : member.email}
-        trailing={
-          isNarrow ? undefined : <Tag label={roleLabel} tone={member.role === 'owner' ? 'accent' : 'neutral'} />
-        }
+        trailing={isNarrow ? null : <Tag label={roleLabel} tone={member.role === 'owner' ? 'accent' : 'neutral'} />}
         trailingLabel={roleLabel}
         onPress={canManage ? () => setIsSheetOpen(true) : undefined}
       />

@@ -1,22 +1,17 @@
 import { memberListSchema } from '@site-inspection/domain/api/members';
 import { formatCount } from '@site-inspection/domain/format-text';
-import { assertPlanCapacity } from '@site-inspection/domain/plan-limits';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Button } from '../../ui/button';
+import { type ReactNode, useEffect } from 'react';
 import { RowGroup } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { useAction } from '../../ui/use-action';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { useServerQuery } from '../auth/server-cache';
 import { QueryPlaceholder, StaleDataBanner } from '../auth/server-content';
-import { runWithinPlan } from '../plan/open-plan';
 import { PermissionGate } from '../workspaces/permission-gate';
 import { usePermission, useWorkspace } from '../workspaces/workspace-context';
 import { InvitationRow } from './invitation-row';
-import { InviteSheet } from './invite-sheet';
+import { InviteButton } from './invite-button';
 import { MemberRow } from './member-row';
 
 export function MembersScreen(): ReactNode {
@@ -39,26 +34,13 @@ function MemberList(): ReactNode {
   const { data, refetch } = query;
   useEffect(() => void refetch(), [refetch, syncedMembers]);
   const refreshControl = useRefreshControl(refetch);
-  const [isInviting, setIsInviting] = useState(false);
-  const capacityCheck = useAction(async (usedCount: number) => {
-    await runWithinPlan(() => assertPlanCapacity(workspace.plan, 'members', usedCount));
-    setIsInviting(true);
-  });
 
   if (!data) return <QueryPlaceholder query={query} />;
   const { members, invitations } = data;
   return (
     <ScrollContent
       refreshControl={refreshControl}
-      footer={
-        canManage && (
-          <Button
-            icon={UserPlus}
-            label="Invite"
-            onPress={() => capacityCheck.run(members.length + invitations.length)}
-          />
-        )
-      }
+      footer={canManage && <InviteButton usedCount={members.length + invitations.length} />}
     >
       <StaleDataBanner query={query} />
       <Section
@@ -84,7 +66,6 @@ function MemberList(): ReactNode {
           </RowGroup>
         </Section>
       )}
-      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
     </ScrollContent>
   );
 }

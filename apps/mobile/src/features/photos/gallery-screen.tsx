@@ -136,7 +136,7 @@ export function GalleryScreen(): ReactNode {
       )}
       {renderContent()}
       {selectedIds && <SelectionActions photos={selectedPhotos} onFinish={endSelection} />}
-      {canEdit && hasPhotos && !selectedIds && (
+      {canEdit && photos.length > 0 && !selectedIds && (
         <FloatingButton icon={Camera} label="Open camera" onPress={openCamera} />
       )}
     </Screen>

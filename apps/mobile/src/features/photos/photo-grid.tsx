@@ -7,6 +7,7 @@ import type { Photo } from '@site-inspection/domain/records/photo';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 import { TextButton } from '../../ui/button';
+import { ChipRowSkeleton } from '../../ui/chip';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/icon-button';
 import { Skeleton } from '../../ui/progress';
 import { Text } from '../../ui/text';
@@ -106,6 +107,7 @@ export function PhotoGrid({
 export function PhotoGridSkeleton(): ReactNode {
   return (
     <View accessible aria-label="Loading" aria-busy style={styles.skeleton}>
+      <ChipRowSkeleton />
       <View style={styles.skeletonHeadings}>
         <Skeleton width="40%" height={24} />
         <Skeleton width="25%" height={16} />

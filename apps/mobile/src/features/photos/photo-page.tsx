@@ -23,7 +23,7 @@ export function PhotoPage({ photo, shapes, isZoomed }: PhotoPageProps): ReactNod
     return preview.errorCode ? (
       <MissingFileNotice photo={photo} />
     ) : (
-      <ActivityIndicator aria-label="Loading" style={styles.flexible} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" style={styles.flexible} />
     );
   }
   return (

@@ -49,7 +49,7 @@ export function PhotoPickerSheet({
   const footer = (
     <>
       <View style={styles.summary}>
-        <Text aria-live="polite" weight={600} isTabular>
+        <Text accessibilityLiveRegion="polite" weight={600} isTabular>
           {formatCount(selectedPhotos.length, 'photo')} selected
         </Text>
         {selectedPhotos.length > 0 && <TextButton label="Clear" onPress={() => togglePhotos(selectedPhotos)} />}

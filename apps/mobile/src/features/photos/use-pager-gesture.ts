@@ -76,10 +76,10 @@ export function usePagerGesture(
     .onStart(() => scheduleOnRN(onTap));
 
   const gesture = Gesture.Simultaneous(
-    pinchGesture,
     panGesture,
     swipeGesture,
-    Gesture.Exclusive(doubleTapGesture, tapGesture),
+    // A tap accepts two fingers and measures their midpoint, so it would also recognize a quick pinch.
+    Gesture.Race(pinchGesture, Gesture.Exclusive(doubleTapGesture, tapGesture)),
   );
   return { gesture, zoom, pagePosition };
 }

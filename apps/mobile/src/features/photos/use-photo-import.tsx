@@ -60,7 +60,7 @@ export function usePhotoImport(filter: GalleryFilter): PhotoImport {
   const progressCard = progress && (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text weight={600} isTabular>
+        <Text weight={600} isTabular style={styles.count}>
           Importing {progress.index + 1} of {progress.fileCount}
         </Text>
         <TextButton label="Stop" onPress={() => (isStopped.current = true)} />
@@ -83,5 +83,6 @@ function describeImport(importedCount: number, phaseName: string, errorCodes: re
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SCREEN_MARGIN, marginBottom: 6 },
-  heading: { flexDirection: 'row', justifyContent: 'space-between' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  count: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export function StorageSettings(): ReactNode {
         <SwitchRow
           icon={Wifi}
           label="Upload on Wi-Fi only"
-          description="Photos and reports wait. Issues still sync."
+          description="Photos and reports wait for Wi-Fi. Issues and comments still sync."
           isOn={isWifiOnly}
           onChange={changeWifiOnly}
         />

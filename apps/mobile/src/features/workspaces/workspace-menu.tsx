@@ -35,7 +35,7 @@ export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): Reac
   }
 
   const pendingWarning =
-    pendingCount > 0 ? `The team doesn’t have ${formatCount(pendingCount, 'pending item')} from this phone yet. ` : '';
+    pendingCount > 0 ? `You have ${formatCount(pendingCount, 'pending item')} that the team doesn’t have yet. ` : '';
   return (
     <Section title={`Manage ${workspace.name}`}>
       <RowGroup>
@@ -58,7 +58,7 @@ export function WorkspaceMenu({ workspace }: { workspace: OpenWorkspace }): Reac
       {isLeaving && (
         <ConfirmSheet
           title={`Leave “${workspace.name}”?`}
-          message={`${pendingWarning}Its projects will be removed from this phone. What you have sent stays with the team. To return, you’ll need a new invitation.`}
+          message={`${pendingWarning}The workspace’s projects will be removed from this phone. What you have sent stays with the team. To return, you’ll need a new invitation.`}
           confirmLabel="Leave"
           onConfirm={leaveWorkspace}
           onClose={() => setIsLeaving(false)}

@@ -7,7 +7,8 @@ import {
 } from '@site-inspection/domain/api/auth';
 import type { Request } from 'express';
 import type { ServerContext } from '../../context';
-import { consumeRateLimit, getClientAddress } from '../../http/rate-limits';
+import { getClientAddress } from '../../http/client-address';
+import { consumeRateLimit } from '../../http/rate-limits';
 import { definePublicRoute, defineUserRoute } from '../../http/route';
 import { AUTH_BY_IP_LIMIT, CODE_ATTEMPT_LIMITS, MAIL_BY_IP_LIMIT, MAIL_BY_EMAIL_LIMIT } from './auth-limits';
 import { CODE_MAIL_JOB } from './code-mail-job';

@@ -4,6 +4,7 @@ import { normalizeText } from '@site-inspection/domain/fields';
 import { MAX_DISPLAY_NAME_LENGTH } from '@site-inspection/domain/limits';
 import type { ServerContext } from '../../context';
 import { resetRateLimit } from '../../http/rate-limits';
+import type { LinkRow } from '../links/link-rows';
 import { consumeAuthCode, type MailProof } from './auth-codes';
 import { CODE_ATTEMPT_LIMITS, MAIL_BY_EMAIL_LIMIT, SIGN_IN_LIMIT } from './auth-limits';
 import { createSession, isSessionOfUser, type SessionRow } from './sessions';
@@ -49,9 +50,11 @@ async function detectTakeover(
   return deviceRefreshToken === undefined || !(await isSessionOfUser(context, deviceRefreshToken, user.id));
 }
 
+/** A `project` link would show its creator what the address's owner adds later. A `report` link is frozen. */
 async function revokeCredentials({ database }: ServerContext, userId: string): Promise<void> {
   await database<UserRow>('users').where({ id: userId }).update({ password_hash: null });
   await database<SessionRow>('sessions').where({ user_id: userId }).delete();
+  await database<LinkRow>('share_links').where({ created_by: userId, kind: 'project' }).update({ revoked: true });
 }
 
 async function lockOrCreateUser(

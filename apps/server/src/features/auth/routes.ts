@@ -4,7 +4,8 @@ import {
   signInRequestSchema,
   signUpRequestSchema,
 } from '@site-inspection/domain/api/auth';
-import { consumeRateLimit, getClientAddress, resetRateLimit } from '../../http/rate-limits';
+import { getClientAddress } from '../../http/client-address';
+import { consumeRateLimit, resetRateLimit } from '../../http/rate-limits';
 import { definePublicRoute } from '../../http/route';
 import { AUTH_BY_IP_LIMIT, SIGN_IN_LIMIT } from './auth-limits';
 import { createPasswordSession, deleteSession, refreshSession } from './sessions';

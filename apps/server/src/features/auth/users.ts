@@ -17,6 +17,10 @@ export async function getUserRow(database: Knex, userId: string): Promise<UserRo
   return user;
 }
 
+export function assertEmailVerified({ id, email_verified }: UserRow): void {
+  if (!email_verified) throw new AppError('email_not_verified', `user ${id} has not verified their email`);
+}
+
 export function findUserByEmail(database: Knex, email: string): Promise<UserRow | undefined> {
   return database<UserRow>('users').where({ email }).first();
 }

@@ -5,7 +5,8 @@ import { createZonedDateFormatter, getUtcDate } from '@site-inspection/domain/ti
 import type { Request } from 'express';
 import type { ServerContext } from '../../context';
 import { computeHmac } from '../../http/hmac';
-import { consumeRateLimit, getClientAddress, type RateLimit } from '../../http/rate-limits';
+import { getClientAddress } from '../../http/client-address';
+import { consumeRateLimit, type RateLimit } from '../../http/rate-limits';
 
 /** Bounds the rows that one address can add to one link. */
 const LINK_ACCESS_LIMIT: RateLimit = { name: 'link-accesses', maxCount: 120, windowSeconds: 60 };

@@ -6,11 +6,9 @@ import {
   linkPreviewSchema,
   shareLinkSchema,
 } from '@site-inspection/domain/api/links';
-import { idSchema } from '@site-inspection/domain/fields';
-import { z } from 'zod';
 import type { ServerContext } from '../../context';
-import { getRowWorkspaceId } from '../../http/authentication';
 import { defineMemberRoute } from '../../http/route';
+import { createRowScope } from '../../http/row-scope';
 import { runMemberTransaction } from '../sync/workspace-transaction';
 import { getLinkAnalytics } from './analytics';
 import { createLink } from './create-link';
@@ -18,39 +16,34 @@ import { createLinkPreview, findActiveLink } from './link-access';
 import { getLink, type LinkRow, listLinks } from './link-rows';
 import { getLinkSnapshot } from './link-snapshot';
 
-const idParamsSchema = z.object({ id: idSchema });
-
 export const LINK_ROUTES = [
   defineMemberRoute({
+    ...createRowScope('projects'),
     method: 'post',
     path: '/projects/:id/links',
     summary: 'Create a link to live project content or to one report',
     permission: 'manage_projects',
-    params: idParamsSchema,
     body: createLinkRequestSchema,
     response: shareLinkSchema,
-    getWorkspaceId: ({ context, params }) => getRowWorkspaceId(context.database, 'projects', params.id),
     handleRequest: ({ context, member, params, body }) => createLink(context, member, params.id, body),
   }),
   defineMemberRoute({
+    ...createRowScope('projects'),
     method: 'get',
     path: '/projects/:id/links',
     summary: "List the project's links, newest first",
     permission: 'manage_projects',
-    params: idParamsSchema,
     response: linkListSchema,
-    getWorkspaceId: ({ context, params }) => getRowWorkspaceId(context.database, 'projects', params.id),
     handleRequest: async ({ context, params }) => ({ links: await listLinks(context, { project_id: params.id }) }),
   }),
   defineMemberRoute({
+    ...createRowScope('share_links'),
     method: 'get',
     path: '/links/:id',
     summary: 'Get a link with its analytics',
     permission: 'manage_projects',
-    params: idParamsSchema,
     query: linkDetailQuerySchema,
     response: linkDetailSchema,
-    getWorkspaceId: ({ context, params }) => getRowWorkspaceId(context.database, 'share_links', params.id),
     handleRequest: async ({ context, params, query }) => ({
       ...(await getLink(context, params.id)),
       report_withheld: await isReportWithheld(context, params.id),
@@ -58,13 +51,12 @@ export const LINK_ROUTES = [
     }),
   }),
   defineMemberRoute({
+    ...createRowScope('share_links'),
     method: 'post',
     path: '/links/:id/revoke',
     summary: 'Revoke a link permanently. Repeating the request succeeds',
     permission: 'manage_projects',
-    params: idParamsSchema,
     response: shareLinkSchema,
-    getWorkspaceId: ({ context, params }) => getRowWorkspaceId(context.database, 'share_links', params.id),
     async handleRequest({ context, member, params }) {
       await runMemberTransaction(context, member, 'manage_projects', ({ sql }) =>
         sql<LinkRow>('share_links').where({ id: params.id }).update({ revoked: true }),
@@ -73,13 +65,12 @@ export const LINK_ROUTES = [
     },
   }),
   defineMemberRoute({
+    ...createRowScope('share_links'),
     method: 'post',
     path: '/links/:id/preview',
     summary: 'Create a temporary URL that shows the page without its password and records no access',
     permission: 'manage_projects',
-    params: idParamsSchema,
     response: linkPreviewSchema,
-    getWorkspaceId: ({ context, params }) => getRowWorkspaceId(context.database, 'share_links', params.id),
     handleRequest: ({ context, params }) => createLinkPreview(context, params.id),
   }),
 ];

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@site-inspection/domain/clock';
 import type { Request } from 'express';
 import type { ServerContext } from '../../context';
 import { computeHmac } from '../../http/hmac';
-import { getClientAddress } from '../../http/rate-limits';
+import { getClientAddress } from '../../http/client-address';
 
 const MAX_ATTEMPT_COUNT = 5;
 const LOCKOUT_MS = 15 * MINUTE_MS;

@@ -5,17 +5,19 @@ import {
 } from '@site-inspection/domain/api/members';
 import { workspaceSummarySchema } from '@site-inspection/domain/api/workspaces';
 import { defineMemberRoute, defineUserRoute } from '../../http/route';
+import { createRowScope } from '../../http/row-scope';
 import { WORKSPACE_SCOPE } from '../workspaces/workspace-scope';
-import { MEMBERSHIP_SCOPE } from './membership-scope';
 import { acceptInvitation, declineInvitation, listReceivedInvitations } from './received-invitations';
 import { cancelInvitation, inviteMember, resendInvitation } from './sent-invitations';
+
+const MEMBERSHIP_SCOPE = createRowScope('memberships');
 
 export const INVITATION_ROUTES = [
   defineMemberRoute({
     ...WORKSPACE_SCOPE,
     method: 'post',
     path: '/workspaces/:id/invitations',
-    summary: 'Invite an address by mail. Repeating it changes the role of the pending invitation',
+    summary: 'Invite an address by mail, as a verified user. Repeating it changes the role of the pending invitation',
     permission: 'manage_workspace',
     body: inviteRequestSchema,
     response: invitationSchema,

@@ -4,7 +4,7 @@ import { AppError } from '@site-inspection/domain/errors';
 import type { Knex } from 'knex';
 import type { ServerContext } from '../../context';
 import { getRow } from '../../database/queries';
-import { getUserRow, runUserTransaction, type UserRow } from '../auth/users';
+import { assertEmailVerified, getUserRow, runUserTransaction, type UserRow } from '../auth/users';
 import { runWorkspaceTransaction, type WorkspaceTransaction } from '../sync/workspace-transaction';
 import { findUserMembership, getMembership, type MembershipRow } from './memberships';
 
@@ -67,7 +67,7 @@ function runInviteeTransaction<Result>(
     const { workspace_id, invited_email } = await getRow(transactionContext.database, 'memberships', invitationId);
     if (invited_email !== user.email)
       throw new AppError('not_found', `user ${userId} has no invitation ${invitationId}`);
-    if (!user.email_verified) throw new AppError('email_not_verified', `user ${userId} has not verified their email`);
+    assertEmailVerified(user);
     return runWorkspaceTransaction(transactionContext, workspace_id, async (transaction) =>
       runWrites(transaction, await getMembership(transaction, invitationId, 'invited'), user),
     );

@@ -1,8 +1,10 @@
 import { changeRoleRequestSchema, memberListSchema } from '@site-inspection/domain/api/members';
 import { defineMemberRoute } from '../../http/route';
+import { createRowScope } from '../../http/row-scope';
 import { WORKSPACE_SCOPE } from '../workspaces/workspace-scope';
 import { changeRole, leaveWorkspace, listMembers, removeMember, transferOwnership } from './members';
-import { MEMBERSHIP_SCOPE } from './membership-scope';
+
+const MEMBERSHIP_SCOPE = createRowScope('memberships');
 
 export const MEMBER_ROUTES = [
   defineMemberRoute({

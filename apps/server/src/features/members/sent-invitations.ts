@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import { getRow } from '../../database/queries';
 import type { Member } from '../../http/authentication';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limits';
-import { findUserByEmail } from '../auth/users';
+import { assertEmailVerified, findUserByEmail, getUserRow } from '../auth/users';
 import { runMemberTransaction } from '../sync/workspace-transaction';
 import { INVITATION_MAIL_JOB } from './invitation-mail-job';
 import { getMembership, type MembershipRow } from './memberships';
@@ -14,12 +14,16 @@ import { getMembership, type MembershipRow } from './memberships';
 const SENDER_LIMIT: RateLimit = { name: 'invitations-by-user', maxCount: 200, windowSeconds: 24 * 60 * 60 };
 const RECIPIENT_LIMIT: RateLimit = { name: 'invitations-by-recipient', maxCount: 5, windowSeconds: 15 * 60 };
 
-/** Inviting an address again changes the role of its pending invitation and mails it again. */
+/**
+ * Inviting an address again changes the role of its pending invitation and mails it again. `owner` must be verified:
+ * the owner of an address can claim its unverified account, and must not inherit a stranger's teammates with it.
+ */
 export async function inviteMember(
   context: ServerContext,
   owner: Member,
   { email, role }: InviteRequest,
 ): Promise<Invitation> {
+  assertEmailVerified(await getUserRow(context.database, owner.userId));
   await consumeMailLimits(context, owner, email);
   const invitation = await runMemberTransaction(context, owner, 'manage_workspace', async (transaction) => {
     const memberships = await transaction.listRows('memberships', 'status', ['active', 'invited']);

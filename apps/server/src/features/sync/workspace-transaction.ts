@@ -93,7 +93,7 @@ export class WorkspaceTransaction {
 }
 
 /**
- * The only way to write a synced table. It locks the workspace row, so versions commit in order, and
+ * Writes synced tables of an existing workspace. It locks the workspace row, so versions commit in order, and
  * notifies every server instance on commit. `runWrites` must do no file, image or mail work, and must query
  * through `transaction`, never `context.database`.
  */
