@@ -287,3 +287,15 @@ test('captions the last shot', async () => {
 
   expect(await pullPhotos(app, site)).toMatchObject([{ caption: '' }, { caption: 'Spalling at C4' }]);
 });
+
+test("the project's stack refuses the iOS back swipe while the camera is open", async () => {
+  await openGallery(site);
+
+  await openCamera();
+
+  await findControl('Take photo');
+  const projectScreen = screen.UNSAFE_root.find(
+    ({ type, props }) => String(type) === 'RNSScreen' && String(props.screenId).startsWith('projects/[projectId]'),
+  );
+  expect(projectScreen.props.gestureEnabled).toBe(false);
+});
