@@ -11,7 +11,9 @@ export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Ite
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
+  const itemsById = new Map<string, Item>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
 }
 
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
