@@ -36,7 +36,7 @@ module.exports = {
     },
     {
       name: 'only-native-imports-device-libraries',
-      from: { pathNot: '^apps/mobile/src/native/' },
+      from: { pathNot: ['^apps/mobile/src/native/', '^apps/mobile/metro.config.js$'] },
       to: { path: DEVICE_LIBRARIES.map((name) => `node_modules/${name}/`) },
     },
     {

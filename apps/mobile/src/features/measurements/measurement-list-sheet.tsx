@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { indexById } from '@site-inspection/domain/collections';
 import type { Measurement } from '@site-inspection/domain/records/measurement';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { RowGroup } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListSkeleton } from '../../ui/progress';
@@ -37,7 +37,6 @@ export function MeasurementListSheet({ onShowOnMap, onClose }: MeasurementListSh
     const issue = issuesById.get(item.issue_id ?? '');
     return (
       <MeasurementRow
-        key={item.id}
         measurement={item}
         description={issue ? formatIssueName(issue) : getPhaseName(phases, item.phase_id)}
         onPress={() => setOpenId(item.id)}
@@ -58,7 +57,15 @@ export function MeasurementListSheet({ onShowOnMap, onClose }: MeasurementListSh
         />
       );
     }
-    if (!isLongList) return <RowGroup>{measurements.map(renderRow)}</RowGroup>;
+    if (!isLongList) {
+      return (
+        <RowGroup>
+          {measurements.map((item) => (
+            <Fragment key={item.id}>{renderRow(item)}</Fragment>
+          ))}
+        </RowGroup>
+      );
+    }
     return (
       <FlashList
         data={measurements}
