@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { PHONE_SIZES } from './preview-phone';
 
-const GAP = 12;
+const GAP_PX = 12;
 const { width: CELL_WIDTH, height: CELL_HEIGHT } = PHONE_SIZES.regular.viewport;
 
 /** Writes `imagePaths` side by side, to compare several states at once. */
@@ -9,11 +9,11 @@ export async function writeContactSheet(imagePaths: readonly string[], outputPat
   const cells = await Promise.all(
     imagePaths.map(async (imagePath, index) => ({
       input: await sharp(imagePath).resize(CELL_WIDTH, CELL_HEIGHT, { fit: 'inside' }).toBuffer(),
-      left: GAP + index * (CELL_WIDTH + GAP),
-      top: GAP,
+      left: GAP_PX + index * (CELL_WIDTH + GAP_PX),
+      top: GAP_PX,
     })),
   );
-  const size = { width: GAP + cells.length * (CELL_WIDTH + GAP), height: CELL_HEIGHT + 2 * GAP };
+  const size = { width: GAP_PX + cells.length * (CELL_WIDTH + GAP_PX), height: CELL_HEIGHT + 2 * GAP_PX };
   await sharp({ create: { ...size, channels: 3, background: '#8592A3' } })
     .composite(cells)
     .png()

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../expo-cli';
 import { launchChromium } from '../server/chromium';
-import { exitWithError } from '../server/postgres';
+import { exitWithError } from '../server/prerequisite-error';
 import { writeContactSheet } from './contact-sheet';
 import { createDemoTemplate, type DemoTemplate, LENGTHEN_NAMES_SQL } from './demo-template';
 import { startPreviewBundler } from './preview-bundler';

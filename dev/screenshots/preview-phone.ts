@@ -94,7 +94,7 @@ export class PreviewPhone {
     return this.page.evaluate((deviceChanges) => window.setPreviewDevice(deviceChanges), changes);
   }
 
-  /** Delays the requests that match `urlPattern`, to show a loading state. Returns the function that lets them go. */
+  /** Delays the requests that match `urlPattern`, to show a loading state. Returns the function that resumes them. */
   async holdRequests(urlPattern: string | RegExp): Promise<() => Promise<void>> {
     const heldRoutes: Route[] = [];
     let isReleased = false;
@@ -105,8 +105,8 @@ export class PreviewPhone {
     };
   }
 
-  /** Moves one finger through `points`. `whileDown` runs before the finger lifts, for a long press. */
-  async dragFinger(points: readonly [Point, ...Point[]], whileDown?: () => Promise<unknown>): Promise<void> {
+  /** Moves one finger through `points`. `waitBeforeRelease` runs before the finger lifts, for a long press. */
+  async dragFinger(points: readonly [Point, ...Point[]], waitBeforeRelease?: () => Promise<unknown>): Promise<void> {
     let [[x, y]] = points;
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
     for (const [targetX, targetY] of points.slice(1)) {
@@ -116,7 +116,7 @@ export class PreviewPhone {
         await this.session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
       }
     }
-    await whileDown?.();
+    await waitBeforeRelease?.();
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 }

@@ -1,6 +1,6 @@
 import { type Browser, chromium, type LaunchOptions } from '@playwright/test';
 import which from 'which';
-import { PrerequisiteError } from './postgres';
+import { PrerequisiteError } from './prerequisite-error';
 
 const EXECUTABLE_NAMES = [
   'chromium',

@@ -7,7 +7,8 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo/demo-accounts';
 import { loadDemoAssets } from './demo/demo-assets';
 import { loadDemo } from './demo/load-demo';
 import { startDevServer } from './dev-server';
-import { createDatabaseIfMissing, exitWithError, getDatabaseUrl } from './postgres';
+import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
+import { exitWithError } from './prerequisite-error';
 
 const DATA_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.dev-data');
 

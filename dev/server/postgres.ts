@@ -1,8 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-
-/** A missing prerequisite. Entry points print only its message. */
-export class PrerequisiteError extends Error {}
+import { PrerequisiteError } from './prerequisite-error';
 
 export function getDatabaseUrl(): string {
   const username = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
@@ -48,11 +46,6 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
   );
-}
-
-export function exitWithError(error: unknown): never {
-  console.error(error instanceof PrerequisiteError ? error.message : error);
-  process.exit(1);
 }
 
 function getDatabaseName(databaseUrl: string): string {

@@ -2,13 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from 'vitest';
 import { createInspectedProject, startBrowserSuite } from '../support/link-browser';
-import {
-  createLink,
-  createPreview,
-  createUploadedReport,
-  createVisitor,
-  submitPassword,
-} from '../support/link-factories';
+import { createLink, createPreview, createVisitor, submitPassword } from '../support/link-factories';
+import { createUploadedReport } from '../support/record-factories';
 
 const { server, createPage } = await startBrowserSuite();
 const { owner, project, phase, photo } = await createInspectedProject(server);

@@ -4,14 +4,8 @@ import { expect as expectPage } from '@playwright/test';
 import type { CreateLinkRequest, ShareLink } from '@site-inspection/domain/api/links';
 import { describe, expect, test } from 'vitest';
 import { createInspectedProject, startBrowserSuite } from '../support/link-browser';
-import {
-  createLink,
-  createOwnedProject,
-  createUploadedReport,
-  getLinkDetail,
-  revokeLink,
-} from '../support/link-factories';
-import { createIssue } from '../support/record-factories';
+import { createLink, getLinkDetail, revokeLink } from '../support/link-factories';
+import { createIssue, createOwnedProject, createUploadedReport, SITE_CENTER } from '../support/record-factories';
 import { waitUntil } from '../support/wait-until';
 
 const expectLocator = expectPage.configure({ timeout: 20_000 });
@@ -228,4 +222,17 @@ describe('without JavaScript', () => {
 
     expect(await getOpenCount(link)).toBe(1);
   });
+});
+
+test('a cluster that no zoom separates opens its issues at the highest zoom', async () => {
+  const denseSite = await createOwnedProject(server);
+  const latitudes = [SITE_CENTER.lat + 0.001, SITE_CENTER.lat + 0.00002, ...Array<number>(60).fill(SITE_CENTER.lat)];
+  for (const lat of latitudes) await createIssue(denseSite.owner, denseSite.project, { lat, lng: SITE_CENTER.lng });
+  const page = await createPage();
+  await page.goto((await createLink(denseSite.owner, denseSite.project)).url);
+
+  await expectLocator(async () => {
+    await page.locator('.map-cluster').click();
+    expect(await page.locator('.leaflet-popup').count()).toBe(1);
+  }).toPass({ timeout: 20_000 });
 });

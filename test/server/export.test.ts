@@ -5,13 +5,15 @@ import { getWorkspacePrefix } from '@site-inspection/server/src/features/media/m
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { createMeasurement, createOwnedProject, createUploadedReport } from '../support/link-factories';
 import {
   createIssue,
+  createMeasurement,
+  createOwnedProject,
   createPhase,
   createPhoto,
   createRecord,
   createUploadedPhoto,
+  createUploadedReport,
   linkPhoto,
 } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';

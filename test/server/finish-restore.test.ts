@@ -1,9 +1,9 @@
 import { getWorkspacePrefix } from '@site-inspection/server/src/features/media/media-keys';
 import { finishRestore } from '@site-inspection/server/src/features/restore/restore';
 import { expect, test } from 'vitest';
-import { createLink, createOwnedProject, createVisitor } from '../support/link-factories';
+import { createLink, createVisitor } from '../support/link-factories';
 import { getOutcome } from '../support/outcomes';
-import { createUploadedPhoto } from '../support/record-factories';
+import { createOwnedProject, createUploadedPhoto } from '../support/record-factories';
 import { spawnEntryPoint } from '../support/server-process';
 import { startSuiteServer } from '../support/suite-server';
 

@@ -1,8 +1,8 @@
 import supertest from 'supertest';
 import { afterAll, expect, test } from 'vitest';
-import { createLink, createOwnedProject, createVisitor, submitPassword } from '../support/link-factories';
+import { createLink, createVisitor, submitPassword } from '../support/link-factories';
 import { countOutcomes } from '../support/outcomes';
-import { createProject } from '../support/record-factories';
+import { createOwnedProject, createProject } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { startInstance } from '../support/test-server';
 import { subscribeSocket } from '../support/test-socket';

@@ -2,16 +2,13 @@ import { HOUR_MS, MINUTE_MS } from '@site-inspection/domain/clock';
 import type supertest from 'supertest';
 import { describe, expect, test } from 'vitest';
 import type { ShareLink } from '@site-inspection/domain/api/links';
+import { createLink, createPreview, createVisitor, revokeLink, submitPassword } from '../support/link-factories';
 import {
-  createLink,
+  createIssue,
   createOwnedProject,
-  createPreview,
+  createUploadedPhoto,
   createUploadedReport,
-  createVisitor,
-  revokeLink,
-  submitPassword,
-} from '../support/link-factories';
-import { createIssue, createUploadedPhoto } from '../support/record-factories';
+} from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pushDelete } from '../support/sync-requests';
 import type { TestMember } from '../support/test-users';

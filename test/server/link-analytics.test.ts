@@ -2,14 +2,8 @@ import type { ShareLink } from '@site-inspection/domain/api/links';
 import { DAY_MS } from '@site-inspection/domain/clock';
 import { pino } from 'pino';
 import { describe, expect, test } from 'vitest';
-import {
-  createLink,
-  createOwnedProject,
-  createPreview,
-  createUploadedReport,
-  createVisitor,
-  getLinkDetail,
-} from '../support/link-factories';
+import { createLink, createPreview, createVisitor, getLinkDetail } from '../support/link-factories';
+import { createOwnedProject, createUploadedReport } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import type { TestMember } from '../support/test-users';
 import { waitUntil } from '../support/wait-until';

@@ -2,9 +2,11 @@ import { deriveMarkupId } from '@site-inspection/domain/derived-ids';
 import { runWorkspaceTransaction } from '@site-inspection/server/src/features/sync/workspace-transaction';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { createLink, createMeasurement, createOwnedProject, createVisitor } from '../support/link-factories';
+import { createLink, createVisitor } from '../support/link-factories';
 import {
   createIssue,
+  createMeasurement,
+  createOwnedProject,
   createPhase,
   createPhoto,
   createProject,

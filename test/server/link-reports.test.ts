@@ -1,15 +1,15 @@
 import { describe, expect, test } from 'vitest';
+import { createLink, createVisitor, getLinkDetail, postLink } from '../support/link-factories';
 import {
-  createLink,
+  createIssue,
   createMeasurement,
   createOwnedProject,
+  createPhase,
+  createRecord,
+  createUploadedPhoto,
   createUploadedReport,
-  createVisitor,
-  getLinkDetail,
-  postLink,
   REPORT_PDF,
-} from '../support/link-factories';
-import { createIssue, createPhase, createRecord, createUploadedPhoto } from '../support/record-factories';
+} from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pushDelete, pushUpdate } from '../support/sync-requests';
 

@@ -2,15 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@site-inspection/domain/clock';
 import { linkExpiryWorker } from '@site-inspection/server/src/features/links/expiry-job';
 import { describe, expect, test } from 'vitest';
+import { createLink, getLinkDetail, postLink, revokeLink } from '../support/link-factories';
 import {
-  createLink,
+  createIssue,
   createOwnedProject,
+  createPhase,
+  createProject,
   createUploadedReport,
-  getLinkDetail,
-  postLink,
-  revokeLink,
-} from '../support/link-factories';
-import { createIssue, createPhase, createProject } from '../support/record-factories';
+} from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullPage } from '../support/sync-requests';
 import { createProjectWithMembers, setPlan } from '../support/team-factories';

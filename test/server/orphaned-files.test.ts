@@ -6,8 +6,7 @@ import { getMediaKey, getWorkspacePrefix } from '@site-inspection/server/src/fea
 import { orphanedFilesWorker } from '@site-inspection/server/src/features/media/orphaned-files-job';
 import { createUploadDirectory } from '@site-inspection/server/src/features/media/upload-directories';
 import { expect, onTestFinished, test } from 'vitest';
-import { createOwnedProject, createUploadedReport } from '../support/link-factories';
-import { createUploadedPhoto } from '../support/record-factories';
+import { createOwnedProject, createUploadedPhoto, createUploadedReport } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pushDelete } from '../support/sync-requests';
 

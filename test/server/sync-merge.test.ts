@@ -63,7 +63,7 @@ test('keeps a losing edit in the history', async () => {
   });
 });
 
-test('sends the winning value to the loser again', async () => {
+test('sends the winning value again to the client whose edit was superseded', async () => {
   const { issue, manager, editor } = await createSharedIssue();
   await pushOfflineEdit(manager, issue, { title: 'Later' }, MINUTE_MS);
   const { timestamp } = await pullPage(editor);

@@ -4,13 +4,13 @@ import { type Operation, type WritableTable, writableTableSchema } from '@site-i
 import { describe, expect, test } from 'vitest';
 import { createIssue } from '../support/record-factories';
 import { buildMutation, createRecordSet } from '../support/record-set';
-import { FROM_EDITOR, FROM_MANAGER, OWNER_ONLY } from '../support/route-cases';
+import { EDITOR_OR_HIGHER, MANAGER_OR_HIGHER, OWNER_ONLY } from '../support/route-cases';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecord, pushMutations, pushUpdate } from '../support/sync-requests';
 import { createProjectWithMembers, setPlan } from '../support/team-factories';
 
-const CONTENT_ROLES = { create: FROM_EDITOR, update: FROM_EDITOR, delete: FROM_EDITOR };
-const MANAGEMENT_ROLES = { create: FROM_MANAGER, update: FROM_MANAGER, delete: FROM_MANAGER };
+const CONTENT_ROLES = { create: EDITOR_OR_HIGHER, update: EDITOR_OR_HIGHER, delete: EDITOR_OR_HIGHER };
+const MANAGEMENT_ROLES = { create: MANAGER_OR_HIGHER, update: MANAGER_OR_HIGHER, delete: MANAGER_OR_HIGHER };
 
 const ALLOWED_ROLES: Record<WritableTable, Record<Operation, Role[]>> = {
   projects: { ...MANAGEMENT_ROLES, delete: OWNER_ONLY },
@@ -25,10 +25,10 @@ const ALLOWED_ROLES: Record<WritableTable, Record<Operation, Role[]>> = {
 };
 
 const TRANSITION_ROLES: Record<IssueStatus, Partial<Record<IssueStatus, Role[]>>> = {
-  open: { in_progress: FROM_EDITOR },
-  in_progress: { resolved: FROM_EDITOR },
-  resolved: { closed: FROM_EDITOR, open: FROM_EDITOR },
-  closed: { open: FROM_MANAGER },
+  open: { in_progress: EDITOR_OR_HIGHER },
+  in_progress: { resolved: EDITOR_OR_HIGHER },
+  resolved: { closed: EDITOR_OR_HIGHER, open: EDITOR_OR_HIGHER },
+  closed: { open: MANAGER_OR_HIGHER },
 };
 
 const server = await startSuiteServer();

@@ -1,5 +1,6 @@
 import { getChromiumOptions } from '../../dev/server/chromium';
-import { exitWithError, runMaintenanceQuery } from '../../dev/server/postgres';
+import { runMaintenanceQuery } from '../../dev/server/postgres';
+import { exitWithError } from '../../dev/server/prerequisite-error';
 
 try {
   await runMaintenanceQuery('SELECT 1');

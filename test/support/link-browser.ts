@@ -6,8 +6,15 @@ import type { Phase, Project } from '@site-inspection/domain/records/project';
 import { buildAssets } from '@site-inspection/server/scripts/build-assets';
 import { afterAll, onTestFinished } from 'vitest';
 import { launchChromium } from '../../dev/server/chromium';
-import { createMeasurement, createOwnedProject } from './link-factories';
-import { createIssue, createPhase, createRecord, createUploadedPhoto, SITE_CENTER } from './record-factories';
+import {
+  createIssue,
+  createMeasurement,
+  createOwnedProject,
+  createPhase,
+  createRecord,
+  createUploadedPhoto,
+  SITE_CENTER,
+} from './record-factories';
 import { startSuiteServer } from './suite-server';
 import { setPlan } from './team-factories';
 import type { TestServer } from './test-server';

@@ -6,21 +6,9 @@ import {
   type ShareLink,
   shareLinkSchema,
 } from '@site-inspection/domain/api/links';
-import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Project } from '@site-inspection/domain/records/project';
-import type { Report } from '@site-inspection/domain/records/report';
-import type { CreateFields } from '@site-inspection/domain/tables';
 import supertest from 'supertest';
-import { createProject, createRecord, SITE_CENTER, uploadFile } from './record-factories';
-import { createOwner, type TestMember } from './test-users';
-
-export const REPORT_PDF = Buffer.from('%PDF-1.7\n1 0 obj\n<< /Type /Catalog >>\nendobj\n%%EOF\n');
-
-/** Creates a free workspace with only its owner and the project "Dock Repair". */
-export async function createOwnedProject(server: { url: string }): Promise<{ owner: TestMember; project: Project }> {
-  const owner = await createOwner(server);
-  return { owner, project: await createProject(owner) };
-}
+import type { TestMember } from './test-users';
 
 /** By default the link shows everything that has no phase. */
 export function postLink(
@@ -67,32 +55,4 @@ export function createVisitor(link: { url: string }, address = '203.0.113.7'): s
 
 export function submitPassword(visitor: supertest.Agent, password: string): supertest.Test {
   return visitor.post('/unlock').type('form').send({ password });
-}
-
-export async function createUploadedReport(
-  member: TestMember,
-  project: Pick<Project, 'id'>,
-  fields: Partial<CreateFields<'reports'>> = {},
-): Promise<Report> {
-  const report = await createRecord(member, 'reports', { project_id: project.id, title: 'Weekly walk', ...fields });
-  await uploadFile(member, 'reports', report.id, REPORT_PDF).expect(200);
-  return report;
-}
-
-/** Creates the distance "Quay length" of 111.20 m. */
-export function createMeasurement(
-  member: TestMember,
-  project: Project,
-  fields: Partial<CreateFields<'measurements'>> = {},
-): Promise<Measurement> {
-  return createRecord(member, 'measurements', {
-    project_id: project.id,
-    kind: 'distance',
-    label: 'Quay length',
-    points: [
-      [SITE_CENTER.lat, SITE_CENTER.lng],
-      [SITE_CENTER.lat + 0.001, SITE_CENTER.lng],
-    ],
-    ...fields,
-  });
 }

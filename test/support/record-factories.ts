@@ -3,15 +3,18 @@ import type { MediaTable } from '@site-inspection/domain/api/media';
 import { deriveIssuePhotoId } from '@site-inspection/domain/derived-ids';
 import type { Issue } from '@site-inspection/domain/records/issue';
 import type { IssuePhoto } from '@site-inspection/domain/records/issue-photo';
+import type { Measurement } from '@site-inspection/domain/records/measurement';
 import type { Photo } from '@site-inspection/domain/records/photo';
 import type { Phase, Project } from '@site-inspection/domain/records/project';
+import type { Report } from '@site-inspection/domain/records/report';
 import type { CreateFields, SyncedRecord, WritableTable } from '@site-inspection/domain/tables';
 import type supertest from 'supertest';
 import { pullRecord, pushMutations } from './sync-requests';
 import { computeSha256, createJpeg } from './test-images';
-import type { TestMember } from './test-users';
+import { createOwner, type TestMember } from './test-users';
 
 export const SITE_CENTER = { lat: 33.756, lng: -118.213 };
+export const REPORT_PDF = Buffer.from('%PDF-1.7\n1 0 obj\n<< /Type /Catalog >>\nendobj\n%%EOF\n');
 
 /** Creates a record through `POST /sync` and returns it as pulled. Throws if the server rejects it. */
 export async function createRecord<Table extends WritableTable>(
@@ -89,4 +92,38 @@ export function uploadFile(
   sha256 = computeSha256(bytes),
 ): supertest.Test {
   return member.http.post('/media').query({ table, record_id: recordId, sha256 }).attach('file', bytes, 'file');
+}
+
+export async function createUploadedReport(
+  member: TestMember,
+  project: Pick<Project, 'id'>,
+  fields: Partial<CreateFields<'reports'>> = {},
+): Promise<Report> {
+  const report = await createRecord(member, 'reports', { project_id: project.id, title: 'Weekly walk', ...fields });
+  await uploadFile(member, 'reports', report.id, REPORT_PDF).expect(200);
+  return report;
+}
+
+/** Creates the distance "Quay length" of 111.20 m. */
+export function createMeasurement(
+  member: TestMember,
+  project: Project,
+  fields: Partial<CreateFields<'measurements'>> = {},
+): Promise<Measurement> {
+  return createRecord(member, 'measurements', {
+    project_id: project.id,
+    kind: 'distance',
+    label: 'Quay length',
+    points: [
+      [SITE_CENTER.lat, SITE_CENTER.lng],
+      [SITE_CENTER.lat + 0.001, SITE_CENTER.lng],
+    ],
+    ...fields,
+  });
+}
+
+/** Creates a free workspace with only its owner and the project "Dock Repair". */
+export async function createOwnedProject(server: { url: string }): Promise<{ owner: TestMember; project: Project }> {
+  const owner = await createOwner(server);
+  return { owner, project: await createProject(owner) };
 }

@@ -27,8 +27,8 @@ interface RouteCase {
 }
 
 const ALL_ROLES: Role[] = ['viewer', 'editor', 'manager', 'owner'];
-export const FROM_EDITOR: Role[] = ['editor', 'manager', 'owner'];
-export const FROM_MANAGER: Role[] = ['manager', 'owner'];
+export const EDITOR_OR_HIGHER: Role[] = ['editor', 'manager', 'owner'];
+export const MANAGER_OR_HIGHER: Role[] = ['manager', 'owner'];
 export const OWNER_ONLY: Role[] = ['owner'];
 const INVITEE_ONLY: Role[] = [];
 
@@ -48,7 +48,7 @@ export const WORKSPACE_ROUTE_CASES: Record<string, RouteCase> = {
   'POST /workspaces/:id/delete': defineCase(OWNER_ONLY, ({ http }, { workspaceId }) =>
     http.post(`/workspaces/${workspaceId}/delete`).send({ name: 'North Yard' }),
   ),
-  'GET /workspaces/:id/members': defineCase(FROM_MANAGER, ({ http }, { workspaceId }) =>
+  'GET /workspaces/:id/members': defineCase(MANAGER_OR_HIGHER, ({ http }, { workspaceId }) =>
     http.get(`/workspaces/${workspaceId}/members`),
   ),
   'POST /workspaces/:id/leave': defineCase(['viewer', 'editor', 'manager'], ({ http }, { workspaceId }) =>
@@ -100,7 +100,7 @@ export const WORKSPACE_ROUTE_CASES: Record<string, RouteCase> = {
   'GET /sync': defineCase(ALL_ROLES, ({ http, clientId }, { workspaceId }) =>
     http.get('/sync').query({ workspace_id: workspaceId, client_id: clientId }),
   ),
-  'POST /media': defineCase(FROM_EDITOR, async (caller, { pendingPhotoId }) =>
+  'POST /media': defineCase(EDITOR_OR_HIGHER, async (caller, { pendingPhotoId }) =>
     uploadFile(caller, 'photos', pendingPhotoId, await createJpeg()),
   ),
   'GET /media/:table/:id': defineCase(ALL_ROLES, ({ http }, { recordIds }) =>
@@ -109,18 +109,22 @@ export const WORKSPACE_ROUTE_CASES: Record<string, RouteCase> = {
   'GET /projects/:id/tiles/:z/:x/:y': defineCase(ALL_ROLES, ({ http }, { recordIds }) =>
     http.get(`/projects/${recordIds.projects}/tiles/${CENTER_TILE_PATH}`),
   ),
-  'GET /projects/:id/export': defineCase(FROM_MANAGER, ({ http }, { recordIds }) =>
+  'GET /projects/:id/export': defineCase(MANAGER_OR_HIGHER, ({ http }, { recordIds }) =>
     http.get(`/projects/${recordIds.projects}/export`),
   ),
-  'POST /projects/:id/links': defineCase(FROM_MANAGER, ({ http }, { recordIds }) =>
+  'POST /projects/:id/links': defineCase(MANAGER_OR_HIGHER, ({ http }, { recordIds }) =>
     http.post(`/projects/${recordIds.projects}/links`).send(LINK_FIELDS),
   ),
-  'GET /projects/:id/links': defineCase(FROM_MANAGER, ({ http }, { recordIds }) =>
+  'GET /projects/:id/links': defineCase(MANAGER_OR_HIGHER, ({ http }, { recordIds }) =>
     http.get(`/projects/${recordIds.projects}/links`),
   ),
-  'GET /links/:id': defineCase(FROM_MANAGER, ({ http }, { link }) => http.get(`/links/${link.id}`)),
-  'POST /links/:id/revoke': defineCase(FROM_MANAGER, ({ http }, { link }) => http.post(`/links/${link.id}/revoke`)),
-  'POST /links/:id/preview': defineCase(FROM_MANAGER, ({ http }, { link }) => http.post(`/links/${link.id}/preview`)),
+  'GET /links/:id': defineCase(MANAGER_OR_HIGHER, ({ http }, { link }) => http.get(`/links/${link.id}`)),
+  'POST /links/:id/revoke': defineCase(MANAGER_OR_HIGHER, ({ http }, { link }) =>
+    http.post(`/links/${link.id}/revoke`),
+  ),
+  'POST /links/:id/preview': defineCase(MANAGER_OR_HIGHER, ({ http }, { link }) =>
+    http.post(`/links/${link.id}/preview`),
+  ),
 };
 
 /** Fills the owner's workspace. Only its author may upload a photo's file, so `photoAuthor` creates the pending one. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MediaTable } from '@site-inspection/domain/api/media';
 import type { NewMedia } from '@site-inspection/mobile/src/sync/save-media';
 import { expect, test } from 'vitest';
-import { createOwnedProject, REPORT_PDF } from '../support/link-factories';
+import { createOwnedProject, REPORT_PDF } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecords } from '../support/sync-requests';
 import { createJpeg } from '../support/test-images';

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
-import { createOwnedProject } from '../support/link-factories';
 import { dropRequests } from '../support/phone-faults';
-import { SITE_CENTER } from '../support/record-factories';
+import { createOwnedProject, SITE_CENTER } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pushMutations, type TestMutation } from '../support/sync-requests';
 import { goOffline, startPhone, syncPhone, type TestPhone } from '../support/test-phone';

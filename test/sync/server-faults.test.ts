@@ -2,9 +2,8 @@ import { Transform } from 'node:stream';
 import { listPendingItems } from '@site-inspection/mobile/src/sync/work-items';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { interruptPush } from '../support/database-faults';
-import { createOwnedProject } from '../support/link-factories';
 import { getOutcome } from '../support/outcomes';
-import { createIssue, createPhoto, uploadFile } from '../support/record-factories';
+import { createIssue, createOwnedProject, createPhoto, uploadFile } from '../support/record-factories';
 import { killProcess, startServerProcess } from '../support/server-process';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecords } from '../support/sync-requests';
@@ -94,7 +93,7 @@ test('the server recovers from a PostgreSQL restart during a push', async () => 
   expect(await pullRecords(owner, 'issue_events')).toMatchObject([{ new_value: 'Cracked slab' }]);
 });
 
-test('a socket learns of a commit that its server missed while PostgreSQL was unreachable', async () => {
+test('a socket receives the version of a commit that its server missed while PostgreSQL was unreachable', async () => {
   const { owner, project } = await createOwnedProject(server);
   const { databaseUrl } = server.context.settings;
   const postgresProxy = await startTcpProxy(databaseUrl);

@@ -1,6 +1,6 @@
 import { Transform } from 'node:stream';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createOwnedProject } from '../support/link-factories';
+import { createOwnedProject } from '../support/record-factories';
 import { startSuiteServer } from '../support/suite-server';
 import { pullRecord } from '../support/sync-requests';
 import { startTcpProxy } from '../support/tcp-proxy';

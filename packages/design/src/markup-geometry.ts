@@ -8,7 +8,7 @@ type Point = [x: number, y: number];
 const ARROW_HEAD_ANGLE_RADIANS = Math.PI / 5.5;
 /** In stroke widths. */
 const ARROW_HEAD_LENGTH = 6;
-const FONT_SIZE = 4.5;
+const FONT_SIZE_IN_STROKE_WIDTHS = 4.5;
 /** On both sides together. */
 const LABEL_PADDING_EM = 1.1;
 
@@ -52,7 +52,7 @@ export function buildShapePath(shape: Shape, image: PixelSize): string {
 export function layOutTextLabel(shape: Shape, image: PixelSize): TextLabel {
   const text = (shape.text ?? '').replace(/\s+/g, ' ');
   const widthEm = estimateTextWidthEm(text, 700) + LABEL_PADDING_EM;
-  const fontSize = Math.min(getStrokeWidth(shape, image) * FONT_SIZE, image.width / widthEm);
+  const fontSize = Math.min(getStrokeWidth(shape, image) * FONT_SIZE_IN_STROKE_WIDTHS, image.width / widthEm);
   const width = widthEm * fontSize;
   const height = fontSize * 1.7;
   const [x, y] = shape.points[0] ?? [0.5, 0.5];

@@ -9,6 +9,7 @@ import {
   buildPhoto,
 } from '../../../test/support/content-builders';
 import { filterContent, filterContentByPhase } from './content-filters';
+import { groupLinksByIssue, pairComparisonPhotos } from './project-content';
 
 const survey = buildPhase('Survey');
 const rebuild = buildPhase('Rebuild');
@@ -56,4 +57,21 @@ test('include_null_phase selects the records with no phase', () => {
 
 test('excluding a photo removes its markup and its issue links', () => {
   expect(filterContent(content, { isPhotoIncluded: () => false })).toMatchObject({ markups: [], issuePhotos: [] });
+});
+
+test.each(['Before 1', 'After 1'])('excluding "%s" leaves only the second comparison pair', (excludedCaption) => {
+  const captions = ['Before 1', 'Before 2', 'After 1', 'After 2'];
+  const photos = captions.map((caption, index) => buildPhoto({ caption, taken_at: index }));
+  const issuePhotos = photos.map((stagedPhoto) => ({
+    ...buildIssuePhoto(issue, stagedPhoto),
+    comparison_stage: stagedPhoto.caption.startsWith('Before') ? ('before' as const) : ('after' as const),
+  }));
+
+  const filteredContent = filterContent(buildContent({ issues: [issue], photos, issuePhotos }), {
+    isPhotoIncluded: ({ caption }) => caption !== excludedCaption,
+  });
+
+  expect(pairComparisonPhotos(groupLinksByIssue(filteredContent).get(issue.id) ?? []).pairs).toMatchObject([
+    { before: { caption: 'Before 2' }, after: { caption: 'After 2' } },
+  ]);
 });

@@ -6,7 +6,7 @@ test('one degree of a great circle is 111,195.08 m', () => {
   expect(computeDistanceM([0, 0], [1, 0])).toBeCloseTo(111_195.08, 2);
 });
 
-test('a distance across the antimeridian takes the short way', () => {
+test('a distance across the antimeridian follows the shorter arc', () => {
   expect(computeDistanceM([0, 179.5], [0, -179.5])).toBeCloseTo(111_195.08, 2);
 });
 

@@ -4,6 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { userSchema } from '@site-inspection/domain/api/auth';
+import { MINUTE_MS } from '@site-inspection/domain/clock';
 import { roleSchema } from '@site-inspection/domain/permissions';
 import { planSchema } from '@site-inspection/domain/plan-limits';
 import { createSmtpMailer } from '@site-inspection/server/src/adapters/smtp-mailer';
@@ -55,8 +56,15 @@ router.post('/pdf-content', express.raw({ limit: '100mb' }), async (request, res
   response.json(await readPdf(new Uint8Array(z.instanceof(Buffer).parse(request.body))));
 });
 
+async function deleteRateLimits(): Promise<void> {
+  await context.database('rate_limits').delete();
+}
+// All tests share one IP address, so together they would reach its limit of sign-ups.
+const resetTimer = setInterval(() => void deleteRateLimits(), MINUTE_MS);
+
 process.send?.(url);
 await once(process, 'disconnect');
+clearInterval(resetTimer);
 await stopServer();
 await smtpServer.stopListening();
 await dropDatabase(databaseUrl);

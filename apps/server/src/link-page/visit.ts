@@ -8,7 +8,7 @@ import type { LinkSnapshot } from '../features/links/link-snapshot';
 export interface Visit extends LinkAccess {
   snapshot: LinkSnapshot;
   tileSource: TileSourceInfo;
-  /** True only at the link's own URL, outside a preview. No page links to that URL, so navigation is not an open. */
+  /** True only at the link's own URL, outside a preview. No page of a project link links to it. */
   shouldReportOpen: boolean;
 }
 

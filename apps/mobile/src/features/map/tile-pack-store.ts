@@ -146,13 +146,17 @@ export class TilePackStore {
     };
   }
 
-  private async updatePack(area: PackArea, signal: AbortSignal): Promise<void> {
-    const source = await this.context.api.sendRequest({
+  fetchSource(signal: AbortSignal): Promise<TileSourceInfo> {
+    return this.context.api.sendRequest({
       method: 'get',
       path: '/tile-source',
       responseSchema: tileSourceInfoSchema,
       signal,
     });
+  }
+
+  private async updatePack(area: PackArea, signal: AbortSignal): Promise<void> {
+    const source = await this.fetchSource(signal);
     const { source: storedSource, completedArea, requestCount } = this.store.getState();
     this.store.setState({ errorCode: null });
     const isSameSource = storedSource?.source_id === source.source_id;

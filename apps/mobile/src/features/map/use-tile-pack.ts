@@ -7,9 +7,9 @@ import { WIFI_ONLY_PREFERENCE } from '../../sync/account-client';
 import type { WorkspaceClient } from '../../sync/workspace-client';
 import { usePreference } from '../auth/account-context';
 import { useProject } from '../projects/project-context';
-import { useIsOnline, useRuntime } from '../shell/runtime-context';
+import { useRuntime } from '../shell/runtime-context';
 import { useWorkspace } from '../workspaces/workspace-context';
-import { type TilePackState, TilePackStore, type TileReader } from './tile-pack-store';
+import { type TilePackState, TilePackStore } from './tile-pack-store';
 
 /** `partial` is an interrupted download, or a pack of a previous area. `unavailable`: the source has no tile here. */
 export type TilePackStatus = 'loading' | 'absent' | 'downloading' | 'partial' | 'ready' | 'unavailable';
@@ -20,7 +20,6 @@ interface TilePack {
   imagery: { attribution: string; maxZoom: number } | null;
   /** What a map can draw from this phone's files. */
   tiles: LocalTiles | null;
-  createTileReader: () => TileReader;
 }
 
 const storesByClient = new WeakMap<WorkspaceClient, Map<string, TilePackStore>>();
@@ -39,22 +38,20 @@ export function useTilePackStore(): TilePackStore {
 /** The open project's imagery. */
 export function useTilePack(): TilePack {
   const { project } = useProject();
-  const isOnline = useIsOnline();
   const pack = useTilePackStore();
   const status = useStore(pack.store, (state) => getPackStatus(state, project));
   const source = useStore(pack.store, (state) => state.source);
   const completedArea = useStore(pack.store, (state) => state.completedArea);
   return useMemo(() => {
-    const createTileReader = (): TileReader => pack.createTileReader(isOnline);
-    if (!source) return { status, imagery: null, tiles: null, createTileReader };
+    if (!source) return { status, imagery: null, tiles: null };
     const tiles = {
       directoryUri: pack.getDirectoryUri(source),
       maxZoom: getPackMaxZoom(completedArea ?? project, source.max_zoom),
       revision: status,
     };
     const imagery = { attribution: source.attribution, maxZoom: getPackMaxZoom(project, source.max_zoom) };
-    return { status, imagery, tiles: status === 'absent' || status === 'unavailable' ? null : tiles, createTileReader };
-  }, [pack, project, status, source, completedArea, isOnline]);
+    return { status, imagery, tiles: status === 'absent' || status === 'unavailable' ? null : tiles };
+  }, [pack, project, status, source, completedArea]);
 }
 
 /** Keeps the open project's pack current, unless the user has paused or removed it. */

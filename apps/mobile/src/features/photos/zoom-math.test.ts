@@ -4,7 +4,7 @@ import { convertFramePoint, moveZoom, NO_ZOOM, scaleZoom } from './zoom-math';
 const BOUNDS = { frame: { width: 400, height: 400 }, image: { width: 400, height: 300 } };
 const FOCUS = { x: 100, y: 200 };
 
-test('zooming keeps the spot under the fingers', () => {
+test('zooming keeps the focal point fixed', () => {
   expect(convertFramePoint(FOCUS, scaleZoom(NO_ZOOM, 4, FOCUS, BOUNDS), BOUNDS)).toEqual([0.25, 0.5]);
 });
 

@@ -50,6 +50,7 @@ export function CurrentStep({
   if (!current) return null;
   const { issue, step } = current;
   const links = linksByIssueId.get(issue.id) ?? [];
+  const earlierLinks = links.filter(({ photo }) => photo.id !== step.photoId);
 
   /** Indoors there is no fix, and the user stands at the issue that they have just checked. */
   function getOrigin(): GeoPoint {
@@ -67,7 +68,7 @@ export function CurrentStep({
         capture={capture}
         issue={issue}
         links={links}
-        earlierPhoto={findEarlierPhoto(links, content.markups)}
+        earlierPhoto={findEarlierPhoto(earlierLinks, content.markups)}
         step={step}
         progressText={`${completedCount + 1} of ${completedCount + remainingCount}`}
         onPhotoTaken={(nextStep) => onChange(setCurrentStep(reinspection, nextStep))}

@@ -34,3 +34,14 @@ test('the earlier photo is the one with markup', () => {
 
   expect(findEarlierPhoto(links, [markup])?.photo).toBe(markedPhoto);
 });
+
+test('of two "before" photos with no "after" photo, the earlier photo is the first', () => {
+  const issue = buildIssue();
+  const links = [buildPhoto(), buildPhoto()].map((photo) => ({
+    issue,
+    photo,
+    link: { ...buildIssuePhoto(issue, photo), comparison_stage: 'before' as const },
+  }));
+
+  expect(findEarlierPhoto(links, [])).toBe(links[0]);
+});

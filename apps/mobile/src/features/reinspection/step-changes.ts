@@ -7,13 +7,17 @@ import type { RecordChange } from '../../sync/record-change';
 import { buildLinkChange, buildUnlinkChange } from '../issues/photo-links';
 import type { Step, Verdict } from './reinspection-state';
 
-/** Returns the photo to frame against: the latest "before" photo, else the first with no stage, preferring markup. */
+/**
+ * Returns the photo to frame against: the "before" photo that the next "after" photo pairs with, else the first with
+ * no stage, preferring markup.
+ */
 export function findEarlierPhoto(links: readonly LinkedPhoto[], markups: readonly Markup[]): LinkedPhoto | undefined {
   const beforeLinks = links.filter(({ link }) => link.comparison_stage === 'before');
   const unstagedLinks = links.filter(({ link }) => link.comparison_stage === null);
   const hasMarkup = ({ photo }: LinkedPhoto): boolean =>
     markups.some((markup) => markup.photo_id === photo.id && markup.shapes.length > 0);
-  return beforeLinks.at(-1) ?? unstagedLinks.find(hasMarkup) ?? unstagedLinks[0];
+  const afterCount = links.filter(({ link }) => link.comparison_stage === 'after').length;
+  return beforeLinks[afterCount] ?? beforeLinks.at(-1) ?? unstagedLinks.find(hasMarkup) ?? unstagedLinks[0];
 }
 
 /** Makes the earlier and the new photo a pair. A photo that the new one retakes stays only in the gallery. */

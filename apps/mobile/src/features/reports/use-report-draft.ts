@@ -25,7 +25,7 @@ const REPORT_CHOICES_PREFERENCE = definePreference(
 export interface ReportDraft {
   model: ReportModel;
   changeFilters: (changes: Partial<ReportFilters>) => void;
-  /** Of the photos that match the filters now, keeps only `photoIds`. */
+  /** Of the photos that match the filters now, keeps only `photoIds`. The others stay as they were. */
   selectPhotos: (photoIds: readonly string[]) => void;
   selectCoverPhoto: (photoId: string | null) => void;
 }
@@ -77,7 +77,8 @@ export function useReportDraft(
     },
     selectPhotos(photoIds) {
       const selectedIds = new Set(photoIds);
-      setDeselectedIds(new Set(model.matchingPhotos.map((photo) => photo.id).filter((id) => !selectedIds.has(id))));
+      const candidateIds = [...deselectedIds, ...model.matchingPhotos.map((photo) => photo.id)];
+      setDeselectedIds(new Set(candidateIds.filter((id) => !selectedIds.has(id))));
     },
   };
 }

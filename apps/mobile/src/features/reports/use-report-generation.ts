@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/context';
 import { FONT_ASSETS } from '../../ui/fonts';
-import { useTilePack } from '../map/use-tile-pack';
 import { useUnits } from '../measurements/use-units';
 import { useProject } from '../projects/project-context';
 import { useKeepAwake } from '../shell/use-keep-awake';
@@ -10,6 +9,7 @@ import { generateReportPdf } from './document/generate-report-pdf';
 import { getPaperSize } from './document/page-layout';
 import type { ReportModel } from './document/report-model';
 import { createPhotoSource } from './photo-source';
+import { useReportImagery } from './use-report-imagery';
 
 interface SavedReport {
   reportId: string;
@@ -30,7 +30,7 @@ export function useReportGeneration(): ReportGeneration {
   const { client, workspace, getMemberName } = useWorkspace();
   const { project } = useProject();
   const memberships = useRecords('memberships') ?? [];
-  const { imagery, createTileReader } = useTilePack();
+  const loadImagery = useReportImagery();
   const [units] = useUnits();
   const [percent, setPercent] = useState<number | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -58,7 +58,7 @@ export function useReportGeneration(): ReportGeneration {
         600: await documents.readFont(FONT_ASSETS.Inter_600SemiBold),
         700: await documents.readFont(FONT_ASSETS.Inter_700Bold),
       },
-      imagery: imagery && { ...imagery, readTile: createTileReader() },
+      imagery: await loadImagery(signal),
       onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       outputUri,
       files,

@@ -29,9 +29,10 @@ export function addClusterLayer<Item>(map: L.Map, options: ClusterLayerOptions<I
 
   function updateMarkers(): void {
     const bounds = map.getBounds().pad(0.25);
+    const zoom = Math.round(map.getZoom());
     const features = index.getClusters(
       [bounds.getWest() - originLng, bounds.getSouth(), bounds.getEast() - originLng, bounds.getNorth()],
-      Math.round(map.getZoom()),
+      zoom,
     );
     const previousMarkersByKey = markersByKey;
     markersByKey = new Map();
@@ -39,7 +40,8 @@ export function addClusterLayer<Item>(map: L.Map, options: ClusterLayerOptions<I
       const { properties } = feature;
       const [lngOffset = 0, lat = 0] = feature.geometry.coordinates;
       const isCluster = 'cluster_id' in properties;
-      const key = isCluster ? properties.cluster_id : properties.item;
+      // A cluster keeps its id across zoom levels, but its marker depends on the zoom.
+      const key = isCluster ? `${properties.cluster_id}/${zoom}` : properties.item;
       const clusterItems = isCluster ? listClusterItems(properties.cluster_id) : [properties.item];
       const marker = previousMarkersByKey.get(key) ?? createMarker([lat, originLng + lngOffset], clusterItems);
       markersByKey.set(key, marker.addTo(map));

@@ -39,7 +39,7 @@ export function IssuePage({ issue, pageNumber }: { issue: Issue; pageNumber?: nu
         </div>
         <MapPanel query={{ list: 'issues', id: issue.id }} issues={[issue]} measurements={measurements} />
         <div class="content" id="content">
-          <dl class="card rows">
+          <dl class="card">
             <LocationRows record={issue} />
             <DetailRow icon={clock} label="Reported">
               <LocalDate instant={issue.created_at} />

@@ -20,7 +20,7 @@ interface MeasurementListProps {
 export function MeasurementList({ measurements, hasIssueLinks = false }: MeasurementListProps): JSX.Element {
   const { basePath, snapshot } = useVisit();
   return (
-    <ul class="card rows">
+    <ul class="card">
       {measurements.map((measurement) => {
         const issue = snapshot.issuesById.get(measurement.issue_id ?? '');
         return (

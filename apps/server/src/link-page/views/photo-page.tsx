@@ -29,7 +29,7 @@ export function PhotoPage({ photo }: { photo: Photo }): JSX.Element {
         </div>
         <MapPanel query={{ list: 'photos', id: photo.id }} photos={[photo]} />
         <div class="content" id="content">
-          <dl class="card rows">
+          <dl class="card">
             <DetailRow icon={clock} label="Taken">
               {formatCaptureTime(photo)}
             </DetailRow>
