@@ -19,6 +19,13 @@ const MAIL_TIMEOUT_MS = 30_000;
 /** Chromium logs every 4xx response, and LokiJS logs a short wait while it creates a database. */
 const EXPECTED_LOG_PATTERN = /^(Failed to load resource|Deleting database failed because it's blocked)/;
 
+/** Chromium drops a list's `change` event if a render reads its `matches` first, so each read uses a new list. */
+const MATCH_MEDIA_SCRIPT = `{
+  const createList = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(createList(query), 'matches', { get: () => createList(query).matches });
+}`;
+
 type Point = [x: number, y: number];
 
 interface PreviewPhoneOptions {
@@ -143,6 +150,7 @@ export async function openPreviewPhone({
   });
   context.setDefaultTimeout(30_000);
   await context.addInitScript((apiUrl) => (window.previewApiUrl = apiUrl), server.url);
+  await context.addInitScript(MATCH_MEDIA_SCRIPT);
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

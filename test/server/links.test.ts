@@ -23,8 +23,8 @@ test('a pull contains no link token', async () => {
 });
 
 describe('creating a link', () => {
-  test('gives a URL with a token of 32 characters', () => {
-    expect(teamLink.url.replace(server.url, '')).toMatch(/^\/l\/[\w-]{32}$/);
+  test('gives a URL with a token of 32 letters and digits', () => {
+    expect(teamLink.url.replace(server.url, '')).toMatch(/^\/l\/[A-Za-z0-9]{32}$/);
   });
 
   test('sets the expiry to 30 days by default', () => {

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { DEFAULT_LINK_LIFETIME_DAYS, type LinkFields, type ShareLink } from '@site-inspection/domain/api/links';
 import { DAY_MS } from '@site-inspection/domain/clock';
 import { groupByKey } from '@site-inspection/domain/collections';
@@ -14,8 +14,9 @@ import { runMemberTransaction } from '../sync/workspace-transaction';
 import { countActiveLinks, getLink, type LinkRow } from './link-rows';
 import { loadProjectContent } from './project-rows';
 
-/** 32 characters in base64url. */
-const TOKEN_BYTE_COUNT = 24;
+const TOKEN_LENGTH = 32;
+/** No punctuation: a chat app can end a URL before a final `-` or `_`. */
+const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const MAX_LISTED_CONFLICT_COUNT = 5;
 const REPORT_LINK_FILTERS = { phase_ids: [], include_null_phase: false, issue_ids: [], show_measurements: false };
 
@@ -32,7 +33,7 @@ export async function createLink(
     id: randomUUID(),
     workspace_id: member.workspaceId,
     project_id: projectId,
-    token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url'),
+    token: generateToken(),
     expires_at: resolveExpiry(requestedExpiry, now),
     password_hash: password === null ? null : await hashPassword(context, password),
     expired: false,
@@ -85,4 +86,8 @@ async function assertReportAllowed(sql: Knex.Transaction, link: LinkRow, reportI
     return `${tableConflicts.length} of ${table} (${ids.join(', ')})`;
   });
   throw new AppError('report_exceeds_link', `report ${reportId} shows rows that the link hides: ${details.join('; ')}`);
+}
+
+function generateToken(): string {
+  return Array.from({ length: TOKEN_LENGTH }, () => TOKEN_ALPHABET.charAt(randomInt(TOKEN_ALPHABET.length))).join('');
 }

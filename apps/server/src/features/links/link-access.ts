@@ -8,7 +8,7 @@ import { signGrant, verifyGrant } from './grants';
 import { getLinkPath, type LinkRow } from './link-rows';
 
 export const PREVIEW_LIFETIME_MINUTES = 30;
-const TOKEN_PATTERN = /^[\w-]{32}$/;
+const TOKEN_PATTERN = /^[A-Za-z0-9]{32}$/;
 const LINK_COLUMNS = ['kind', 'report_id', 'password_hash', 'expires_at', 'revoked'] as const;
 
 /** A link that is neither revoked nor expired, and the current version of its workspace. */
