@@ -25,6 +25,14 @@ interface Column {
 
 const COLUMNS_BY_TABLE = new Map(LOCAL_TABLES.map((table) => [table, deriveColumns(table)]));
 
+/** Filling a copy that already has every key is faster than adding the keys one by one. */
+const EMPTY_RECORDS_BY_TABLE = new Map(
+  [...COLUMNS_BY_TABLE].map(([table, columns]) => [
+    table,
+    Object.fromEntries(columns.map(({ schema }) => [schema.name, null])),
+  ]),
+);
+
 export const SCHEMA = appSchema({
   version: SCHEMA_VERSION,
   tables: [...COLUMNS_BY_TABLE].map(([name, columns]) =>
@@ -43,7 +51,7 @@ export function encodeRecord(table: LocalTable, record: Fields): Fields {
 
 /** Rows were validated before they were stored, so the result is not parsed again. */
 export function decodeRecord<Table extends LocalTable>(table: Table, row: Fields): LocalRecord<Table> {
-  const record: Fields = { id: row.id };
+  const record: Fields = { ...EMPTY_RECORDS_BY_TABLE.get(table), id: row.id };
   for (const { schema, isJson } of COLUMNS_BY_TABLE.get(table) ?? []) {
     const value = row[schema.name];
     if (isJson) record[schema.name] = JSON.parse(String(value));
