@@ -181,3 +181,17 @@ test('a restart saves a photo whose related change is no longer valid', async ()
 
   expect(await pullRecords(owner, 'photos')).toMatchObject([{ sha256: expect.any(String) }]);
 });
+
+test('a mutation whose acknowledgement is behind the cursor leaves the outbox', async () => {
+  const { owner, project } = await createOwnedProject(server);
+  const phone = await startPhone(server, owner);
+  goOffline(phone);
+  await addIssue(phone, project);
+  const entries = [...phone.client.store.getState().outbox.values()];
+  await syncPhone(phone);
+  await phone.client.database.writeRecords(entries.map((record) => ({ table: 'outbox', id: record.id, record })));
+
+  await phone.client.syncNow();
+
+  expect(listPendingItems(phone.client.store.getState())).toEqual([]);
+});

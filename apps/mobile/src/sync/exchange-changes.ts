@@ -1,4 +1,5 @@
 import { type ErrorCode, getErrorCode } from '@site-inspection/domain/errors';
+import type { SyncCursor } from '../database/tables';
 import { pullChanges, type RejectionListener } from './pull';
 import { listPushBatches, pushBatch } from './push';
 import { reconcileWithRestoredServer } from './restored-server';
@@ -21,7 +22,7 @@ async function exchangeWithRecovery(context: SyncContext, onRejected: RejectionL
   } catch (error) {
     const errorCode = getErrorCode(error);
     if (errorCode === 'stale_epoch') await reconcileWithRestoredServer(context, onRejected);
-    else if (errorCode === 'client_id_taken') await replaceClientId(context);
+    else if (errorCode === 'client_id_taken') await updateCursor(context, { client_id: context.services.createUuid() });
     else throw error;
     await pushAndPull(context, onRejected);
   }
@@ -32,7 +33,8 @@ async function exchangeWithRecovery(context: SyncContext, onRejected: RejectionL
  * empties a long outbox.
  */
 async function pushAndPull(context: SyncContext, onRejected: RejectionListener): Promise<void> {
-  const [firstBatch, ...laterBatches] = listPushBatches(context);
+  const batches = listPushBatches(context);
+  const [firstBatch, ...laterBatches] = batches;
   try {
     if (firstBatch) await pushBatch(context, firstBatch);
   } catch (error) {
@@ -42,11 +44,19 @@ async function pushAndPull(context: SyncContext, onRejected: RejectionListener):
   }
   for (const batch of laterBatches) await waitForBoth(pullChanges(context, onRejected), pushBatch(context, batch));
   await pullChanges(context, onRejected);
+
+  // A phone that was restored from an older copy of itself can repeat a mutation whose acknowledgement is already
+  // behind its cursor. A pull from version 0 delivers every acknowledgement again.
+  const { outbox } = context.store.getState();
+  if (batches.flat().some(({ mutation_id }) => outbox.has(mutation_id))) {
+    await updateCursor(context, { last_pulled_at: 0 });
+    await pullChanges(context, onRejected);
+  }
 }
 
-function replaceClientId({ runExclusive, store, database, services }: SyncContext): Promise<void> {
+function updateCursor({ runExclusive, store, database }: SyncContext, fields: Partial<SyncCursor>): Promise<void> {
   return runExclusive(() => {
-    const cursor = { ...store.getState().cursor, client_id: services.createUuid() };
+    const cursor = { ...store.getState().cursor, ...fields };
     return database.writeRecords([{ table: 'sync_cursors', id: cursor.id, record: cursor }]);
   });
 }
